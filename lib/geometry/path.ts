@@ -1,0 +1,119 @@
+import type { PathPoint, Point } from '@/types/geometry';
+
+import { getDistance, interpolatePoints } from './point';
+import { getSegmentCount } from './polyline';
+
+/** Greatest distance between a curve and its flattened polyline. */
+const FLATTENING_TOLERANCE_MM = 0.02;
+
+/** The part of a path between two consecutive points. */
+export interface PathSegment {
+  start: PathPoint;
+  end: PathPoint;
+  /** Cubic Bézier control points, or null for a straight segment. */
+  controls: readonly [Point, Point] | null;
+}
+
+/** Returns the Bézier control point from `point` towards `next`, by centripetal Catmull-Rom. */
+function getCurveControl(previous: Point, point: Point, next: Point): Point {
+  const intervalBefore = Math.sqrt(getDistance(previous, point));
+  const intervalAfter = Math.sqrt(getDistance(point, next));
+  if (intervalBefore === 0) return interpolatePoints(point, next, 1 / 3);
+  const divisor = 3 * (intervalBefore + intervalAfter);
+  const weightBefore = (intervalAfter * intervalAfter) / (intervalBefore * divisor);
+  const weightAfter = intervalBefore / divisor;
+  return {
+    x: point.x + (point.x - previous.x) * weightBefore + (next.x - point.x) * weightAfter,
+    y: point.y + (point.y - previous.y) * weightBefore + (next.y - point.y) * weightAfter,
+  };
+}
+
+/** Returns the control point at `corner` that makes the segment a parabola (quadratic end condition). */
+function getCornerControl(corner: Point, curvePoint: Point, curveControl: Point): Point {
+  return {
+    x: curveControl.x + (corner.x - curvePoint.x) / 3,
+    y: curveControl.y + (corner.y - curvePoint.y) / 3,
+  };
+}
+
+/**
+ * Returns the segment that starts at `points[index]`. The ends of an open path are corners.
+ * Stored pieces depend on this interpolation: a change to it changes their size.
+ */
+export function getPathSegment(
+  points: readonly PathPoint[],
+  closed: boolean,
+  index: number,
+): PathSegment {
+  const pointCount = points.length;
+  const start = points[index];
+  const end = points[(index + 1) % pointCount];
+  const startControl =
+    start.isCurve && (closed || index > 0)
+      ? getCurveControl(points[(index + pointCount - 1) % pointCount], start, end)
+      : null;
+  const endControl =
+    end.isCurve && (closed || index + 2 < pointCount)
+      ? getCurveControl(points[(index + 2) % pointCount], end, start)
+      : null;
+
+  if (startControl) {
+    const secondControl = endControl ?? getCornerControl(end, start, startControl);
+    return { start, end, controls: [startControl, secondControl] };
+  }
+  if (endControl) {
+    return { start, end, controls: [getCornerControl(start, end, endControl), endControl] };
+  }
+  return { start, end, controls: null };
+}
+
+export function getPathSegments(points: readonly PathPoint[], closed: boolean): PathSegment[] {
+  return Array.from({ length: getSegmentCount(points, closed) }, (_, index) =>
+    getPathSegment(points, closed, index),
+  );
+}
+
+/** Evaluates `segment` at the curve parameter `t`, from 0 to 1. */
+export function getSegmentPoint({ start, end, controls }: PathSegment, t: number): Point {
+  if (!controls) return interpolatePoints(start, end, t);
+  const u = 1 - t;
+  const first = controls[0];
+  const second = controls[1];
+  return {
+    x: u * u * (u * start.x + 3 * t * first.x) + t * t * (3 * u * second.x + t * end.x),
+    y: u * u * (u * start.y + 3 * t * first.y) + t * t * (3 * u * second.y + t * end.y),
+  };
+}
+
+function getSecondDifference(first: Point, second: Point, third: Point): number {
+  const differenceX = first.x - 2 * second.x + third.x;
+  const differenceY = first.y - 2 * second.y + third.y;
+  return Math.sqrt(differenceX * differenceX + differenceY * differenceY);
+}
+
+/** Wang's formula: the number of equal parameter steps that meets the flattening tolerance. */
+function getStepCount({ start, end, controls }: PathSegment): number {
+  if (!controls) return 1;
+  const secondDifference = Math.max(
+    getSecondDifference(start, controls[0], controls[1]),
+    getSecondDifference(controls[0], controls[1], end),
+  );
+  return Math.ceil(Math.sqrt((0.75 * secondDifference) / FLATTENING_TOLERANCE_MM));
+}
+
+/** Returns the path as a polyline: every element of `points`, with curve points added between. */
+export function flattenPath(points: readonly PathPoint[], closed: boolean): PathPoint[] {
+  const vertices: PathPoint[] = [];
+  const segmentCount = getSegmentCount(points, closed);
+  for (let index = 0; index < segmentCount; index++) {
+    const segment = getPathSegment(points, closed, index);
+    const stepCount = getStepCount(segment);
+    vertices.push(segment.start);
+    for (let step = 1; step < stepCount; step++) {
+      const { x, y } = getSegmentPoint(segment, step / stepCount);
+      vertices.push({ x, y, isCurve: true });
+    }
+  }
+  if (!closed && points.length > 0) vertices.push(points[points.length - 1]);
+  return vertices;
+}

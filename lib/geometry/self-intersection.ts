@@ -1,0 +1,126 @@
+import Flatbush from 'flatbush';
+
+import type { Bounds, Point } from '@/types/geometry';
+
+import { getBounds } from './bounds';
+import { interpolatePoints } from './point';
+
+/** Longer chains have looser bounds; shorter chains make the spatial index larger. */
+const MAX_CHAIN_SEGMENT_COUNT = 64;
+
+/** Segments whose cross product is smaller than this are parallel within rounding error. */
+const PARALLEL_TOLERANCE = 1e-9;
+
+/** Lets a crossing that lies exactly on a vertex survive rounding. */
+const FRACTION_TOLERANCE = 1e-9;
+
+/** Consecutive segments that are strictly monotone in x or in y, and so cannot cross each other. */
+interface MonotoneChain {
+  startIndex: number;
+  endIndex: number;
+  bounds: Bounds;
+}
+
+/** Returns the vertices without consecutive duplicates, and with the first repeated at the end. */
+function createRing(polygon: readonly Point[]): Point[] {
+  const ring = polygon.filter((vertex, index) => {
+    const next = polygon[(index + 1) % polygon.length];
+    return vertex.x !== next.x || vertex.y !== next.y;
+  });
+  return ring.concat(ring.slice(0, 1));
+}
+
+function findChainEnd(ring: readonly Point[], startIndex: number): number {
+  const deltaX = ring[startIndex + 1].x - ring[startIndex].x;
+  const deltaY = ring[startIndex + 1].y - ring[startIndex].y;
+  const axis = Math.abs(deltaX) > Math.abs(deltaY) ? 'x' : 'y';
+  const direction = axis === 'x' ? deltaX : deltaY;
+  const maxIndex = Math.min(startIndex + MAX_CHAIN_SEGMENT_COUNT, ring.length - 1);
+  let index = startIndex + 1;
+  while (index < maxIndex && (ring[index + 1][axis] - ring[index][axis]) * direction > 0) index++;
+  return index;
+}
+
+function splitIntoChains(ring: readonly Point[]): MonotoneChain[] {
+  const chains: MonotoneChain[] = [];
+  let startIndex = 0;
+  while (startIndex < ring.length - 1) {
+    const endIndex = findChainEnd(ring, startIndex);
+    chains.push({ startIndex, endIndex, bounds: getBounds(ring.slice(startIndex, endIndex + 1)) });
+    startIndex = endIndex;
+  }
+  return chains;
+}
+
+function findSegmentsInBounds(
+  ring: readonly Point[],
+  chain: MonotoneChain,
+  { minX, minY, maxX, maxY }: Bounds,
+): number[] {
+  const segmentIndices: number[] = [];
+  for (let index = chain.startIndex; index < chain.endIndex; index++) {
+    const start = ring[index];
+    const end = ring[index + 1];
+    const isOutside =
+      (start.x < minX && end.x < minX) ||
+      (start.x > maxX && end.x > maxX) ||
+      (start.y < minY && end.y < minY) ||
+      (start.y > maxY && end.y > maxY);
+    if (!isOutside) segmentIndices.push(index);
+  }
+  return segmentIndices;
+}
+
+function isOnSegment(fraction: number): boolean {
+  return fraction >= -FRACTION_TOLERANCE && fraction <= 1 + FRACTION_TOLERANCE;
+}
+
+function intersectSegments(a: Point, b: Point, c: Point, d: Point): Point | null {
+  const crossProduct = (b.x - a.x) * (d.y - c.y) - (b.y - a.y) * (d.x - c.x);
+  if (Math.abs(crossProduct) < PARALLEL_TOLERANCE) return null;
+  const fractionAb = ((c.x - a.x) * (d.y - c.y) - (c.y - a.y) * (d.x - c.x)) / crossProduct;
+  const fractionCd = ((c.x - a.x) * (b.y - a.y) - (c.y - a.y) * (b.x - a.x)) / crossProduct;
+  if (!isOnSegment(fractionAb) || !isOnSegment(fractionCd)) return null;
+  return interpolatePoints(a, b, fractionAb);
+}
+
+function intersectChains(
+  ring: readonly Point[],
+  earlier: MonotoneChain,
+  later: MonotoneChain,
+): Point | null {
+  const lastSegmentIndex = ring.length - 2;
+  const laterIndices = findSegmentsInBounds(ring, later, earlier.bounds);
+  for (const first of findSegmentsInBounds(ring, earlier, later.bounds)) {
+    for (const second of laterIndices) {
+      const areAdjacent = second - first === 1 || second - first === lastSegmentIndex;
+      if (areAdjacent) continue;
+      const point = intersectSegments(ring[first], ring[first + 1], ring[second], ring[second + 1]);
+      if (point) return point;
+    }
+  }
+  return null;
+}
+
+/** Returns a point where two non-adjacent edges of `polygon` cross or touch, or null. */
+export function findSelfIntersection(polygon: readonly Point[]): Point | null {
+  const ring = createRing(polygon);
+  const chains = splitIntoChains(ring);
+  if (chains.length === 0) return null;
+
+  const spatialIndex = new Flatbush(chains.length);
+  for (const { bounds } of chains) {
+    spatialIndex.add(bounds.minX, bounds.minY, bounds.maxX, bounds.maxY);
+  }
+  spatialIndex.finish();
+
+  for (const [chainIndex, chain] of chains.entries()) {
+    const { minX, minY, maxX, maxY } = chain.bounds;
+    const laterIndices = spatialIndex.search(minX, minY, maxX, maxY, (index) => index > chainIndex);
+    for (const laterIndex of laterIndices) {
+      const point = intersectChains(ring, chain, chains[laterIndex]);
+      if (point) return point;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,33 @@
+import { getBounds, getBoundsSize } from '@/lib/geometry/bounds';
+import { flattenPath } from '@/lib/geometry/path';
+import { getArea } from '@/lib/geometry/polygon';
+import { getPolylineLength } from '@/lib/geometry/polyline';
+import { memoizeByIdentity } from '@/lib/memoize';
+import type { Bounds, PathPoint } from '@/types/geometry';
+
+export interface Measurements {
+  widthMm: number;
+  heightMm: number;
+  perimeterMm: number;
+  areaMm2: number;
+}
+
+export const flattenOutline = memoizeByIdentity(
+  (outline: readonly PathPoint[]): readonly PathPoint[] => flattenPath(outline, true),
+);
+
+export const getOutlineBounds = memoizeByIdentity((outline: readonly PathPoint[]): Bounds =>
+  getBounds(flattenOutline(outline)),
+);
+
+/** Width and height are along the axes of the piece's local frame. */
+export const measureOutline = memoizeByIdentity((outline: readonly PathPoint[]): Measurements => {
+  const polygon = flattenOutline(outline);
+  const { width, height } = getBoundsSize(getOutlineBounds(outline));
+  return {
+    widthMm: width,
+    heightMm: height,
+    perimeterMm: getPolylineLength(polygon, true),
+    areaMm2: getArea(polygon),
+  };
+});

@@ -1,0 +1,6 @@
+export interface Entitlement {
+  isPremium: boolean;
+  productId: string | null;
+  expiresAt: string | null;
+  lastCheckedAt: string;
+}
