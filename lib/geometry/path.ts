@@ -14,6 +14,10 @@ export interface PathSegment {
   controls: readonly [Point, Point] | null;
 }
 
+export function toPathPoint({ x, y }: Point, isCurve: boolean): PathPoint {
+  return isCurve ? { x, y, isCurve } : { x, y };
+}
+
 /** Returns the Bézier control point from `point` towards `next`, by centripetal Catmull-Rom. */
 function getCurveControl(previous: Point, point: Point, next: Point): Point {
   const intervalBefore = Math.sqrt(getDistance(previous, point));
@@ -101,19 +105,42 @@ function getStepCount({ start, end, controls }: PathSegment): number {
   return Math.ceil(Math.sqrt((0.75 * secondDifference) / FLATTENING_TOLERANCE_MM));
 }
 
+/** Appends the start of `segment` and the vertices along it, but not its end. */
+function appendSegment(vertices: PathPoint[], segment: PathSegment): void {
+  const stepCount = getStepCount(segment);
+  vertices.push(segment.start);
+  for (let step = 1; step < stepCount; step++) {
+    const { x, y } = getSegmentPoint(segment, step / stepCount);
+    vertices.push({ x, y, isCurve: true });
+  }
+}
+
+export function flattenSegment(segment: PathSegment): PathPoint[] {
+  const vertices: PathPoint[] = [];
+  appendSegment(vertices, segment);
+  return [...vertices, segment.end];
+}
+
 /** Returns the path as a polyline: every element of `points`, with curve points added between. */
 export function flattenPath(points: readonly PathPoint[], closed: boolean): PathPoint[] {
   const vertices: PathPoint[] = [];
   const segmentCount = getSegmentCount(points, closed);
   for (let index = 0; index < segmentCount; index++) {
-    const segment = getPathSegment(points, closed, index);
-    const stepCount = getStepCount(segment);
-    vertices.push(segment.start);
-    for (let step = 1; step < stepCount; step++) {
-      const { x, y } = getSegmentPoint(segment, step / stepCount);
-      vertices.push({ x, y, isCurve: true });
-    }
+    appendSegment(vertices, getPathSegment(points, closed, index));
   }
   if (!closed && points.length > 0) vertices.push(points[points.length - 1]);
   return vertices;
+}
+
+/** Returns the index of the segment of `points` that contains a segment of their flattening. */
+export function findSourceSegmentIndex(
+  points: readonly PathPoint[],
+  flattened: readonly PathPoint[],
+  flattenedIndex: number,
+): number {
+  let sourceIndex = 0;
+  for (let index = 1; index <= flattenedIndex; index++) {
+    if (flattened[index] === points[sourceIndex + 1]) sourceIndex++;
+  }
+  return sourceIndex;
 }

@@ -28,3 +28,7 @@ export function offsetPoint(origin: Point, directionDeg: number, distance: numbe
     y: origin.y + Math.sin(directionRad) * distance,
   };
 }
+
+export function translatePoint<Position extends Point>(point: Position, offset: Point): Position {
+  return { ...point, x: point.x + offset.x, y: point.y + offset.y };
+}

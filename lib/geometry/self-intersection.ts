@@ -75,7 +75,8 @@ function isOnSegment(fraction: number): boolean {
   return fraction >= -FRACTION_TOLERANCE && fraction <= 1 + FRACTION_TOLERANCE;
 }
 
-function intersectSegments(a: Point, b: Point, c: Point, d: Point): Point | null {
+/** Returns the point where the segments `ab` and `cd` cross or touch, or null. */
+export function intersectSegments(a: Point, b: Point, c: Point, d: Point): Point | null {
   const crossProduct = (b.x - a.x) * (d.y - c.y) - (b.y - a.y) * (d.x - c.x);
   if (Math.abs(crossProduct) < PARALLEL_TOLERANCE) return null;
   const fractionAb = ((c.x - a.x) * (d.y - c.y) - (c.y - a.y) * (d.x - c.x)) / crossProduct;

@@ -1,9 +1,9 @@
 import { getBounds, getBoundsSize } from '@/lib/geometry/bounds';
 import { flattenPath } from '@/lib/geometry/path';
-import { getArea } from '@/lib/geometry/polygon';
-import { getPolylineLength } from '@/lib/geometry/polyline';
+import { getSignedArea } from '@/lib/geometry/polygon';
+import { getPolylineLength, type Projection, projectOntoPolyline } from '@/lib/geometry/polyline';
 import { memoizeByIdentity } from '@/lib/memoize';
-import type { Bounds, PathPoint } from '@/types/geometry';
+import type { Bounds, PathPoint, Point } from '@/types/geometry';
 
 export interface Measurements {
   widthMm: number;
@@ -20,6 +20,16 @@ export const getOutlineBounds = memoizeByIdentity((outline: readonly PathPoint[]
   getBounds(flattenOutline(outline)),
 );
 
+/** Positive for a clockwise outline. */
+export const getSignedOutlineArea = memoizeByIdentity((outline: readonly PathPoint[]): number =>
+  getSignedArea(flattenOutline(outline)),
+);
+
+/** The result refers to the segments of `flattenOutline(outline)`, which must not be empty. */
+export function projectOntoOutline(target: Point, outline: readonly PathPoint[]): Projection {
+  return projectOntoPolyline(target, flattenOutline(outline), true);
+}
+
 /** Width and height are along the axes of the piece's local frame. */
 export const measureOutline = memoizeByIdentity((outline: readonly PathPoint[]): Measurements => {
   const polygon = flattenOutline(outline);
@@ -28,6 +38,6 @@ export const measureOutline = memoizeByIdentity((outline: readonly PathPoint[]):
     widthMm: width,
     heightMm: height,
     perimeterMm: getPolylineLength(polygon, true),
-    areaMm2: getArea(polygon),
+    areaMm2: Math.abs(getSignedOutlineArea(outline)),
   };
 });

@@ -7,6 +7,7 @@ import { getArea, isPointInPolygon } from '@/lib/geometry/polygon';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import { findSelfIntersection } from '@/lib/geometry/self-intersection';
 import { memoizeByIdentity } from '@/lib/memoize';
+import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/piece';
 
@@ -52,6 +53,13 @@ export function findMarkViolation(
     message: `Marks must be inside the outline or within ${MAX_MARK_DISTANCE_MM} mm of it`,
     point: { x: position.x, y: position.y },
   };
+}
+
+/** Refuses a mark at `position`. An outline that is not a polygon yet refuses none. */
+export function assertMarkPosition(position: Point, outline: readonly PathPoint[]): void {
+  if (outline.length < MIN_OUTLINE_POINT_COUNT) return;
+  const violation = findMarkViolation(position, outline);
+  if (violation) throw new UserFacingError(violation.message);
 }
 
 /** Returns the first rule that `shape` violates, or null if it can be saved. */
