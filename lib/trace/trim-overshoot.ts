@@ -1,0 +1,75 @@
+import { MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
+import { flattenSegment, getPathSegment, toPathPoint } from '@/lib/geometry/path';
+import { getDistance, interpolatePoints } from '@/lib/geometry/point';
+import { projectOntoPolyline } from '@/lib/geometry/polyline';
+import { findMinimum } from '@/lib/geometry/scalar';
+import { intersectSegments } from '@/lib/geometry/self-intersection';
+import type { PathPoint, Point } from '@/types/geometry';
+
+import { SNAP_RADIUS_MM } from './trace';
+
+const MAX_OVERSHOOT_MM = 20;
+
+/** A straight part of a flattened path. */
+interface Chord {
+  start: Point;
+  end: Point;
+  /** The index of the path segment that it approximates. */
+  segmentIndex: number;
+}
+
+/** Returns the first `MAX_OVERSHOOT_MM` of an open path, short of what a polygon needs to remain. */
+function getLeadingChords(points: readonly PathPoint[]): Chord[] {
+  const chords: Chord[] = [];
+  let remainingMm = MAX_OVERSHOOT_MM;
+  const segmentCount = points.length - MIN_OUTLINE_POINT_COUNT;
+  for (let segmentIndex = 0; segmentIndex < segmentCount && remainingMm > 0; segmentIndex++) {
+    const vertices = flattenSegment(getPathSegment(points, false, segmentIndex));
+    for (let index = 1; index < vertices.length && remainingMm > 0; index++) {
+      const start = vertices[index - 1];
+      const length = getDistance(start, vertices[index]);
+      const end = interpolatePoints(start, vertices[index], Math.min(1, remainingMm / length));
+      chords.push({ start, end, segmentIndex });
+      remainingMm -= length;
+    }
+  }
+  return chords;
+}
+
+/** Like `getLeadingChords`, backwards from the end, from which `segmentIndex` counts too. */
+function getTrailingChords(points: readonly PathPoint[]): Chord[] {
+  return getLeadingChords(points.slice().reverse());
+}
+
+/** Removes the points from where the path comes back within the snap radius of its start. */
+function trimReturn(points: readonly PathPoint[]): readonly PathPoint[] {
+  const getGap = ({ start, end }: Chord): number =>
+    projectOntoPolyline(points[0], [start, end], false).distance;
+  const nearest = findMinimum(getTrailingChords(points), getGap);
+  if (!nearest || getGap(nearest) > SNAP_RADIUS_MM) return points;
+  let pointCount = points.length - 1 - nearest.segmentIndex;
+  const isAtStart = (point: Point): boolean => getDistance(point, points[0]) <= SNAP_RADIUS_MM;
+  while (pointCount > MIN_OUTLINE_POINT_COUNT && isAtStart(points[pointCount - 1])) pointCount--;
+  return points.slice(0, pointCount);
+}
+
+/** Cuts both ends of the path back to where they cross each other. */
+function trimCrossedEnds(points: readonly PathPoint[]): readonly PathPoint[] {
+  const leadingChords = getLeadingChords(points);
+  for (const trailing of getTrailingChords(points).reverse()) {
+    for (const leading of leadingChords) {
+      const crossing = intersectSegments(leading.start, leading.end, trailing.start, trailing.end);
+      if (!crossing) continue;
+      const kept = points.slice(leading.segmentIndex + 1, -1 - trailing.segmentIndex);
+      const trimmed = [toPathPoint(crossing, false), ...kept];
+      if (trimmed.length >= MIN_OUTLINE_POINT_COUNT) return trimmed;
+    }
+  }
+  return points;
+}
+
+/** Returns the points with which an open path closes cleanly. Other crossings are kept. */
+export function trimOvershoot(points: readonly PathPoint[]): readonly PathPoint[] {
+  const trimmed = trimReturn(points);
+  return trimmed === points ? trimCrossedEnds(points) : trimmed;
+}
