@@ -10,8 +10,11 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   'flatbush',
   'flatqueue',
+  'internmap',
+  'polylabel',
   'react-native',
   'standard-navigation',
+  'tinyqueue',
 ];
 
 const commonConfig = {
