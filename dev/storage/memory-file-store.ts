@@ -1,7 +1,6 @@
-import { fromByteArray } from 'base64-js';
-
 import type { FileStore } from '@/services/file-store';
 import { StorageFullError } from '@/services/storage-full-error';
+import { fromByteArray } from 'base64-js';
 
 export interface MemoryFileStore extends FileStore {
   /** While `isFull` is true, every write rejects with `StorageFullError`. */
