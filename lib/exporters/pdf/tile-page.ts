@@ -1,0 +1,88 @@
+import { createTranslation } from '@/lib/geometry/affine';
+import { doBoundsOverlap } from '@/lib/geometry/bounds';
+
+import type { ExportJob } from '../export-job';
+import type { EmbeddedFont } from './embedded-font';
+import { assignLayer } from './layers';
+import { clipContent, drawXObjects, traceRectangle, transformContent } from './operators';
+import { PROJECTOR_STROKE_WIDTH_FACTOR } from './page-styles';
+import { addForm, addPage, type PdfBuilder, type XObject } from './pdf-builder';
+import type { PieceForm } from './piece-forms';
+import { HALF_OVERLAP_MM, PAGE_MARGIN_MM, type PagePlan, type Tile } from './plan-pages';
+import { drawTestSquares, TEST_SQUARES_SIZE_MM } from './scale-checks';
+import {
+  drawCaption,
+  drawNeighborLabels,
+  drawTileFrame,
+  drawWatermark,
+  getJoinFrame,
+} from './tile-guides';
+import { drawTitleBlock } from './title-block';
+
+const SHEET_TITLE_GAP_MM = 10;
+
+/** What all of a document's tile pages have in common. */
+interface TileTemplate {
+  job: ExportJob;
+  plan: PagePlan;
+  /** In drawing order. */
+  pieceForms: readonly PieceForm[];
+  /** The join lines, marks and rulers; none on a single sheet that is not split. */
+  frameForms: readonly XObject[];
+}
+
+export function createTileTemplate(
+  builder: PdfBuilder,
+  job: ExportJob,
+  plan: PagePlan,
+  pieceForms: readonly PieceForm[],
+): TileTemplate {
+  const page = { minX: 0, minY: 0, maxX: plan.pageSizeMm.width, maxY: plan.pageSizeMm.height };
+  const frameForms =
+    plan.pageCount > 1 ? [addForm(builder, page, drawTileFrame(builder.font, plan))] : [];
+  return { job, plan, pieceForms, frameForms };
+}
+
+function drawPaperGuides(
+  font: EmbeddedFont,
+  { job, plan }: TileTemplate,
+  tile: Tile,
+  pageNumber: number,
+): string {
+  const pageLabel = `${tile.label}  ·  Page ${pageNumber} of ${plan.pageCount}`;
+  return drawWatermark(font, plan, tile) + drawCaption(font, plan, job.projectName, pageLabel);
+}
+
+/** A large sheet has no cover, so it carries the title and the test squares itself. */
+function drawSheetHeader(font: EmbeddedFont, { job, plan }: TileTemplate, tile: Tile): string {
+  const { minX, maxX } = getJoinFrame(plan);
+  const y = PAGE_MARGIN_MM + HALF_OVERLAP_MM;
+  const titleX = minX + TEST_SQUARES_SIZE_MM.width + SHEET_TITLE_GAP_MM;
+  const summary = `${plan.pageCount > 1 ? `Sheet ${tile.label}  ·  ` : ''}Print or project at 100%`;
+  return (
+    drawTestSquares(font, { x: minX, y }, PROJECTOR_STROKE_WIDTH_FACTOR) +
+    drawTitleBlock(font, job, summary, { x: titleX, y }, maxX - titleX)
+  );
+}
+
+export function addTilePage(builder: PdfBuilder, template: TileTemplate, tile: Tile): void {
+  const { pdf, font } = builder;
+  const { plan, pieceForms, frameForms } = template;
+  const { viewport } = plan;
+  const background = plan.hasCover
+    ? drawPaperGuides(font, template, tile, pdf.getPageCount() + 1)
+    : drawSheetHeader(font, template, tile);
+  const foreground = drawXObjects(frameForms) + drawNeighborLabels(font, plan, tile);
+
+  const visibleForms = pieceForms.filter(({ bounds }) => doBoundsOverlap(bounds, tile.bounds));
+  const worldToPage = createTranslation(
+    viewport.minX - tile.bounds.minX,
+    viewport.minY - tile.bounds.minY,
+  );
+  const pieces = transformContent(worldToPage, drawXObjects(visibleForms));
+  const content =
+    assignLayer('guides', background) +
+    clipContent(traceRectangle(viewport), pieces) +
+    assignLayer('guides', foreground);
+  addPage(builder, plan.pageSizeMm, content, [...visibleForms, ...frameForms]);
+}

@@ -1,0 +1,152 @@
+import polylabel from 'polylabel';
+import simplify from 'simplify-js';
+
+import { composeAffine, createRotation, createTranslation } from '@/lib/geometry/affine';
+import { normalizeDegrees } from '@/lib/geometry/angle';
+import { flattenPath } from '@/lib/geometry/path';
+import { getDirectionDeg, offsetPoint } from '@/lib/geometry/point';
+import { getArea } from '@/lib/geometry/polygon';
+import { getPolylineLength, projectOntoPolyline, type Projection } from '@/lib/geometry/polyline';
+import { clamp } from '@/lib/geometry/scalar';
+import { memoizeByIdentity } from '@/lib/memoize';
+import type { Point } from '@/types/geometry';
+import type { Line, Mark, PieceShape } from '@/types/piece';
+
+import { flattenOutline } from './measure';
+import { estimateTextWidthEm, LABEL_FONT_SIZE_MM } from './text-metrics';
+import { transformPath } from './transform';
+
+/** The search cost is proportional to the vertex count, and a name needs no finer geometry. */
+const SIMPLIFICATION_TOLERANCE_MM = 1;
+
+/** The search precision, as a fraction of area over perimeter (half the width of a strip). */
+const RELATIVE_PRECISION = 0.1;
+const MIN_PRECISION_MM = 0.5;
+
+/** The fraction of the greatest clearance that is kept when centring the name along the piece. */
+const CENTERING_CLEARANCE_RATIO = 0.85;
+
+/** A name leaves the x axis only if it has less room than this, and gains `MIN_WIDTH_GAIN`. */
+const SUFFICIENT_WIDTH_MM = 60;
+const MIN_WIDTH_GAIN = 1.5;
+
+/** A near-vertical name reads upwards, whichever way it leans. */
+const MIN_BASELINE_ANGLE_DEG = -100;
+
+/** The centre of a piece's name, in the piece's frame. */
+export interface NamePosition extends Point {
+  /** The distance to the nearest edge, line, drill hole or label. */
+  radiusMm: number;
+  /** The baseline direction: 0, or along the piece where it is narrow. */
+  angleDeg: number;
+  /** The free length along the baseline, for text that is at most `radiusMm` high. */
+  widthMm: number;
+}
+
+type Geometry = Pick<PieceShape, 'outline' | 'lines' | 'marks'>;
+type Polyline = readonly Point[];
+
+function simplifyVertices(vertices: Polyline, closed: boolean): Polyline {
+  return simplify(vertices.concat(closed ? vertices[0] : []), SIMPLIFICATION_TOLERANCE_MM);
+}
+
+function getLineObstacle({ points, closed }: Line): Polyline {
+  return simplifyVertices(flattenPath(points, closed), closed);
+}
+
+function getMarkObstacle(mark: Mark): Polyline {
+  const halfWidthMm = (estimateTextWidthEm(mark.text ?? '') * LABEL_FONT_SIZE_MM) / 2;
+  return [-halfWidthMm, halfWidthMm].map((offset) => offsetPoint(mark, mark.angleDeg, offset));
+}
+
+/** Returns the pole of inaccessibility: the point in `boundary` farthest from every polyline. */
+function findPole(boundary: Polyline, obstacles: readonly Polyline[]): Point {
+  // A polyline traversed out and back is a hole without area.
+  const holes = obstacles.map((obstacle) => obstacle.concat(obstacle.slice(1, -1).reverse()));
+  const rings = [boundary, ...holes].map((ring) =>
+    ring.map(({ x, y }): [number, number] => [x, y]),
+  );
+  const halfWidthMm = getArea(boundary) / Math.max(1, getPolylineLength(boundary, false));
+  const [x, y] = polylabel(rings, Math.max(MIN_PRECISION_MM, halfWidthMm * RELATIVE_PRECISION));
+  return { x, y };
+}
+
+function projectOntoNearest(point: Point, obstacles: readonly Polyline[]): Projection {
+  return obstacles
+    .map((obstacle) => projectOntoPolyline(point, obstacle, false))
+    .reduce((nearest, next) => (next.distance < nearest.distance ? next : nearest));
+}
+
+/** Returns how far a band through `origin` along `angleDeg` extends before it meets an obstacle. */
+function measureFreeBand(
+  obstacles: readonly Polyline[],
+  origin: Point,
+  angleDeg: number,
+  halfHeightMm: number,
+): { backwardMm: number; forwardMm: number } {
+  const pieceToBand = composeAffine(
+    createTranslation(-origin.x, -origin.y),
+    createRotation(-angleDeg),
+  );
+  let backwardMm = Infinity;
+  let forwardMm = Infinity;
+  for (const obstacle of obstacles) {
+    const vertices = transformPath(obstacle, pieceToBand);
+    for (let index = 1; index < vertices.length; index++) {
+      const start = vertices[index - 1];
+      const end = vertices[index];
+      if (start.y > halfHeightMm && end.y > halfHeightMm) continue;
+      if (start.y < -halfHeightMm && end.y < -halfHeightMm) continue;
+      const slope = start.y === end.y ? 0 : (end.x - start.x) / (end.y - start.y);
+      for (const { x, y } of [start, end]) {
+        const clippedX = x + (clamp(y, -halfHeightMm, halfHeightMm) - y) * slope;
+        if (clippedX < 0) backwardMm = Math.min(backwardMm, -clippedX);
+        else forwardMm = Math.min(forwardMm, clippedX);
+      }
+    }
+  }
+  const isEnclosed = Number.isFinite(backwardMm + forwardMm);
+  return isEnclosed ? { backwardMm, forwardMm } : { backwardMm: 0, forwardMm: 0 };
+}
+
+function toReadableAngle(angleDeg: number): number {
+  const excessDeg = normalizeDegrees(angleDeg - MIN_BASELINE_ANGLE_DEG) % 180;
+  return normalizeDegrees(MIN_BASELINE_ANGLE_DEG + excessDeg);
+}
+
+function computeNamePosition({ outline, lines, marks }: Geometry): NamePosition {
+  const boundary = simplifyVertices(flattenOutline(outline), true);
+  const innerObstacles = [
+    ...lines.filter(({ points }) => points.length > 1).map(getLineObstacle),
+    ...marks.filter(({ kind }) => kind !== 'notch').map(getMarkObstacle),
+  ];
+  const obstacles = [boundary, ...innerObstacles];
+
+  // Between parallel edges every point of the midline is a pole, so take the middle of that line.
+  const pole = findPole(boundary, innerObstacles);
+  const nearest = projectOntoNearest(pole, obstacles);
+  const tangentDeg = toReadableAngle(getDirectionDeg(pole, nearest.point) + 90);
+  const clearanceMm = nearest.distance * CENTERING_CLEARANCE_RATIO;
+  const midline = measureFreeBand(obstacles, pole, tangentDeg, clearanceMm);
+  const center = offsetPoint(pole, tangentDeg, (midline.forwardMm - midline.backwardMm) / 2);
+
+  const radiusMm = projectOntoNearest(center, obstacles).distance;
+  const [horizontal, tangential] = [0, tangentDeg].map((angleDeg) => {
+    const { backwardMm, forwardMm } = measureFreeBand(obstacles, center, angleDeg, radiusMm / 2);
+    return { ...center, radiusMm, angleDeg, widthMm: 2 * Math.min(backwardMm, forwardMm) };
+  });
+  const requiredWidthMm = Math.min(SUFFICIENT_WIDTH_MM, tangential.widthMm / MIN_WIDTH_GAIN);
+  return horizontal.widthMm >= requiredWidthMm ? horizontal : tangential;
+}
+
+// Keyed by the three arrays, which keep their identity when a piece is moved or renamed.
+const getCachedPosition = memoizeByIdentity((outline: Geometry['outline']) =>
+  memoizeByIdentity((lines: Geometry['lines']) =>
+    memoizeByIdentity((marks: Geometry['marks']) => computeNamePosition({ outline, lines, marks })),
+  ),
+);
+
+/** Returns the clearest position inside `outline`, which must not be empty. */
+export function getNamePosition({ outline, lines, marks }: Geometry): NamePosition {
+  return getCachedPosition(outline)(lines)(marks);
+}
