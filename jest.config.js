@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   'polylabel',
   'react-native',
   'standard-navigation',
+  'uuid',
   'tinyqueue',
 ];
 
