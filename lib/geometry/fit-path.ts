@@ -4,7 +4,9 @@ import { toDegrees } from './angle';
 import { subdividePolyline } from './arc-length';
 import { type CornerOptions, findCorners } from './find-corners';
 import { fitCurve } from './fit-curve';
+import { toPathPoint } from './path';
 import { getDistance } from './point';
+import { sliceRing, splitRing } from './ring';
 import { findLongestStraightRun } from './straight-run';
 
 /** The fit is checked at vertices only, so longer segments of the input are subdivided. */
@@ -32,17 +34,6 @@ function getCornerOptions(toleranceMm: number): CornerOptions {
   const windowMm = Math.max(MIN_CORNER_WINDOW_MM, CORNER_WINDOW_PER_TOLERANCE * toleranceMm);
   const noiseTurnDeg = toDegrees((4 * toleranceMm) / windowMm);
   return { windowMm, minTurnDeg: Math.max(MIN_CORNER_TURN_DEG, noiseTurnDeg) };
-}
-
-/** Returns the vertices from `startIndex` to `endIndex` inclusive: all the way round if they are equal. */
-function sliceRing(ring: readonly Point[], startIndex: number, endIndex: number): Point[] {
-  return startIndex < endIndex
-    ? ring.slice(startIndex, endIndex + 1)
-    : [...ring.slice(startIndex), ...ring.slice(0, endIndex + 1)];
-}
-
-function toPathPoint({ x, y }: Point, isCurve: boolean): PathPoint {
-  return isCurve ? { x, y, isCurve } : { x, y };
 }
 
 /**
@@ -73,7 +64,7 @@ function fitSmoothRing(ring: readonly Point[], toleranceMm: number): PathPoint[]
   if (getDistance(ring[startIndex], ring[endIndex]) < MIN_STRAIGHT_LENGTH_MM) return curve;
   // A run that starts at index 0 may continue before it, so only its other end is a true end.
   const splitIndex = startIndex > 0 ? startIndex : endIndex;
-  const compound = fitSpan(sliceRing(ring, splitIndex, splitIndex), toleranceMm);
+  const compound = fitSpan(sliceRing(ring, splitIndex, splitIndex + ring.length), toleranceMm);
   const hasStraightSegment = compound.filter((point) => !point.isCurve).length > 1;
   return hasStraightSegment && compound.length <= curve.length ? compound : curve;
 }
@@ -85,10 +76,7 @@ export function fitRingWithCorners(
   { toleranceMm }: FitPathOptions,
 ): PathPoint[] {
   if (cornerIndices.length === 0) return fitSmoothRing(ring, toleranceMm);
-  return cornerIndices.flatMap((startIndex, index) => {
-    const endIndex = cornerIndices[(index + 1) % cornerIndices.length];
-    return fitSpan(sliceRing(ring, startIndex, endIndex), toleranceMm);
-  });
+  return splitRing(ring, cornerIndices).flatMap((span) => fitSpan(span, toleranceMm));
 }
 
 /**

@@ -1,5 +1,7 @@
 import type { Point } from '@/types/geometry';
 
+import { getDistance } from './point';
+
 /** Directions whose cross product is smaller than this are parallel within rounding error. */
 const PARALLEL_TOLERANCE = 1e-9;
 
@@ -64,4 +66,13 @@ export function intersectLines(first: InfiniteLine, second: InfiniteLine): Point
     first.direction.x * second.direction.y - first.direction.y * second.direction.x;
   if (Math.abs(crossProduct) < PARALLEL_TOLERANCE) return null;
   return getLinePoint(first, getSignedDistance(second, first.origin) / crossProduct);
+}
+
+/** Returns the line from `start` towards `end`. Its direction is zero if they coincide. */
+export function getLineThrough(start: Point, end: Point): InfiniteLine {
+  const length = getDistance(start, end) || 1;
+  return {
+    origin: start,
+    direction: { x: (end.x - start.x) / length, y: (end.y - start.y) / length },
+  };
 }

@@ -1,0 +1,103 @@
+import { maxIndex } from 'd3-array';
+
+import type { PlaneImage } from './plane-image';
+import { sampleProfile, type Station } from './stations';
+
+/** The path only has to come within reach of the sub-pixel stage. */
+const MIN_STEP_MM = 0.5;
+
+/** Wider than a grid line or a printed line, so that neither looks like a side of the edge. */
+const REGION_WIDTH_MM = 2.5;
+
+/** A perfect edge scores 2 per millimetre, so following a notch costs more than skipping it. */
+const LATERAL_COST_PER_MM = 1.2;
+
+/** Keeps the path on the stations where the image shows no edge. */
+const OFFSET_COST_PER_SQUARE_MM = 0.02;
+
+export interface EdgeSearch {
+  spacingMm: number;
+  /** The greatest distance between a station and the edge. */
+  rangeMm: number;
+}
+
+/**
+ * Scores each position of `profile`, except `regionSize` at each end, as the edge: by the step
+ * between its neighbours plus the difference between the regions on its two sides.
+ */
+function scoreProfile(profile: readonly number[], regionSize: number): number[] {
+  const sums = [0];
+  for (let index = 0; index < profile.length; index++) {
+    let coverage = profile[index];
+    if (coverage < 0) coverage = 0;
+    else if (coverage > 1) coverage = 1;
+    sums.push(sums[index] + coverage);
+  }
+  const scores: number[] = [];
+  for (let index = regionSize; index < profile.length - regionSize; index++) {
+    const centerSum = sums[index] + sums[index + 1];
+    const step = sums[index + 2] + sums[index - 1] - centerSum;
+    const regionDifference = sums[index + 1 + regionSize] + sums[index - regionSize] - centerSum;
+    scores.push(step + regionDifference / regionSize);
+  }
+  return scores;
+}
+
+/**
+ * Replaces each of `totals` with the best one reachable at `moveCost` a step, and records its index
+ * in `origins` from `offset` on: a two-pass distance transform.
+ */
+function propagateTotals(
+  totals: Float64Array,
+  moveCost: number,
+  origins: Uint16Array,
+  offset: number,
+): void {
+  const stateCount = totals.length;
+  for (let state = 1; state < stateCount; state++) {
+    const total = totals[state - 1] - moveCost;
+    const isBetter = total > totals[state];
+    if (isBetter) totals[state] = total;
+    origins[offset + state] = isBetter ? origins[offset + state - 1] : state;
+  }
+  for (let state = stateCount - 2; state >= 0; state--) {
+    const total = totals[state + 1] - moveCost;
+    if (total <= totals[state]) continue;
+    totals[state] = total;
+    origins[offset + state] = origins[offset + state + 1];
+  }
+}
+
+/** Returns the depth of the edge at each station: the best continuous path, by Viterbi's algorithm. */
+export function findEdgePath(
+  view: PlaneImage,
+  stations: readonly Station[],
+  { spacingMm, rangeMm }: EdgeSearch,
+): number[] {
+  const stepMm = Math.max(MIN_STEP_MM, view.mmPerPixel);
+  const radius = Math.ceil(rangeMm / stepMm);
+  const regionSize = Math.max(2, Math.round(REGION_WIDTH_MM / stepMm));
+  const stateCount = 2 * radius + 1;
+  const totals = new Float64Array(stateCount);
+  const offsetCosts = totals.map(
+    (_, state) => Math.abs(state - radius) * stepMm * OFFSET_COST_PER_SQUARE_MM,
+  );
+  const origins = new Uint16Array(stations.length * stateCount);
+
+  stations.forEach((station, index) => {
+    const profile = sampleProfile(view, station, 0, stepMm, radius + regionSize);
+    const scores = scoreProfile(profile, regionSize);
+    propagateTotals(totals, LATERAL_COST_PER_MM * stepMm, origins, index * stateCount);
+    for (let state = 0; state < stateCount; state++) {
+      totals[state] += (scores[state] - offsetCosts[state]) * spacingMm;
+    }
+  });
+
+  const depthsMm: number[] = [];
+  let state = maxIndex(totals);
+  for (let index = stations.length - 1; index >= 0; index--) {
+    depthsMm.push((state - radius) * stepMm);
+    state = origins[index * stateCount + state];
+  }
+  return depthsMm.reverse();
+}

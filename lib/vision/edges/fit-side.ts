@@ -1,0 +1,69 @@
+import { sum } from 'd3-array';
+
+import {
+  fitLine,
+  getLinePoint,
+  getLineThrough,
+  getPositionAlong,
+  getSignedDistance,
+  type InfiniteLine,
+} from '@/lib/geometry/line';
+import type { Point } from '@/types/geometry';
+
+/** A side that a parabola fits worse than this is fitted again over its nearer part. */
+const MAX_RESIDUAL_MM = 0.12;
+const MIN_REFIT_POINT_COUNT = 12;
+
+/** Noise alone gives a sagitta of up to this many times the residual. */
+const MIN_SAGITTA_PER_RESIDUAL = 3;
+const MIN_SAGITTA_MM = 0.1;
+
+/** Beyond this distance from its points a side is continued straight: curvature extrapolates badly. */
+const MAX_CURVED_EXTRAPOLATION_MM = 8;
+
+/** The edge beside a corner: a parabola over `axis`, which is directed away from the corner. */
+export interface Side {
+  axis: InfiniteLine;
+  constant: number;
+  quadratic: number;
+  halfLengthMm: number;
+  /** The root mean square error of the fit. */
+  residualMm: number;
+}
+
+/** Fits equally spaced `points`, ordered away from the corner, by orthogonal polynomials. */
+export function fitSide(points: readonly Point[]): Side {
+  const axis = fitLine(points);
+  const squares = points.map((point) => getPositionAlong(axis, point) ** 2);
+  const meanSquare = sum(squares) / points.length;
+  const basis = squares.map((square) => square - meanSquare);
+  const distances = points.map((point) => getSignedDistance(axis, point));
+  const quadratic =
+    sum(basis, (value, index) => value * distances[index]) /
+    (sum(basis, (value) => value ** 2) || 1);
+  const squaredError = sum(basis, (value, index) => (distances[index] - quadratic * value) ** 2);
+  const residualMm = Math.sqrt(squaredError / points.length);
+
+  const nearCount = Math.floor(0.7 * points.length);
+  if (residualMm > MAX_RESIDUAL_MM && nearCount >= MIN_REFIT_POINT_COUNT) {
+    return fitSide(points.slice(0, nearCount));
+  }
+  const halfLengthMm = Math.sqrt(squares[0]);
+  const sagittaMm = Math.abs(quadratic) * squares[0];
+  return sagittaMm > Math.max(MIN_SAGITTA_MM, MIN_SAGITTA_PER_RESIDUAL * residualMm)
+    ? { axis, constant: -quadratic * meanSquare, quadratic, halfLengthMm, residualMm }
+    : { axis, constant: 0, quadratic: 0, halfLengthMm, residualMm };
+}
+
+/** Returns the tangent of `side` near `point`, directed away from the corner. */
+export function getSideTangent(
+  { axis, constant, quadratic, halfLengthMm }: Side,
+  point: Point,
+): InfiniteLine {
+  const minPosition = -halfLengthMm - MAX_CURVED_EXTRAPOLATION_MM;
+  const position = Math.max(minPosition, getPositionAlong(axis, point));
+  const [start, end] = [position - 0.5, position + 0.5].map((along) =>
+    getLinePoint(axis, along, constant + quadratic * along * along),
+  );
+  return getLineThrough(start, end);
+}

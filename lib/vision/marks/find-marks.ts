@@ -1,0 +1,16 @@
+import type { TracedEdge } from '@/lib/vision/edges/trace-edge';
+import type { DetectedPiece } from '@/types/vision';
+
+import { findDrillHoles } from './find-drill-holes';
+import { findGrainline } from './find-grainline';
+import { findNotches } from './find-notches';
+import { scanInterior } from './scan-interior';
+
+export function findMarks(edge: TracedEdge): Omit<DetectedPiece, 'outline'> {
+  const { spotPoints, strokePoints } = scanInterior(edge.view, edge.ring);
+  return {
+    notches: findNotches(edge),
+    drillHoles: findDrillHoles(edge, spotPoints),
+    grainline: findGrainline(edge, strokePoints),
+  };
+}
