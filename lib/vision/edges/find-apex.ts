@@ -1,4 +1,4 @@
-import { cumsum, min, minIndex } from 'd3-array';
+import { cumsum, minIndex } from 'd3-array';
 
 import { toRadians } from '@/lib/geometry/angle';
 import { getTurnDeg } from '@/lib/geometry/find-corners';

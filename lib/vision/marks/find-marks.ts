@@ -7,10 +7,10 @@ import { findNotches } from './find-notches';
 import { scanInterior } from './scan-interior';
 
 export function findMarks(edge: TracedEdge): Omit<DetectedPiece, 'outline'> {
-  const { spotPoints, strokePoints } = scanInterior(edge.view, edge.ring);
+  const { spotSamples, strokeSamples } = scanInterior(edge.view, edge.ring);
   return {
     notches: findNotches(edge),
-    drillHoles: findDrillHoles(edge, spotPoints),
-    grainline: findGrainline(edge, strokePoints),
+    drillHoles: findDrillHoles(edge, spotSamples),
+    grainline: findGrainline(edge, strokeSamples),
   };
 }
