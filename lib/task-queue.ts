@@ -1,4 +1,4 @@
-type RunTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type RunTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that starts each task after all earlier tasks have settled. */
 export function createTaskQueue(): RunTask {
