@@ -1,6 +1,6 @@
 import type { PathPoint, Point } from '@/types/geometry';
 
-import { getDistance, interpolatePoints } from './point';
+import { interpolatePoints } from './point';
 import { getSegmentCount } from './polyline';
 
 /** Greatest distance between a curve and its flattened polyline. */
@@ -20,15 +20,20 @@ export function toPathPoint({ x, y }: Point, isCurve: boolean): PathPoint {
 
 /** Returns the Bézier control point from `point` towards `next`, by centripetal Catmull-Rom. */
 function getCurveControl(previous: Point, point: Point, next: Point): Point {
-  const intervalBefore = Math.sqrt(getDistance(previous, point));
-  const intervalAfter = Math.sqrt(getDistance(point, next));
+  const { x, y } = point;
+  const incomingX = x - previous.x;
+  const incomingY = y - previous.y;
+  const outgoingX = next.x - x;
+  const outgoingY = next.y - y;
+  const intervalBefore = Math.sqrt(Math.sqrt(incomingX * incomingX + incomingY * incomingY));
+  const intervalAfter = Math.sqrt(Math.sqrt(outgoingX * outgoingX + outgoingY * outgoingY));
   if (intervalBefore === 0) return interpolatePoints(point, next, 1 / 3);
   const divisor = 3 * (intervalBefore + intervalAfter);
   const weightBefore = (intervalAfter * intervalAfter) / (intervalBefore * divisor);
   const weightAfter = intervalBefore / divisor;
   return {
-    x: point.x + (point.x - previous.x) * weightBefore + (next.x - point.x) * weightAfter,
-    y: point.y + (point.y - previous.y) * weightBefore + (next.y - point.y) * weightAfter,
+    x: x + incomingX * weightBefore + outgoingX * weightAfter,
+    y: y + incomingY * weightBefore + outgoingY * weightAfter,
   };
 }
 

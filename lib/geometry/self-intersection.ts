@@ -1,9 +1,8 @@
-import Flatbush from 'flatbush';
-
 import type { Bounds, Point } from '@/types/geometry';
 
 import { getBounds } from './bounds';
 import { interpolatePoints } from './point';
+import { createSpatialIndex } from './spatial-index';
 
 /** Longer chains have looser bounds; shorter chains make the spatial index larger. */
 const MAX_CHAIN_SEGMENT_COUNT = 64;
@@ -109,12 +108,7 @@ export function findSelfIntersection(polygon: readonly Point[]): Point | null {
   const chains = splitIntoChains(ring);
   if (chains.length === 0) return null;
 
-  const spatialIndex = new Flatbush(chains.length);
-  for (const { bounds } of chains) {
-    spatialIndex.add(bounds.minX, bounds.minY, bounds.maxX, bounds.maxY);
-  }
-  spatialIndex.finish();
-
+  const spatialIndex = createSpatialIndex(chains.map((chain) => chain.bounds));
   for (const [chainIndex, chain] of chains.entries()) {
     const { minX, minY, maxX, maxY } = chain.bounds;
     const laterIndices = spatialIndex.search(minX, minY, maxX, maxY, (index) => index > chainIndex);

@@ -1,7 +1,11 @@
 import { getBounds, getBoundsSize } from '@/lib/geometry/bounds';
 import { flattenPath } from '@/lib/geometry/path';
-import { getSignedArea } from '@/lib/geometry/polygon';
-import { getPolylineLength, type Projection, projectOntoPolyline } from '@/lib/geometry/polyline';
+import { getCentroid, getSignedArea } from '@/lib/geometry/polygon';
+import {
+  createPolylineProjector,
+  getPolylineLength,
+  type Projection,
+} from '@/lib/geometry/polyline';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { Bounds, PathPoint, Point } from '@/types/geometry';
 
@@ -25,9 +29,18 @@ export const getSignedOutlineArea = memoizeByIdentity((outline: readonly PathPoi
   getSignedArea(flattenOutline(outline)),
 );
 
+/** Returns the origin for an empty outline. */
+export function getOutlineCentroid(outline: readonly PathPoint[]): Point {
+  return outline.length > 0 ? getCentroid(flattenOutline(outline)) : { x: 0, y: 0 };
+}
+
+const getOutlineProjector = memoizeByIdentity((outline: readonly PathPoint[]) =>
+  createPolylineProjector(flattenOutline(outline), true),
+);
+
 /** The result refers to the segments of `flattenOutline(outline)`, which must not be empty. */
 export function projectOntoOutline(target: Point, outline: readonly PathPoint[]): Projection {
-  return projectOntoPolyline(target, flattenOutline(outline), true);
+  return getOutlineProjector(outline)(target);
 }
 
 /** Width and height are along the axes of the piece's local frame. */

@@ -9,7 +9,7 @@ import type { Mark } from '@/types/piece';
 import { flattenOutline, getSignedOutlineArea, projectOntoOutline } from './measure';
 
 /** A detected notch is within this distance of the outline that was fitted to the same edge. */
-const MAX_NOTCH_GAP_MM = 2;
+export const MAX_NOTCH_GAP_MM = 2;
 
 /** Points closer than this give no direction. */
 const COINCIDENCE_TOLERANCE_MM = 1e-3;

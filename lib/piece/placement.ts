@@ -5,12 +5,11 @@ import {
   createTranslation,
 } from '@/lib/geometry/affine';
 import { getBounds, mergeBounds } from '@/lib/geometry/bounds';
-import { getCentroid } from '@/lib/geometry/polygon';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { AffineMatrix, Bounds } from '@/types/geometry';
 import type { PieceShape, Placement } from '@/types/piece';
 
-import { flattenOutline } from './measure';
+import { flattenOutline, getOutlineCentroid } from './measure';
 import { transformShape } from './transform';
 
 export type PlacedShape = PieceShape & Placement;
@@ -31,7 +30,7 @@ export function getLayoutBounds(pieces: readonly PlacedShape[]): Bounds {
 
 /** Moves the local origin to the centroid without moving the piece in the world. */
 export function recenterPiece<Shape extends PlacedShape>(piece: Shape): Shape {
-  const centroid = getCentroid(flattenOutline(piece.outline));
+  const centroid = getOutlineCentroid(piece.outline);
   const position = applyAffine(getPieceToWorld(piece), centroid);
   const centered = transformShape(piece, createTranslation(-centroid.x, -centroid.y));
   return { ...centered, posX: position.x, posY: position.y };

@@ -1,12 +1,11 @@
 import { composeAffine, createRotation, createTranslation } from '@/lib/geometry/affine';
 import { listEnclosingRectangles } from '@/lib/geometry/enclosing-rectangle';
 import { getDirectionDeg } from '@/lib/geometry/point';
-import { getCentroid } from '@/lib/geometry/polygon';
 import { findMinimum } from '@/lib/geometry/scalar';
 import type { Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/piece';
 
-import { flattenOutline } from './measure';
+import { flattenOutline, getOutlineCentroid } from './measure';
 import { transformShape } from './transform';
 
 /** Sides that differ by less than this are equal within capture error, so either may be vertical. */
@@ -34,13 +33,11 @@ function getRotationOfLongSide(polygon: readonly Point[]): number {
  * of the smallest enclosing rectangle.
  */
 export function orientUpright<Shape extends PieceShape>(shape: Shape): Shape {
-  if (shape.outline.length === 0) return shape;
-  const polygon = flattenOutline(shape.outline);
   const grainline = shape.lines.find((line) => line.kind === 'grainline')?.points;
   const rotationDeg = grainline
     ? getRotationToVertical(getDirectionDeg(grainline[0], grainline[grainline.length - 1]))
-    : getRotationOfLongSide(polygon);
-  const centroid = getCentroid(polygon);
+    : getRotationOfLongSide(flattenOutline(shape.outline));
+  const centroid = getOutlineCentroid(shape.outline);
   return transformShape(
     shape,
     composeAffine(createTranslation(-centroid.x, -centroid.y), createRotation(rotationDeg)),

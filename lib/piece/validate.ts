@@ -4,14 +4,13 @@ import {
   MIN_OUTLINE_POINT_COUNT,
 } from '@/constants/limits';
 import { getArea, isPointInPolygon } from '@/lib/geometry/polygon';
-import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import { findSelfIntersection } from '@/lib/geometry/self-intersection';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/piece';
 
-import { flattenOutline } from './measure';
+import { flattenOutline, projectOntoOutline } from './measure';
 
 /** An outline that encloses less than this is a row of collinear points. */
 const MIN_OUTLINE_AREA_MM2 = 1;
@@ -42,13 +41,17 @@ export const findOutlineViolation = memoizeByIdentity(
   },
 );
 
+export function assertValidOutline(outline: readonly PathPoint[]): void {
+  const violation = findOutlineViolation(outline);
+  if (violation) throw new UserFacingError(violation.message);
+}
+
 export function findMarkViolation(
   position: Point,
   outline: readonly PathPoint[],
 ): ShapeViolation | null {
-  const polygon = flattenOutline(outline);
-  if (isPointInPolygon(position, polygon)) return null;
-  if (projectOntoPolyline(position, polygon, true).distance <= MAX_MARK_DISTANCE_MM) return null;
+  if (projectOntoOutline(position, outline).distance <= MAX_MARK_DISTANCE_MM) return null;
+  if (isPointInPolygon(position, flattenOutline(outline))) return null;
   return {
     message: `Marks must be inside the outline or within ${MAX_MARK_DISTANCE_MM} mm of it`,
     point: { x: position.x, y: position.y },

@@ -1,10 +1,11 @@
 import { MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
+import { doBoundsOverlap, expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { findSourceSegmentIndex, flattenSegment, getPathSegment } from '@/lib/geometry/path';
 import { getDistance } from '@/lib/geometry/point';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import { flattenOutline, projectOntoOutline } from '@/lib/piece/measure';
-import { isNotchOnOutline, snapNotch } from '@/lib/piece/notch';
-import type { PathPoint, Point } from '@/types/geometry';
+import { isNotchOnOutline, MAX_NOTCH_GAP_MM, snapNotch } from '@/lib/piece/notch';
+import type { Bounds, PathPoint, Point } from '@/types/geometry';
 import type { Mark, PieceShape } from '@/types/piece';
 
 /** A stretch of outline that moves by less than this is unchanged. */
@@ -35,6 +36,14 @@ function getReplacementStretch(change: OutlineChange, segmentIndex: number): Poi
   ).flatMap(flattenSegment);
 }
 
+/** Returns bounds around the four segments whose shape depends on the point at `pointIndex`. */
+function getAffectedBounds({ previous, pointIndex }: OutlineChange): Bounds {
+  const vertices = [-2, -1, 0, 1]
+    .map((offset) => (pointIndex + offset + previous.length) % previous.length)
+    .flatMap((index) => flattenSegment(getPathSegment(previous, true, index)));
+  return expandBounds(getBounds(vertices), MAX_NOTCH_GAP_MM);
+}
+
 function followOutline(mark: Mark, change: OutlineChange): Mark {
   const { previous, next } = change;
   if (!isNotchOnOutline(mark, previous)) return mark;
@@ -56,6 +65,10 @@ export function spliceOutline<Shape extends PieceShape>(
   const next = previous.slice();
   next.splice(pointIndex, deleteCount, ...inserted);
   if (previous.length < MIN_OUTLINE_POINT_COUNT) return { ...shape, outline: next };
-  const marks = shape.marks.map((mark) => followOutline(mark, { previous, next, pointIndex }));
+  const change = { previous, next, pointIndex };
+  const affectedBounds = getAffectedBounds(change);
+  const marks = shape.marks.map((mark) =>
+    doBoundsOverlap(affectedBounds, getBounds([mark])) ? followOutline(mark, change) : mark,
+  );
   return { ...shape, outline: next, marks };
 }
