@@ -1,33 +1,61 @@
 import { getArcLengths } from '@/lib/geometry/arc-length';
 import { type CornerOptions, findCorners } from '@/lib/geometry/find-corners';
-import { fitPath } from '@/lib/geometry/fit-path';
-import { fitLine, intersectLines } from '@/lib/geometry/line';
-import { flattenPath, toPathPoint } from '@/lib/geometry/path';
+import { fitCurve } from '@/lib/geometry/fit-curve';
+import { fitLine, getLinePoint, getPositionAlong, intersectLines } from '@/lib/geometry/line';
+import { toPathPoint } from '@/lib/geometry/path';
 import { getDistance } from '@/lib/geometry/point';
 import type { PathPoint, Point } from '@/types/geometry';
 
-/** Over this window, a millimetre of hand tremor turns a stroke by less than this angle. */
-const CORNER_OPTIONS: CornerOptions = { windowMm: 15, minTurnDeg: 25 };
+import { isStraightStroke } from './straight-stroke';
 
-/** The samples on each side of a corner that give the direction of its edges. */
-const CORNER_ARM_SAMPLE_COUNT = 4;
+/** Over each window, a millimetre of hand tremor turns a stroke by less than its angle. */
+const SHARP_CORNER_OPTIONS: CornerOptions = { windowMm: 8, minTurnDeg: 45 };
+const SHALLOW_CORNER_OPTIONS: CornerOptions = { windowMm: 15, minTurnDeg: 25 };
 
-/** The true corner is within one sample spacing of the sample nearest to it. */
-const MAX_CORNER_SHIFT_MM = 5;
+/** Corners of the two kinds that are this close in sample index are one corner. */
+const MAX_SAME_CORNER_INDEX_GAP = 2;
+
+/** The samples beside a corner that give the direction of a curved edge. */
+const CORNER_ARM_SAMPLE_COUNT = 3;
+
+/** At the tip of a dart, the nearest sample can be more than one sample spacing from the corner. */
+const MAX_CORNER_SHIFT_MM = 8;
 
 /** With this half-width the filter moves an arc of 20 mm radius by about 0.1 mm. */
 const SMOOTHING_RADIUS_MM = 24;
 
-const FIT_TOLERANCE_MM = 0.4;
+const FIT_TOLERANCE_MM = 0.3;
+
+/** The samples between two corners. */
+interface StrokeEdge {
+  samples: readonly Point[];
+  isStraight: boolean;
+}
+
+/** The short window separates the corners of a narrow strap, which the long one merges. */
+function findStrokeCorners(samples: readonly Point[]): number[] {
+  const sharpIndices = findCorners(samples, false, SHARP_CORNER_OPTIONS);
+  const shallowIndices = findCorners(samples, false, SHALLOW_CORNER_OPTIONS).filter((index) =>
+    sharpIndices.every((sharpIndex) => Math.abs(sharpIndex - index) > MAX_SAME_CORNER_INDEX_GAP),
+  );
+  return [...sharpIndices, ...shallowIndices].sort((first, second) => first - second);
+}
 
 /** Sampling cuts across a corner, so this extends its two edges to where they meet. */
-function locateCorner(before: readonly Point[], sample: Point, after: readonly Point[]): Point {
-  if (before.length < 2 || after.length < 2) return sample;
+function locateCorner(before: StrokeEdge, sample: Point, after: StrokeEdge): Point {
+  if (before.samples.length < 2 || after.samples.length < 2) return sample;
   const corner = intersectLines(
-    fitLine(before.slice(-CORNER_ARM_SAMPLE_COUNT)),
-    fitLine(after.slice(0, CORNER_ARM_SAMPLE_COUNT)),
+    fitLine(before.isStraight ? before.samples : before.samples.slice(-CORNER_ARM_SAMPLE_COUNT)),
+    fitLine(after.isStraight ? after.samples : after.samples.slice(0, CORNER_ARM_SAMPLE_COUNT)),
   );
   return corner && getDistance(corner, sample) <= MAX_CORNER_SHIFT_MM ? corner : sample;
+}
+
+/** Keeps the tremor of the first or last sample from tilting a whole straight edge. */
+function locateEnd(edge: StrokeEdge, sample: Point): Point {
+  if (!edge.isStraight) return sample;
+  const line = fitLine(edge.samples);
+  return getLinePoint(line, getPositionAlong(line, sample));
 }
 
 /** A quadratic Savitzky-Golay filter. Unlike an average, it does not pull a curve inwards. */
@@ -42,8 +70,8 @@ function filterSample(samples: readonly Point[], index: number, radius: number):
   return filtered;
 }
 
-/** Fits a path to the samples from one corner to the next, both of which stay where they are. */
-function fitEdge(samples: readonly Point[]): PathPoint[] {
+/** Returns the curve points between the first and last of `samples`, which are corners. */
+function fitCurvePoints(samples: readonly Point[]): PathPoint[] {
   const arcLengths = getArcLengths(samples, false);
   const fitsWindow = (index: number, radius: number): boolean =>
     radius <= Math.min(index, samples.length - 1 - index) &&
@@ -52,25 +80,31 @@ function fitEdge(samples: readonly Point[]): PathPoint[] {
   const filtered = samples.map((_, index) => {
     let radius = 0;
     while (fitsWindow(index, radius + 1)) radius++;
-    return toPathPoint(filterSample(samples, index, radius), true);
+    return filterSample(samples, index, radius);
   });
-  return fitPath(flattenPath(filtered, false), false, { toleranceMm: FIT_TOLERANCE_MM });
+  return fitCurve(filtered, false, FIT_TOLERANCE_MM)
+    .slice(1, -1)
+    .map((index) => toPathPoint(filtered[index], true));
 }
 
 /** Turns the samples of a held stroke into a few curve points, with corners at its sharp turns. */
 export function smoothStroke(samples: readonly Point[]): PathPoint[] {
   if (samples.length < 3) return samples.map((sample) => toPathPoint(sample, false));
-  const cornerIndices = [0, ...findCorners(samples, false, CORNER_OPTIONS), samples.length - 1];
-  const edges = cornerIndices
-    .slice(1)
-    .map((endIndex, index) => samples.slice(cornerIndices[index] + 1, endIndex));
-  const corners = cornerIndices.map((sampleIndex, index) =>
-    locateCorner(edges[index - 1] ?? [], samples[sampleIndex], edges[index] ?? []),
-  );
-  return [
-    toPathPoint(samples[0], false),
-    ...edges.flatMap((edge, index) =>
-      fitEdge([corners[index], ...edge, corners[index + 1]]).slice(1),
-    ),
-  ];
+  const cornerIndices = [0, ...findStrokeCorners(samples), samples.length - 1];
+  const edges = cornerIndices.slice(1).map((endIndex, index): StrokeEdge => {
+    const edgeSamples = samples.slice(cornerIndices[index] + 1, endIndex);
+    return { samples: edgeSamples, isStraight: isStraightStroke(edgeSamples) };
+  });
+  const corners = cornerIndices.map((sampleIndex, index) => {
+    const sample = samples[sampleIndex];
+    if (index === 0) return locateEnd(edges[index], sample);
+    if (index === edges.length) return locateEnd(edges[index - 1], sample);
+    return locateCorner(edges[index - 1], sample, edges[index]);
+  });
+  return corners.flatMap((corner, index) => {
+    const edge = edges.at(index);
+    const curvePoints =
+      edge && !edge.isStraight ? fitCurvePoints([corner, ...edge.samples, corners[index + 1]]) : [];
+    return [toPathPoint(corner, false), ...curvePoints];
+  });
 }

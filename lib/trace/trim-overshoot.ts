@@ -6,7 +6,7 @@ import { findMinimum } from '@/lib/geometry/scalar';
 import { intersectSegments } from '@/lib/geometry/self-intersection';
 import type { PathPoint, Point } from '@/types/geometry';
 
-import { SNAP_RADIUS_MM } from './trace';
+import { MIN_POINT_SPACING_MM, SNAP_RADIUS_MM } from './trace';
 
 const MAX_OVERSHOOT_MM = 20;
 
@@ -47,10 +47,9 @@ function trimReturn(points: readonly PathPoint[]): readonly PathPoint[] {
     projectOntoPolyline(points[0], [start, end], false).distance;
   const nearest = findMinimum(getTrailingChords(points), getGap);
   if (!nearest || getGap(nearest) > SNAP_RADIUS_MM) return points;
-  let pointCount = points.length - 1 - nearest.segmentIndex;
-  const isAtStart = (point: Point): boolean => getDistance(point, points[0]) <= SNAP_RADIUS_MM;
-  while (pointCount > MIN_OUTLINE_POINT_COUNT && isAtStart(points[pointCount - 1])) pointCount--;
-  return points.slice(0, pointCount);
+  const kept = points.slice(0, -1 - nearest.segmentIndex);
+  const endsOnStart = getDistance(kept[0], kept[kept.length - 1]) < MIN_POINT_SPACING_MM;
+  return endsOnStart && kept.length > MIN_OUTLINE_POINT_COUNT ? kept.slice(0, -1) : kept;
 }
 
 /** Cuts both ends of the path back to where they cross each other. */
@@ -70,6 +69,5 @@ function trimCrossedEnds(points: readonly PathPoint[]): readonly PathPoint[] {
 
 /** Returns the points with which an open path closes cleanly. Other crossings are kept. */
 export function trimOvershoot(points: readonly PathPoint[]): readonly PathPoint[] {
-  const trimmed = trimReturn(points);
-  return trimmed === points ? trimCrossedEnds(points) : trimmed;
+  return trimCrossedEnds(trimReturn(points));
 }
