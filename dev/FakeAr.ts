@@ -1,8 +1,8 @@
-
 import { createEmitter } from '@/lib/emitter';
 import { applyAffine, createScaling } from '@/lib/geometry/affine';
 import { composeHomographies, invertHomography, toHomography } from '@/lib/geometry/homography';
 import { getDistance } from '@/lib/geometry/point';
+import { createTaskQueue } from '@/lib/task-queue';
 import type {
   ArFrame,
   ArSession,
@@ -15,6 +15,7 @@ import { type ComponentType, createElement, type ReactElement, useEffect } from 
 import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
+import { addHandTremor } from './camera/hand-motion';
 import { type CameraPlacement, getTableToImage } from './camera/pinhole';
 import { createBlankJpeg } from './fakes/blank-jpeg';
 
@@ -29,6 +30,7 @@ export interface FakeArState {
   trackingState: TrackingState;
   /** AR's plane millimetres per true table millimetre. */
   planeScale: number;
+  tremorMm: number;
   placement: CameraPlacement;
   viewSize: Size;
   phase: 'stopped' | 'starting' | 'searching' | 'locked';
@@ -51,6 +53,7 @@ export interface FakeAr extends ArSession {
   setTrackingState: (trackingState: TrackingState) => void;
   /** With 0.01, AR reports every length 1% too long. */
   setScaleError: (scaleError: number) => void;
+  setTremorMm: (tremorMm: number) => void;
   moveCamera: (placement: Partial<CameraPlacement>) => void;
   /** Puts the reticle on `tablePoint`, which is also its plane point without a scale error. */
   aimAt: (tablePoint: Point) => void;
@@ -72,6 +75,7 @@ const INITIAL_STATE: FakeArState = {
   doesStillFail: false,
   trackingState: 'normal',
   planeScale: 1,
+  tremorMm: 0,
   placement: { target: { x: 0, y: 0 }, distanceMm: 700, tiltDeg: 0, rollDeg: 0 },
   viewSize: { width: 390, height: 844 },
   phase: 'stopped',
@@ -93,6 +97,10 @@ function getCameraPose(state: FakeArState): CameraPose | null {
   };
 }
 
+function addTremor(state: FakeArState): FakeArState {
+  return { ...state, placement: addHandTremor(state.placement, state.tremorMm, Date.now()) };
+}
+
 function getReportedTrackingState({ phase, trackingState }: FakeArState): TrackingState | null {
   return phase === 'searching' || phase === 'locked' ? trackingState : null;
 }
@@ -110,6 +118,7 @@ export function createFakeAr(source = BLANK_SOURCE): FakeAr {
   const planes = createEmitter<LockedPlane>();
   const trackingStates = createEmitter<TrackingState>();
   const poses = createEmitter<CameraPose>();
+  const runTask = createTaskQueue();
   let phaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleNextPhase(state: FakeArState, previous: FakeArState): void {
@@ -150,7 +159,7 @@ export function createFakeAr(source = BLANK_SOURCE): FakeAr {
   }
 
   async function captureFrame(): Promise<ArFrame> {
-    const state = getState();
+    const state = addTremor(getState());
     if (!getCameraPose(state)) {
       throw new Error(`No pose in phase "${state.phase}", tracking "${state.trackingState}"`);
     }
@@ -161,7 +170,7 @@ export function createFakeAr(source = BLANK_SOURCE): FakeAr {
     return {
       imageBytes: await source.renderFrame(state.placement, sizePx),
       frameToPlane: invertHomography(getPlaneToImage(state, sizePx)),
-      motionMm: getDistance(state.placement.target, getState().placement.target),
+      motionMm: getDistance(state.placement.target, addTremor(getState()).placement.target),
     };
   }
 
@@ -189,8 +198,8 @@ export function createFakeAr(source = BLANK_SOURCE): FakeAr {
       if (pose) listener(pose);
       return poses.subscribe(listener);
     },
-    hitTest: () => getCameraPose(getState())?.reticlePoint ?? null,
-    captureFrame,
+    hitTest: () => getCameraPose(addTremor(getState()))?.reticlePoint ?? null,
+    captureFrame: () => runTask(captureFrame),
     captureStill,
     setSupported: (isSupported) => setState({ isSupported }),
     setDepthSensor: (hasDepthSensor) => setState({ hasDepthSensor }),
@@ -199,6 +208,7 @@ export function createFakeAr(source = BLANK_SOURCE): FakeAr {
     setStillFails: (doesStillFail) => setState({ doesStillFail }),
     setTrackingState: (trackingState) => setState({ trackingState }),
     setScaleError: (scaleError) => setState({ planeScale: 1 + scaleError }),
+    setTremorMm: (tremorMm) => setState({ tremorMm }),
     moveCamera,
     aimAt: (target) => moveCamera({ target }),
     getState,

@@ -1,4 +1,3 @@
-
 import { waitMs } from '@/lib/async';
 import { BillingError, type BillingService } from '@/services/billing-service';
 import type { Entitlement } from '@/types/entitlement';

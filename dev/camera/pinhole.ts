@@ -17,10 +17,14 @@ export interface CameraPlacement {
   rollDeg: number;
 }
 
+export function getFocalLength({ width, height }: Size): number {
+  return RELATIVE_FOCAL_LENGTH * Math.max(width, height);
+}
+
 /** Returns the pinhole projection of the table. Its weight is the depth in millimetres. */
 export function getTableToImage(placement: CameraPlacement, imageSize: Size): Homography {
   const { target, distanceMm, tiltDeg, rollDeg } = placement;
-  const focalLength = RELATIVE_FOCAL_LENGTH * Math.max(imageSize.width, imageSize.height);
+  const focalLength = getFocalLength(imageSize);
   const tiltRad = toRadians(tiltDeg);
   return composeHomographies(
     toHomography(composeAffine(createTranslation(-target.x, -target.y), createRotation(rollDeg))),

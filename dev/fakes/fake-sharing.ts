@@ -1,6 +1,6 @@
 import type { SharedFile, Sharing } from '@/services/sharing';
 
-import type { MemoryFileStore } from '../storage/memory-file-store';
+import type { MemoryFileStore } from '@/dev/storage/memory-file-store';
 
 export interface FakeSharing extends Sharing {
   /** Each shared file, with the content that the receiving app read. */
