@@ -1,6 +1,6 @@
 /**
- * Greatest total size of the JPEG files in one export. Images are written one at a time, and this
- * many stay under 400 MB of memory as base64 even if the garbage collector frees none of them.
+ * Greatest total size of the JPEG files in one export. Images are written one at a time, so the
+ * limit bounds only what the garbage collector has yet to free, and the file that is shared.
  */
 export const MAX_EXPORT_IMAGE_BYTES = 200_000_000;
 

@@ -2,8 +2,8 @@ import { MIN_LINE_POINT_COUNT } from '@/constants/limits';
 import { applyAffine } from '@/lib/geometry/affine';
 import { normalizeDegrees } from '@/lib/geometry/angle';
 import { expandBounds, getBounds, getBoundsCorners, mergeBounds } from '@/lib/geometry/bounds';
-import { flattenPath } from '@/lib/geometry/path';
 import { memoizeByIdentity } from '@/lib/memoize';
+import { flattenLine } from '@/lib/piece/flatten-line';
 import { flattenOutline } from '@/lib/piece/measure';
 import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
 import { DRILL_RADIUS_MM, getGrainlineArrowheads, getNotchSegment } from '@/lib/piece/symbols';
@@ -53,8 +53,8 @@ export interface Scene {
   bounds: Bounds;
 }
 
-function createStroke(kind: Stroke['kind'], points: readonly PathPoint[], closed = false): Stroke {
-  return { kind, points, closed, vertices: flattenPath(points, closed) };
+function createStraightStroke(kind: Stroke['kind'], points: readonly Point[]): Stroke {
+  return { kind, points, closed: false, vertices: points };
 }
 
 function createSymbolStrokes(lines: readonly Line[], notches: readonly Mark[]): Stroke[] {
@@ -62,8 +62,8 @@ function createSymbolStrokes(lines: readonly Line[], notches: readonly Mark[]): 
     .filter(({ kind }) => kind === 'grainline')
     .flatMap(({ points }) => getGrainlineArrowheads(points));
   return [
-    ...arrowheads.map((points) => createStroke('grainline', points)),
-    ...notches.map((notch) => createStroke('notch', getNotchSegment(notch))),
+    ...arrowheads.map((points) => createStraightStroke('grainline', points)),
+    ...notches.map((notch) => createStraightStroke('notch', getNotchSegment(notch))),
   ];
 }
 
@@ -98,8 +98,11 @@ export const createScenePiece = memoizeByIdentity((piece: ExportPiece): ScenePie
   const vertices = transformPath(flattenOutline(piece.outline), pieceToWorld);
   const outline: Stroke = { kind: 'outline', points: world.outline, closed: true, vertices };
   const lines = world.lines
-    .filter(({ points }) => points.length >= MIN_LINE_POINT_COUNT)
-    .map(({ kind, points, closed }) => createStroke(kind, points, closed));
+    .map((line, index) => ({
+      ...line,
+      vertices: transformPath(flattenLine(piece.lines[index]), pieceToWorld),
+    }))
+    .filter(({ points }) => points.length >= MIN_LINE_POINT_COUNT);
   const notches = world.marks.filter(({ kind }) => kind === 'notch');
   const drillHoles = world.marks.filter(({ kind }) => kind === 'drill');
   const name = placeText(layOutName(piece.name, piece), piece);

@@ -3,21 +3,24 @@ import simplify from 'simplify-js';
 
 import { composeAffine, createRotation, createTranslation } from '@/lib/geometry/affine';
 import { normalizeDegrees } from '@/lib/geometry/angle';
-import { flattenPath } from '@/lib/geometry/path';
-import { getDirectionDeg, offsetPoint } from '@/lib/geometry/point';
+import { getDirectionDeg, getDistance, offsetPoint } from '@/lib/geometry/point';
 import { getArea } from '@/lib/geometry/polygon';
-import { getPolylineLength, projectOntoPolyline, type Projection } from '@/lib/geometry/polyline';
+import { getPolylineLength, projectOntoPolyline } from '@/lib/geometry/polyline';
 import { clamp } from '@/lib/geometry/scalar';
 import { memoizeByIdentity } from '@/lib/memoize';
-import type { Point } from '@/types/geometry';
-import type { Line, Mark, PieceShape } from '@/types/piece';
+import type { PathPoint, Point } from '@/types/geometry';
+import type { Mark, PieceShape } from '@/types/piece';
 
+import { flattenLine } from './flatten-line';
 import { flattenOutline } from './measure';
 import { estimateTextWidthEm, LABEL_FONT_SIZE_MM } from './text-metrics';
 import { transformPath } from './transform';
 
 /** The search cost is proportional to the vertex count, and a name needs no finer geometry. */
 const SIMPLIFICATION_TOLERANCE_MM = 1;
+
+/** The longest chord that replaces a curve, as a fraction of the square root of the area. */
+const RELATIVE_CHORD_LENGTH = 0.1;
 
 /** The search precision, as a fraction of area over perimeter (half the width of a strip). */
 const RELATIVE_PRECISION = 0.1;
@@ -46,12 +49,21 @@ export interface NamePosition extends Point {
 type Geometry = Pick<PieceShape, 'outline' | 'lines' | 'marks'>;
 type Polyline = readonly Point[];
 
-function simplifyVertices(vertices: Polyline, closed: boolean): Polyline {
-  return simplify(vertices.concat(closed ? vertices[0] : []), SIMPLIFICATION_TOLERANCE_MM);
-}
-
-function getLineObstacle({ points, closed }: Line): Polyline {
-  return simplifyVertices(flattenPath(points, closed), closed);
+/** Thins out dense curve points first, which costs far less per vertex than Douglas-Peucker. */
+function simplifyVertices(
+  vertices: readonly PathPoint[],
+  closed: boolean,
+  maxChordMm: number,
+): Polyline {
+  const path = vertices.concat(closed ? vertices[0] : []);
+  const kept = [path[0]];
+  for (let index = 1; index < path.length; index++) {
+    const isInnerCurvePoint = path[index].isCurve && index + 1 < path.length;
+    if (isInnerCurvePoint && getDistance(kept[kept.length - 1], path[index + 1]) < maxChordMm)
+      continue;
+    kept.push(path[index]);
+  }
+  return simplify(kept, SIMPLIFICATION_TOLERANCE_MM);
 }
 
 function getMarkObstacle(mark: Mark): Polyline {
@@ -71,10 +83,8 @@ function findPole(boundary: Polyline, obstacles: readonly Polyline[]): Point {
   return { x, y };
 }
 
-function projectOntoNearest(point: Point, obstacles: readonly Polyline[]): Projection {
-  return obstacles
-    .map((obstacle) => projectOntoPolyline(point, obstacle, false))
-    .reduce((nearest, next) => (next.distance < nearest.distance ? next : nearest));
+function getClearanceMm(point: Point, obstacles: readonly Polyline[]): number {
+  return Math.min(...obstacles.map((line) => projectOntoPolyline(point, line, false).distance));
 }
 
 /** Returns how far a band through `origin` along `angleDeg` extends before it meets an obstacle. */
@@ -114,29 +124,44 @@ function toReadableAngle(angleDeg: number): number {
   return normalizeDegrees(MIN_BASELINE_ANGLE_DEG + excessDeg);
 }
 
+/**
+ * Between parallel edges every point of the midline is a pole. Returns the longest such line through
+ * `pole` that runs along or across the nearest edge of the boundary, which is `obstacles[0]`.
+ */
+function findMidline(
+  pole: Point,
+  obstacles: readonly Polyline[],
+): { center: Point; directionDeg: number } {
+  const clearanceMm = getClearanceMm(pole, obstacles) * CENTERING_CLEARANCE_RATIO;
+  const normalDeg = getDirectionDeg(pole, projectOntoPolyline(pole, obstacles[0], false).point);
+  const [along, across] = [normalDeg + 90, normalDeg].map(toReadableAngle).map((directionDeg) => {
+    const { backwardMm, forwardMm } = measureFreeBand(obstacles, pole, directionDeg, clearanceMm);
+    const center = offsetPoint(pole, directionDeg, (forwardMm - backwardMm) / 2);
+    return { center, directionDeg, lengthMm: backwardMm + forwardMm };
+  });
+  return along.lengthMm >= across.lengthMm ? along : across;
+}
+
 function computeNamePosition({ outline, lines, marks }: Geometry): NamePosition {
-  const boundary = simplifyVertices(flattenOutline(outline), true);
+  const polygon = flattenOutline(outline);
+  const maxChordMm = Math.sqrt(getArea(polygon)) * RELATIVE_CHORD_LENGTH;
+  const boundary = simplifyVertices(polygon, true, maxChordMm);
   const innerObstacles = [
-    ...lines.filter(({ points }) => points.length > 1).map(getLineObstacle),
+    ...lines
+      .filter(({ points }) => points.length > 1)
+      .map((line) => simplifyVertices(flattenLine(line), line.closed, maxChordMm)),
     ...marks.filter(({ kind }) => kind !== 'notch').map(getMarkObstacle),
   ];
   const obstacles = [boundary, ...innerObstacles];
 
-  // Between parallel edges every point of the midline is a pole, so take the middle of that line.
-  const pole = findPole(boundary, innerObstacles);
-  const nearest = projectOntoNearest(pole, obstacles);
-  const tangentDeg = toReadableAngle(getDirectionDeg(pole, nearest.point) + 90);
-  const clearanceMm = nearest.distance * CENTERING_CLEARANCE_RATIO;
-  const midline = measureFreeBand(obstacles, pole, tangentDeg, clearanceMm);
-  const center = offsetPoint(pole, tangentDeg, (midline.forwardMm - midline.backwardMm) / 2);
-
-  const radiusMm = projectOntoNearest(center, obstacles).distance;
-  const [horizontal, tangential] = [0, tangentDeg].map((angleDeg) => {
+  const { center, directionDeg } = findMidline(findPole(boundary, innerObstacles), obstacles);
+  const radiusMm = getClearanceMm(center, obstacles);
+  const [horizontal, lengthwise] = [0, directionDeg].map((angleDeg) => {
     const { backwardMm, forwardMm } = measureFreeBand(obstacles, center, angleDeg, radiusMm / 2);
     return { ...center, radiusMm, angleDeg, widthMm: 2 * Math.min(backwardMm, forwardMm) };
   });
-  const requiredWidthMm = Math.min(SUFFICIENT_WIDTH_MM, tangential.widthMm / MIN_WIDTH_GAIN);
-  return horizontal.widthMm >= requiredWidthMm ? horizontal : tangential;
+  const requiredWidthMm = Math.min(SUFFICIENT_WIDTH_MM, lengthwise.widthMm / MIN_WIDTH_GAIN);
+  return horizontal.widthMm >= requiredWidthMm ? horizontal : lengthwise;
 }
 
 // Keyed by the three arrays, which keep their identity when a piece is moved or renamed.

@@ -20,7 +20,7 @@ import type { AffineMatrix, Bounds } from '@/types/geometry';
 import type { Scene, ScenePiece } from '../scene';
 import { drawCenteredText, drawText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
-import { fillPath, strokePath, traceCircle, tracePath, traceRectangle } from './operators';
+import { fillPath, strokePath, traceCircle, tracePolygon, traceRectangle } from './operators';
 import {
   ACCENT_COLOR,
   FINE_STROKE,
@@ -71,13 +71,7 @@ function toMapCell(tile: Tile, worldToMap: AffineMatrix): Tile {
 
 function drawSilhouette({ outline }: ScenePiece, worldToMap: AffineMatrix): string {
   const vertices = transformPath(outline.vertices, worldToMap);
-  const path = tracePath(
-    simplify(
-      vertices.map(({ x, y }) => ({ x, y })),
-      SIMPLIFICATION_TOLERANCE_MM,
-    ),
-    true,
-  );
+  const path = tracePolygon(simplify(vertices, SIMPLIFICATION_TOLERANCE_MM));
   return fillPath(path, MANILA_COLOR) + strokePath(path, { ...FINE_STROKE, color: ACCENT_COLOR });
 }
 

@@ -26,8 +26,15 @@ export function tracePath(points: readonly PathPoint[], closed = false): string 
   return `${formatPoint(points[0])} m\n${segments}${closed ? 'h\n' : ''}`;
 }
 
+export function tracePolygon(vertices: readonly Point[]): string {
+  const edges = vertices.map(
+    (vertex, index) => `${formatPoint(vertex)} ${index === 0 ? 'm' : 'l'}\n`,
+  );
+  return `${edges.join('')}h\n`;
+}
+
 export function traceRectangle(bounds: Bounds): string {
-  return tracePath(getBoundsCorners(bounds), true);
+  return tracePolygon(getBoundsCorners(bounds));
 }
 
 export function traceCircle(center: Point, radius: number): string {

@@ -17,6 +17,7 @@ import {
   strokePath,
   traceCircle,
   tracePath,
+  tracePolygon,
   transformContent,
 } from './operators';
 import { addForm, type PdfBuilder, type XObject } from './pdf-builder';
@@ -36,6 +37,12 @@ const STROKE_LAYERS: Record<StrokeKind, Layer> = {
 /** A form in world coordinates. */
 export interface PieceForm extends XObject {
   bounds: Bounds;
+}
+
+/** Each list is in drawing order. */
+export interface PieceForms {
+  images: PieceForm[];
+  linework: PieceForm[];
 }
 
 function drawPieceText(
@@ -80,7 +87,7 @@ export function addImageForm(
   // A PDF image fills the unit square, with its first row at y = 1.
   const unitSquareToWorld = composeAffine([widthPx, 0, 0, -heightPx, 0, heightPx], imageToWorld);
   const content = clipContent(
-    tracePath(outline.points, true),
+    tracePolygon(outline.vertices),
     transformContent(unitSquareToWorld, drawXObjects([jpeg])),
   );
   return { ...addForm(builder, bounds, assignLayer('images', content), [jpeg]), bounds };

@@ -5,7 +5,7 @@ import type { Bounds, Size } from '@/types/geometry';
 import { MAX_PDF_LAYOUT_SIDE_MM, MAX_PDF_PAGE_COUNT } from '../limits';
 import type { PageSize } from '../options';
 import type { Scene } from '../scene';
-import { createTileGrid, findBestTileGrid, type TileGrid } from './tile-grid';
+import { createCenteredTileGrid, findBestTileGrid, type TileGrid } from './tile-grid';
 
 export const PAGE_MARGIN_MM = 10;
 
@@ -72,15 +72,14 @@ function createPaperGrid(scene: Scene, paper: Size): TileGrid {
 
 /** Returns one cell around the drawing, or the fewest equal cells that each fit on a page. */
 function createSheetGrid(scene: Scene): TileGrid {
-  const bounds = expandBounds(scene.bounds, SHEET_PADDING_MM);
-  const { width, height } = getBoundsSize(bounds);
+  const { width, height } = getBoundsSize(expandBounds(scene.bounds, SHEET_PADDING_MM));
   const maxWidth = MAX_PAGE_SIDE_MM - TOTAL_BORDER_MM;
   const maxHeight = maxWidth - SHEET_HEADER_SIZE_MM.height;
   const cellSize = {
     width: Math.max(SHEET_HEADER_SIZE_MM.width, width / Math.ceil(width / maxWidth)),
     height: height / Math.ceil(height / maxHeight),
   };
-  return createTileGrid(scene, { x: bounds.minX, y: bounds.minY }, cellSize);
+  return createCenteredTileGrid(scene, cellSize);
 }
 
 function createTiles(grid: TileGrid): Tile[] {

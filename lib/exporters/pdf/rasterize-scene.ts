@@ -1,12 +1,25 @@
+import { getBoundsCenter, getBoundsSize } from '@/lib/geometry/bounds';
+import { clamp } from '@/lib/geometry/scalar';
 import type { Point, Size } from '@/types/geometry';
 
 import type { Scene } from '../scene';
+
+/** A drawing that exceeds a whole number of cells by less than this gets no further page. */
+const FIT_TOLERANCE_MM = 0.1;
 
 /** Consecutive occupied cells of one grid row. Both ends are included. */
 export interface CellRun {
   row: number;
   firstColumn: number;
   lastColumn: number;
+}
+
+interface Raster {
+  /** The world position of the top left corner of cell (0, 0). */
+  origin: Point;
+  rowCount: number;
+  columnCount: number;
+  runs: CellRun[];
 }
 
 function createRun(row: number, startX: number, endX: number): CellRun {
@@ -65,18 +78,32 @@ function mergeRuns(runs: CellRun[]): CellRun[] {
   return mergedRuns;
 }
 
-/** Returns the cells that the pieces cover, in a grid whose cell (0, 0) starts at `origin`. */
-export function rasterizeScene(scene: Scene, origin: Point, cellSize: Size): CellRun[] {
+/** Returns the cells that the pieces cover, in the smallest grid that is centred on `scene`. */
+export function rasterizeScene(scene: Scene, cellSize: Size): Raster {
+  const size = getBoundsSize(scene.bounds);
+  const center = getBoundsCenter(scene.bounds);
+  const rowCount = Math.ceil((size.height - FIT_TOLERANCE_MM) / cellSize.height);
+  const columnCount = Math.ceil((size.width - FIT_TOLERANCE_MM) / cellSize.width);
+  const origin = {
+    x: center.x - (columnCount * cellSize.width) / 2,
+    y: center.y - (rowCount * cellSize.height) / 2,
+  };
   const toCellUnits = ({ x, y }: Point): Point => ({
     x: (x - origin.x) / cellSize.width,
     y: (y - origin.y) / cellSize.height,
   });
-  const pieceRuns = scene.pieces.flatMap(({ footprint }) =>
-    mergeRuns(
-      footprint.flatMap(({ vertices, closed }) =>
-        rasterizePolyline(vertices.map(toCellUnits), closed),
+  const runs = scene.pieces
+    .flatMap(({ footprint }) =>
+      mergeRuns(
+        footprint.flatMap(({ vertices, closed }) =>
+          rasterizePolyline(vertices.map(toCellUnits), closed),
+        ),
       ),
-    ),
-  );
-  return mergeRuns(pieceRuns);
+    )
+    .map(({ row, firstColumn, lastColumn }) => ({
+      row: clamp(row, 0, rowCount - 1),
+      firstColumn: clamp(firstColumn, 0, columnCount - 1),
+      lastColumn: clamp(lastColumn, 0, columnCount - 1),
+    }));
+  return { origin, rowCount, columnCount, runs: mergeRuns(runs) };
 }

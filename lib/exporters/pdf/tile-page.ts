@@ -7,7 +7,7 @@ import { assignLayer } from './layers';
 import { clipContent, drawXObjects, traceRectangle, transformContent } from './operators';
 import { PROJECTOR_STROKE_WIDTH_FACTOR } from './page-styles';
 import { addForm, addPage, type PdfBuilder, type XObject } from './pdf-builder';
-import type { PieceForm } from './piece-forms';
+import type { PieceForms } from './piece-forms';
 import { HALF_OVERLAP_MM, PAGE_MARGIN_MM, type PagePlan, type Tile } from './plan-pages';
 import { drawTestSquares, TEST_SQUARES_SIZE_MM } from './scale-checks';
 import {
@@ -25,8 +25,7 @@ const SHEET_TITLE_GAP_MM = 10;
 interface TileTemplate {
   job: ExportJob;
   plan: PagePlan;
-  /** In drawing order. */
-  pieceForms: readonly PieceForm[];
+  pieceForms: PieceForms;
   /** The join lines, marks and rulers; none on a single sheet that is not split. */
   frameForms: readonly XObject[];
 }
@@ -35,7 +34,7 @@ export function createTileTemplate(
   builder: PdfBuilder,
   job: ExportJob,
   plan: PagePlan,
-  pieceForms: readonly PieceForm[],
+  pieceForms: PieceForms,
 ): TileTemplate {
   const page = { minX: 0, minY: 0, maxX: plan.pageSizeMm.width, maxY: plan.pageSizeMm.height };
   const frameForms =
@@ -65,24 +64,31 @@ function drawSheetHeader(font: EmbeddedFont, { job, plan }: TileTemplate, tile: 
   );
 }
 
+/** Draws the part of the world-space `forms` that lies in `tile`. */
+function drawInViewport(
+  { viewport }: PagePlan,
+  { bounds }: Tile,
+  forms: readonly XObject[],
+): string {
+  if (forms.length === 0) return '';
+  const worldToPage = createTranslation(viewport.minX - bounds.minX, viewport.minY - bounds.minY);
+  return clipContent(traceRectangle(viewport), transformContent(worldToPage, drawXObjects(forms)));
+}
+
 export function addTilePage(builder: PdfBuilder, template: TileTemplate, tile: Tile): void {
   const { pdf, font } = builder;
   const { plan, pieceForms, frameForms } = template;
-  const { viewport } = plan;
+  const [images, linework] = [pieceForms.images, pieceForms.linework].map((forms) =>
+    forms.filter(({ bounds }) => doBoundsOverlap(bounds, tile.bounds)),
+  );
   const background = plan.hasCover
     ? drawPaperGuides(font, template, tile, pdf.getPageCount() + 1)
     : drawSheetHeader(font, template, tile);
-  const foreground = drawXObjects(frameForms) + drawNeighborLabels(font, plan, tile);
-
-  const visibleForms = pieceForms.filter(({ bounds }) => doBoundsOverlap(bounds, tile.bounds));
-  const worldToPage = createTranslation(
-    viewport.minX - tile.bounds.minX,
-    viewport.minY - tile.bounds.minY,
-  );
-  const pieces = transformContent(worldToPage, drawXObjects(visibleForms));
+  // Linework comes last, so that neither a join line nor another piece's image covers it.
   const content =
     assignLayer('guides', background) +
-    clipContent(traceRectangle(viewport), pieces) +
-    assignLayer('guides', foreground);
-  addPage(builder, plan.pageSizeMm, content, [...visibleForms, ...frameForms]);
+    drawInViewport(plan, tile, images) +
+    assignLayer('guides', drawXObjects(frameForms) + drawNeighborLabels(font, plan, tile)) +
+    drawInViewport(plan, tile, linework);
+  addPage(builder, plan.pageSizeMm, content, [...images, ...linework, ...frameForms]);
 }

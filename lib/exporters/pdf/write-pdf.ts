@@ -15,7 +15,7 @@ import {
   type XObject,
 } from './pdf-builder';
 import { PdfOutput } from './pdf-output';
-import { addImageForm, addLineworkForm, type PieceForm } from './piece-forms';
+import { addImageForm, addLineworkForm, type PieceForms } from './piece-forms';
 import { PAPERS, planPages, type PagePlan } from './plan-pages';
 import { addTilePage, createTileTemplate } from './tile-page';
 
@@ -29,19 +29,18 @@ interface PendingImage {
   jpeg: XObject;
 }
 
-/** Returns the images before all linework, so that an overlapping image hides no line. */
 async function addPieceForms(
   builder: PdfBuilder,
   { scene, options, runStage }: ExportJob,
   images: readonly PendingImage[],
-): Promise<PieceForm[]> {
+): Promise<PieceForms> {
   const strokeWidthFactor = options.pageSize === 'single_sheet' ? PROJECTOR_STROKE_WIDTH_FACTOR : 1;
-  const forms: PieceForm[] = [];
+  const forms: PieceForms = { images: [], linework: [] };
   await runStage(images, STAGE_ENDS.imageForms, ({ piece, image, jpeg }) => {
-    forms.push(addImageForm(builder, piece, image, jpeg));
+    forms.images.push(addImageForm(builder, piece, image, jpeg));
   });
   await runStage(scene.pieces, STAGE_ENDS.lineworkForms, (piece) => {
-    forms.push(addLineworkForm(builder, piece, strokeWidthFactor));
+    forms.linework.push(addLineworkForm(builder, piece, strokeWidthFactor));
   });
   return forms;
 }
@@ -50,7 +49,7 @@ async function addPages(
   builder: PdfBuilder,
   job: ExportJob,
   plan: PagePlan,
-  pieceForms: readonly PieceForm[],
+  pieceForms: PieceForms,
 ): Promise<void> {
   const { pageSize } = job.options;
   if (pageSize !== 'single_sheet') {
