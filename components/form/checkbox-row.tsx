@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BouncyCheckbox from 'react-native-bouncy-checkbox';
+
+import { Icon } from '@/components/ui/icon';
+import { useTheme } from '@/context/theme-context';
+
+import { Row, type RowProps } from './row';
+
+interface CheckboxRowProps extends Omit<RowProps, 'children'> {
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  disabled?: boolean;
+}
+
+export function CheckboxRow({
+  isChecked,
+  onChange,
+  disabled,
+  ...rowProps
+}: CheckboxRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <BouncyCheckbox
+      role="checkbox"
+      aria-label={rowProps.label}
+      aria-checked={isChecked}
+      isChecked={isChecked}
+      useBuiltInState={false}
+      onPress={() => onChange(!isChecked)}
+      disabled={disabled}
+      size={24}
+      fillColor={disabled ? colors.border : colors.text}
+      iconComponent={isChecked && <Icon name="check-bold" size={15} color="onPrimary" />}
+      innerIconStyle={styles.circle}
+      style={styles.checkbox}
+      textComponent={
+        <View style={styles.label}>
+          <Row {...rowProps} color={disabled ? 'textSecondary' : 'text'} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { flexDirection: 'row-reverse' },
+  circle: { borderWidth: 1.5 },
+  label: { flex: 1 },
+});

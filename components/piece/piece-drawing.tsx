@@ -1,0 +1,105 @@
+import { memo, type ReactNode, useId } from 'react';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
+
+import { CanvasImage } from '@/components/canvas/canvas-image';
+import { Stroke } from '@/components/canvas/stroke';
+import { formatSvgTransform } from '@/components/canvas/svg-transform';
+import { FIXED_COLORS } from '@/constants/theme';
+import { useServices } from '@/context/services-context';
+import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
+import type { PieceImage, PieceShape } from '@/types/piece';
+
+import { getLineData, getMarkData, getOutlineData } from './piece-strokes';
+import { PieceName, PieceText } from './piece-text';
+
+interface ClippedPreviewProps {
+  image: PieceImage;
+  outlineData: string;
+}
+
+function ClippedPreview({ image, outlineData }: ClippedPreviewProps): ReactNode {
+  const { documentFiles } = useServices();
+  const clipId = useId();
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d={outlineData} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>
+        <CanvasImage
+          uri={documentFiles.getUri(image.previewPath)}
+          widthPx={image.widthPx}
+          heightPx={image.heightPx}
+          imageToContent={image.imageToPiece}
+        />
+      </G>
+    </>
+  );
+}
+
+interface PieceLinesProps {
+  shape: PieceShape;
+  /** View points per millimetre. Line widths are the same at every scale. */
+  scale: number;
+  name?: string;
+  isOverPhoto?: boolean;
+}
+
+/** The outline, lines, marks and text of a piece, as SVG elements in its local frame. */
+export function PieceLines({ shape, scale, name, isOverPhoto }: PieceLinesProps): ReactNode {
+  const { ink, seam, markLine, white } = FIXED_COLORS;
+  const lineData = getLineData(shape.lines);
+  const commonProps = { scale, haloColor: isOverPhoto ? white : undefined };
+  return (
+    <>
+      <Stroke {...commonProps} pathData={lineData.seam} color={seam} width={1} isDashed />
+      <Stroke {...commonProps} pathData={lineData.mark_line} color={markLine} width={1} />
+      <Stroke {...commonProps} pathData={lineData.grainline} color={ink} width={1} />
+      <Stroke {...commonProps} pathData={getOutlineData(shape.outline)} color={ink} width={1.4} />
+      <Stroke {...commonProps} pathData={getMarkData(shape.marks)} color={ink} width={1.4} />
+      {shape.marks.map(
+        (mark) =>
+          mark.text !== null && (
+            <PieceText key={mark.id} {...commonProps} text={mark.text} position={mark} />
+          ),
+      )}
+      {name !== undefined && <PieceName {...commonProps} text={name} shape={shape} />}
+    </>
+  );
+}
+
+interface PieceDrawingProps extends Omit<PieceLinesProps, 'isOverPhoto'> {
+  showImage?: boolean;
+  isSelected?: boolean;
+}
+
+/** A piece as manila card or as its photo, in its local frame. */
+export function PieceDrawing({
+  shape,
+  showImage,
+  isSelected,
+  ...linesProps
+}: PieceDrawingProps): ReactNode {
+  const outlineData = getOutlineData(shape.outline);
+  const image = showImage ? shape.image : null;
+  return (
+    <>
+      <Path d={outlineData} fill={isSelected ? FIXED_COLORS.pieceSelected : FIXED_COLORS.piece} />
+      {image && <ClippedPreview image={image} outlineData={outlineData} />}
+      <PieceLines shape={shape} isOverPhoto={image !== null} {...linesProps} />
+    </>
+  );
+}
+
+/** A piece in world millimetres. */
+export const PlacedPieceDrawing = memo(function PlacedPieceDrawing(
+  props: PieceDrawingProps & { shape: PlacedShape },
+): ReactNode {
+  return (
+    <G transform={formatSvgTransform(getPieceToWorld(props.shape))}>
+      <PieceDrawing {...props} />
+    </G>
+  );
+});

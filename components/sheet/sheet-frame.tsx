@@ -1,0 +1,112 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING } from '@/constants/theme';
+import { useTheme } from '@/context/theme-context';
+
+const ANIMATION_CONFIG = { duration: 260 };
+
+export interface SheetProps {
+  title: string;
+  /** Called when the sheet has slid away. The caller then unmounts it. */
+  onClose: () => void;
+  /** Stops a swipe or a tap outside from closing the sheet, which would lose input or progress. */
+  isProtected?: boolean;
+  children: ReactNode;
+}
+
+export function useSheetContentPadding(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  return {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: Math.max(insets.bottom, SCREEN_PADDING),
+  };
+}
+
+/**
+ * A bottom sheet that opens when mounted; its child is one of the library's scrollables. It is part
+ * of its screen, so a pushed route covers it and it is still there on return.
+ */
+export function SheetFrame({ title, onClose, isProtected, children }: SheetProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  const closeSheet = useCallback(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+  }, []);
+
+  const renderHeader = useCallback(
+    () => (
+      <View style={styles.header}>
+        <IconButton icon="close" label="Close" background="fill" onPress={closeSheet} />
+        <AppText
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          style={styles.title}
+          isCentered
+          isCompact
+        >
+          {title}
+        </AppText>
+      </View>
+    ),
+    [title, closeSheet],
+  );
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isProtected ? 'none' : 'close'}
+      />
+    ),
+    [isProtected],
+  );
+
+  return (
+    <Overlay onDismiss={closeSheet}>
+      <BottomSheet
+        ref={sheetRef}
+        // The default, true, merges the sheet's controls into one element for VoiceOver.
+        accessible={false}
+        animationConfigs={ANIMATION_CONFIG}
+        topInset={insets.top + 8}
+        enablePanDownToClose={!isProtected}
+        // Content panning competes with the iOS picker wheel.
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        handleComponent={renderHeader}
+        backdropComponent={renderBackdrop}
+        backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADII.sheet }}
+        onClose={onClose}
+      >
+        {children}
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 13,
+    paddingTop: 13,
+    paddingBottom: 8,
+  },
+  title: { flex: 1, marginRight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
+});

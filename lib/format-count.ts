@@ -1,0 +1,4 @@
+/** Returns "1 piece" or "2 pieces", for a `noun` with a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
