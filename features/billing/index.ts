@@ -1,0 +1,4 @@
+export { PaywallScreen } from './components/paywall-screen';
+export { useEntitlementRefresh } from './hooks/use-billing-request';
+export { useManageSubscription } from './hooks/use-manage-subscription';
+export { useExportAllowance, useIsPremium } from './hooks/use-premium';
