@@ -1,0 +1,2 @@
+export { CaptureGuide, GuideScreen } from './components/capture-guide';
+export { useOpenHelp } from './hooks/use-open-help';
