@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useProjectStore } from '@/context/project-context';
+import { createDraftIdentity } from '@/features/scan';
+import { navigateBack } from '@/hooks/navigation';
+import { tryAction } from '@/hooks/toasts';
+import { useProjectHref } from '@/hooks/use-project-href';
+import { orientUpright } from '@/lib/piece/upright';
+import type { Trace } from '@/lib/trace/trace';
+import { getTraceShape } from '@/lib/trace/trace-shape';
+
+interface TraceDraft {
+  finishTrace: () => void;
+  discardTrace: () => void;
+}
+
+export function isTraceEmpty({ outline, seam, grainline, finishedSeams, marks }: Trace): boolean {
+  return (
+    marks.length === 0 &&
+    [outline, seam, grainline, ...finishedSeams].every(({ points }) => points.length === 0)
+  );
+}
+
+/** Stores the trace as a draft after every tap and stroke, so that it survives a kill. */
+export function useTraceDraft(trace: Trace): TraceDraft {
+  const projectStore = useProjectStore();
+  const projectHref = useProjectHref();
+  const [identity] = useState(() => createDraftIdentity(projectStore.getState()));
+  const { putDraft, discardDraft } = projectStore.getState();
+
+  function storeDraft(): void {
+    if (isTraceEmpty(trace)) {
+      discardDraft(identity.id);
+      return;
+    }
+    const shape = orientUpright(getTraceShape(trace));
+    putDraft({
+      ...identity,
+      ...shape,
+      captureMethod: 'manual',
+      scaleSource: 'ar',
+      gridPitchMm: null,
+      keepImage: false,
+    });
+  }
+
+  const handleTraceChange = useEffectEvent(() => tryAction(storeDraft));
+  useEffect(() => {
+    if (trace.strokeStartIndex === null) handleTraceChange();
+  }, [trace]);
+
+  return {
+    finishTrace: () => {
+      if (tryAction(storeDraft)) router.replace(`${projectHref}/review?pieceId=${identity.id}`);
+    },
+    discardTrace: () => {
+      if (tryAction(() => discardDraft(identity.id))) navigateBack();
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { type Dispatch, type SetStateAction, useRef, useState } from 'react';
+import type { PressableProps } from 'react-native';
+
+import { useServices } from '@/context/services-context';
+import { tryAction } from '@/hooks/toasts';
+import { useHaptics } from '@/hooks/use-haptics';
+import { useSubscription } from '@/hooks/use-subscription';
+import { addTappedPoint } from '@/lib/trace/actions';
+import { getOpenPath } from '@/lib/trace/selectors';
+import { beginStroke, endStroke, extendStroke } from '@/lib/trace/stroke';
+import { EMPTY_TRACE, type Trace } from '@/lib/trace/trace';
+import type { Point } from '@/types/geometry';
+
+const HOLD_DELAY_MS = 350;
+
+export interface TraceSession {
+  trace: Trace;
+  setTrace: Dispatch<SetStateAction<Trace>>;
+  isCurve: boolean;
+  setIsCurve: (isCurve: boolean) => void;
+  /** For the button that drops a point when tapped, and samples continuously while held. */
+  pressHandlers: Omit<PressableProps, 'style' | 'children'>;
+}
+
+/** Turns presses and camera poses into a trace. */
+export function useTrace(): TraceSession {
+  const { ar } = useServices();
+  const playHaptic = useHaptics();
+  const [trace, setTrace] = useState(EMPTY_TRACE);
+  const [isCurve, setIsCurve] = useState(false);
+  const pressInPoint = useRef<Point | null>(null);
+
+  useSubscription(ar.onCameraPose, ({ reticlePoint }) => {
+    if (reticlePoint && trace.strokeStartIndex !== null)
+      setTrace((current) => extendStroke(current, reticlePoint));
+  });
+  // Otherwise the stroke would jump straight to wherever tracking resumes.
+  useSubscription(ar.onTrackingState, () => setTrace((current) => endStroke(current)));
+
+  /** The point from before the finger landed. A screen reader presses without a press-in. */
+  function takePressPoint(): Point | null {
+    const point = pressInPoint.current ?? ar.hitTest();
+    pressInPoint.current = null;
+    return point;
+  }
+
+  function applyPress(update: (point: Point) => Trace): void {
+    const point = takePressPoint();
+    const nextTrace = point ? update(point) : trace;
+    if (nextTrace === trace) return;
+    playHaptic(nextTrace.outline.closed && !trace.outline.closed ? 'success' : 'impact');
+    setTrace(nextTrace);
+  }
+
+  const pressHandlers: TraceSession['pressHandlers'] = {
+    delayLongPress: HOLD_DELAY_MS,
+    onPressIn: () => {
+      pressInPoint.current = ar.hitTest();
+    },
+    onPress: () => tryAction(() => applyPress((point) => addTappedPoint(trace, point, isCurve))),
+    onLongPress:
+      getOpenPath(trace) && (() => applyPress((point) => extendStroke(beginStroke(trace), point))),
+    onPressOut: () => {
+      const releasePoint = ar.hitTest();
+      setTrace((current) => endStroke(current, releasePoint));
+    },
+  };
+
+  return { trace, setTrace, isCurve, setIsCurve, pressHandlers };
+}

@@ -1,0 +1,82 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { CanvasImage } from '@/components/canvas/canvas-image';
+import { ViewportLayer } from '@/components/canvas/canvas-layer';
+import { CanvasSurface } from '@/components/canvas/canvas-surface';
+import { Stroke } from '@/components/canvas/stroke';
+import { useViewport } from '@/components/canvas/use-viewport';
+import { getOutlineData } from '@/components/piece/piece-strokes';
+import { ReferenceOutline } from '@/components/scale/reference-outline';
+import { FIXED_COLORS } from '@/constants/theme';
+import { useImageUri } from '@/hooks/use-image-uri';
+import { expandBounds, getBounds, mergeBounds } from '@/lib/geometry/bounds';
+import { getOutlineBounds } from '@/lib/piece/measure';
+import { getImageBounds } from '@/lib/viewport/image-bounds';
+import type { Bounds, Point } from '@/types/geometry';
+import type { RectifiedImage, Scan } from '@/types/vision';
+
+import type { Candidate } from '../hooks/use-piece-selection';
+
+const VIEW_PADDING = { top: 0, bottom: 0, horizontal: 0 };
+
+/** Enough of the surroundings to show a missed piece beside the found ones. */
+const SURROUNDINGS_MM = 60;
+
+interface ScanCanvasProps {
+  scan: Scan;
+  overview: RectifiedImage;
+  candidates: readonly Candidate[];
+  onTap: (point: Point) => void;
+}
+
+function getInitialBounds({ pieces, grid }: Scan, overview: RectifiedImage): Bounds {
+  if (pieces.length === 0) return getImageBounds(overview, overview.imageToPlane);
+  const pieceBounds = pieces.map(({ outline }) => getOutlineBounds(outline));
+  return expandBounds(
+    mergeBounds(grid ? [...pieceBounds, getBounds(grid.square)] : pieceBounds),
+    SURROUNDINGS_MM,
+  );
+}
+
+export function ScanCanvas({ scan, overview, candidates, onTap }: ScanCanvasProps): ReactNode {
+  const uri = useImageUri(overview.jpegBytes);
+  const controller = useViewport(getInitialBounds(scan, overview), VIEW_PADDING);
+  const { scale } = controller.viewport;
+  const { white, ink } = FIXED_COLORS;
+  return (
+    <CanvasSurface label="Detected pieces" controller={controller} onTap={onTap}>
+      <ViewportLayer controller={controller}>
+        <CanvasImage
+          uri={uri}
+          widthPx={overview.widthPx}
+          heightPx={overview.heightPx}
+          imageToContent={overview.imageToPlane}
+        />
+        {candidates.map(({ outline, isSelected }, index) => (
+          <Fragment key={index}>
+            {isSelected ? (
+              <Stroke
+                pathData={getOutlineData(outline)}
+                scale={scale}
+                color={white}
+                haloColor={ink}
+                width={2.5}
+              />
+            ) : (
+              <Stroke
+                pathData={getOutlineData(outline)}
+                scale={scale}
+                color={white}
+                fill={ink}
+                fillOpacity={0.55}
+                width={1.5}
+                isDashed
+              />
+            )}
+          </Fragment>
+        ))}
+        {scan.grid && <ReferenceOutline corners={scan.grid.square} scale={scale} />}
+      </ViewportLayer>
+    </CanvasSurface>
+  );
+}
