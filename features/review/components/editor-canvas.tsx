@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
+
+import { CanvasImage } from '@/components/canvas/canvas-image';
+import { ViewportLayer } from '@/components/canvas/canvas-layer';
+import { CanvasSurface } from '@/components/canvas/canvas-surface';
+import { Magnifier } from '@/components/canvas/magnifier';
+import { PointMarkers, RingMarkers } from '@/components/canvas/point-markers';
+import { PieceDrawing, PieceLines } from '@/components/piece/piece-drawing';
+import { getOutlineData } from '@/components/piece/piece-strokes';
+import { createMoveActions } from '@/components/ui/accessibility-actions';
+import type { Action } from '@/components/ui/notice';
+import { useServices } from '@/context/services-context';
+import { useTheme } from '@/context/theme-context';
+import { tryAction } from '@/hooks/toasts';
+import { getBoundsCorners } from '@/lib/geometry/bounds';
+import { formatPathData } from '@/lib/geometry/path-data';
+import { findHandlePoint, type Handle } from '@/lib/piece/edits/handles';
+import { moveHandle } from '@/lib/piece/edits/move-handle';
+import type { Point } from '@/types/geometry';
+
+import { useEditorDrag } from '../hooks/use-editor-drag';
+import type { EditorSession } from '../hooks/use-piece-editor';
+import type { EditorTool, PieceEditor } from '../tools/editor-tool';
+
+const MOVE_ACTION_STEP_MM = 1;
+
+/** The photo shows faintly outside the outline, so that a misplaced edge can be seen. */
+const OUTSIDE_MASK_OPACITY = 0.72;
+
+interface EditorCanvasProps {
+  editor: EditorSession;
+  tool: EditorTool;
+  violationPoint: Point | null;
+}
+
+function createHandleActions(
+  { draft, state: { selection }, commitDraft, updateState }: PieceEditor,
+  handles: readonly Handle[],
+): Action[] {
+  function selectNextHandle(): void {
+    const nextIndex =
+      (handles.findIndex((handle) => shallow(handle, selection)) + 1) % handles.length;
+    updateState({ selection: handles.at(nextIndex) ?? null });
+  }
+  const moveActions = selection
+    ? createMoveActions(MOVE_ACTION_STEP_MM, (offset) =>
+        tryAction(() => commitDraft(moveHandle(draft, selection, offset))),
+      )
+    : [];
+  return [{ label: 'Select next point', onPress: selectNextHandle }, ...moveActions];
+}
+
+export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps): ReactNode {
+  const { colors } = useTheme();
+  const { documentFiles } = useServices();
+  const { controller, draft } = editor;
+  const { dragTarget, shape, handles, highlightedPoints, magnifiedPoint } = useEditorDrag(
+    editor,
+    tool.editableShape,
+  );
+
+  const isTracing = editor.state.toolName === 'trace';
+  const image = draft.keepImage || isTracing ? draft.image : null;
+  const photo = image && (
+    <CanvasImage
+      uri={documentFiles.getUri(image.path)}
+      widthPx={image.widthPx}
+      heightPx={image.heightPx}
+      imageToContent={image.imageToPiece}
+    />
+  );
+
+  function renderPiece(scale: number): ReactNode {
+    if (isTracing) return null;
+    return image ? (
+      <PieceLines shape={shape} scale={scale} isOverPhoto />
+    ) : (
+      <PieceDrawing shape={shape} scale={scale} />
+    );
+  }
+
+  const { scale } = controller.viewport;
+  const outsideData =
+    formatPathData(getBoundsCorners(controller.visibleBounds), true) +
+    getOutlineData(shape.outline);
+  const pointHandles = handles.filter(
+    ({ kind }) => kind === 'outline_point' || kind === 'line_point',
+  );
+  return (
+    <CanvasSurface
+      label="Piece"
+      controller={controller}
+      dragTarget={dragTarget}
+      onTap={(point) => tryAction(() => tool.handleTap(point))}
+      accessibilityActions={createHandleActions(editor, handles)}
+    >
+      {photo && <ViewportLayer controller={controller}>{photo}</ViewportLayer>}
+      <ViewportLayer controller={controller}>
+        {image && !isTracing && (
+          <Path
+            d={outsideData}
+            fillRule="evenodd"
+            fill={colors.canvas}
+            fillOpacity={OUTSIDE_MASK_OPACITY}
+          />
+        )}
+        {renderPiece(scale)}
+        {tool.renderOverlay?.(scale)}
+        <PointMarkers
+          points={pointHandles.flatMap((handle) => findHandlePoint(shape, handle) ?? [])}
+          scale={scale}
+        />
+        <RingMarkers points={highlightedPoints} scale={scale} />
+        {violationPoint && (
+          <RingMarkers points={[violationPoint]} scale={scale} color={colors.alert} />
+        )}
+      </ViewportLayer>
+      {magnifiedPoint && (
+        <Magnifier
+          controller={controller}
+          center={magnifiedPoint}
+          renderContent={(magnifiedScale) => (
+            <>
+              {photo}
+              {renderPiece(magnifiedScale)}
+            </>
+          )}
+        />
+      )}
+    </CanvasSurface>
+  );
+}

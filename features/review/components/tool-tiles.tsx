@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GradientFill } from '@/components/ui/gradient-fill';
+import type { IconName } from '@/components/ui/icon';
+import { ToolButton } from '@/components/ui/tool-button';
+import { RADII, SCREEN_PADDING, SHADOWS } from '@/constants/theme';
+import { useTheme } from '@/context/theme-context';
+
+import type { PieceEditor, ToolName } from '../tools/editor-tool';
+
+const TILES: readonly { toolName: ToolName; icon: IconName; label: string }[] = [
+  { toolName: 'points', icon: 'vector-square-edit', label: 'Points' },
+  { toolName: 'seam', icon: 'vector-line', label: 'Seam' },
+  { toolName: 'marks', icon: 'triangle-down-outline', label: 'Marks' },
+  { toolName: 'measure', icon: 'ruler', label: 'Measure' },
+];
+
+export function ToolTiles({ editor }: { editor: PieceEditor }): ReactNode {
+  const { colors } = useTheme();
+  const tileProps = {
+    disabled: editor.state.toolName === 'trace',
+    style: [styles.tile, { backgroundColor: colors.card }],
+  };
+  return (
+    <View style={styles.row}>
+      {TILES.map(({ toolName, icon, label }) => {
+        const isActive = toolName === editor.state.toolName;
+        return (
+          <ToolButton
+            key={toolName}
+            icon={icon}
+            label={label}
+            aria-selected={isActive}
+            color={isActive ? 'onPrimary' : 'text'}
+            background={isActive && <GradientFill borderRadius={RADII.card} />}
+            onPress={() => editor.selectTool(toolName)}
+            {...tileProps}
+          />
+        );
+      })}
+      <ToolButton
+        icon="dots-horizontal"
+        label="More"
+        onPress={() => editor.showSheet({ name: 'more' })}
+        {...tileProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
+  tile: { height: 58, borderRadius: RADII.card, boxShadow: SHADOWS.card },
+});

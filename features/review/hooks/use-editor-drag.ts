@@ -1,0 +1,82 @@
+import { useMemo } from 'react';
+
+import type { DragTarget } from '@/components/canvas/use-canvas-gesture';
+import { applyPointDrag, type PointDrag, usePointDrag } from '@/components/canvas/use-point-drag';
+import { tryAction } from '@/hooks/toasts';
+import { findHandlePoint, getHandlePosition, type Handle } from '@/lib/piece/edits/handles';
+import { moveHandle } from '@/lib/piece/edits/move-handle';
+import { UserFacingError } from '@/lib/user-facing-error';
+import type { Point } from '@/types/geometry';
+import type { DraftPiece, PieceShape } from '@/types/piece';
+
+import type { PieceEditor } from '../tools/editor-tool';
+
+/** What the canvas shows, with any drag in progress applied. */
+interface EditorDrag {
+  dragTarget: DragTarget;
+  shape: DraftPiece;
+  handles: Handle[];
+  /** The picked points, and the selected or dragged handle. */
+  highlightedPoints: Point[];
+  magnifiedPoint: Point | null;
+}
+
+/** A line as a whole can be dragged only while it is selected. */
+function listHandles({ outline, lines, marks }: PieceShape, selection: Handle | null): Handle[] {
+  return [
+    ...(selection?.kind === 'line' ? [selection] : []),
+    ...marks.map(({ id }): Handle => ({ kind: 'mark', markId: id })),
+    ...lines.flatMap(({ id, points }) =>
+      points.map((_, index): Handle => ({ kind: 'line_point', lineId: id, index })),
+    ),
+    ...outline.map((_, index): Handle => ({ kind: 'outline_point', index })),
+  ];
+}
+
+/** A move that would be refused on release, such as a mark's far outside the piece, shows no change. */
+function previewMove(draft: DraftPiece, handle: Handle, offset: Point): DraftPiece {
+  try {
+    return moveHandle(draft, handle, offset);
+  } catch (error) {
+    if (error instanceof UserFacingError) return draft;
+    throw error;
+  }
+}
+
+/** Makes the picked points and the handles of `editableShape` draggable. */
+export function useEditorDrag(
+  { draft, state, commitDraft, updateState }: PieceEditor,
+  editableShape: PieceShape,
+): EditorDrag {
+  const { pickedPoints, selection } = state;
+  const handles = useMemo(() => listHandles(editableShape, selection), [editableShape, selection]);
+  const draggablePoints = useMemo(
+    () => [...pickedPoints, ...handles.flatMap((handle) => findHandlePoint(draft, handle) ?? [])],
+    [pickedPoints, handles, draft],
+  );
+
+  function findDraggedHandle({ index }: PointDrag): Handle | null {
+    return index < pickedPoints.length ? null : handles[index - pickedPoints.length];
+  }
+
+  const { dragTarget, activeDrag } = usePointDrag(draggablePoints, (drag) => {
+    const handle = findDraggedHandle(drag);
+    if (handle) tryAction(() => commitDraft(moveHandle(draft, handle, drag.offset)));
+    else updateState({ pickedPoints: applyPointDrag(pickedPoints, drag) });
+  });
+
+  const draggedHandle = activeDrag && findDraggedHandle(activeDrag);
+  const shape = draggedHandle ? previewMove(draft, draggedHandle, activeDrag.offset) : draft;
+  const activeHandle = draggedHandle ?? selection;
+  const handlePosition = activeHandle && getHandlePosition(shape, activeHandle);
+  return {
+    dragTarget,
+    shape,
+    handles,
+    highlightedPoints: [
+      ...applyPointDrag(pickedPoints, activeDrag),
+      ...(handlePosition ? [handlePosition] : []),
+    ],
+    magnifiedPoint: draggedHandle ? handlePosition : (activeDrag?.position ?? null),
+  };
+}
