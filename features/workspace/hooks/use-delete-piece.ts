@@ -1,0 +1,11 @@
+import { useProject } from '@/context/project-context';
+import { showToast, tryAction } from '@/hooks/toasts';
+import type { Piece } from '@/types/piece';
+
+export function useDeletePiece(): (piece: Piece) => void {
+  const deletePiece = useProject((state) => state.deletePiece);
+  return ({ id, name }) => {
+    if (tryAction(() => deletePiece(id)))
+      showToast('success', `Deleted “${name}”. Undo brings it back.`);
+  };
+}

@@ -1,0 +1,102 @@
+import { useEffect, useMemo } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import simplify from 'simplify-js';
+
+import type { CanvasHandlers, DragTarget } from '@/components/canvas/use-canvas-gesture';
+import { useProject } from '@/context/project-context';
+import { useSettings } from '@/context/stores-context';
+import { tryAction } from '@/hooks/toasts';
+import { useHaptics } from '@/hooks/use-haptics';
+import { getBoundsCenter } from '@/lib/geometry/bounds';
+import { memoizeByIdentity } from '@/lib/memoize';
+import { flattenOutline, getOutlineBounds } from '@/lib/piece/measure';
+import type { Viewport } from '@/lib/viewport/viewport';
+import type { Point } from '@/types/geometry';
+import type { Piece, Placement } from '@/types/piece';
+
+import {
+  classifyDrag,
+  findShapeAt,
+  getDraggedPlacement,
+  type HitShape,
+  type PieceDrag,
+} from '../piece-gesture';
+
+/** A finger cannot tell the difference, and fewer points are copied to the UI thread. */
+const HIT_POLYGON_TOLERANCE_MM = 2;
+
+/** Where a gesture has taken a piece, until the store has that placement. */
+export interface LivePlacement extends Placement {
+  pieceId: string;
+}
+
+interface PieceGestures extends CanvasHandlers {
+  livePlacement: SharedValue<LivePlacement | null>;
+}
+
+const getHitGeometry = memoizeByIdentity((outline: Piece['outline']) => {
+  const bounds = getOutlineBounds(outline);
+  return {
+    polygon: simplify([...flattenOutline(outline)], HIT_POLYGON_TOLERANCE_MM),
+    topCenter: { x: getBoundsCenter(bounds).x, y: bounds.minY },
+  };
+});
+
+export function createHitShape({ id, outline, posX, posY, rotationDeg }: Piece): HitShape {
+  return { pieceId: id, placement: { posX, posY, rotationDeg }, ...getHitGeometry(outline) };
+}
+
+/** Select, move and rotate. A drag changes only `livePlacement`, and writes once when it ends. */
+export function usePieceGestures(
+  viewport: Viewport,
+  selectedId: string | null,
+  onSelect: (pieceId: string | null) => void,
+): PieceGestures {
+  const pieces = useProject((state) => state.pieces);
+  const placePiece = useProject((state) => state.placePiece);
+  const snapDeg = useSettings((state) => state.settings.snapDeg);
+  const playHaptic = useHaptics();
+  const hitShapes = useMemo(() => pieces.map(createHitShape), [pieces]);
+  const activeDrag = useSharedValue<PieceDrag | null>(null);
+  const livePlacement = useSharedValue<LivePlacement | null>(null);
+
+  useEffect(() => livePlacement.set(null), [livePlacement, pieces]);
+
+  function commitPlacement(placement: LivePlacement): void {
+    if (!tryAction(() => placePiece(placement.pieceId, placement))) livePlacement.set(null);
+  }
+
+  function selectPieceAt(point: Point): void {
+    const shape = findShapeAt(hitShapes, point, viewport);
+    if (shape) playHaptic('selection');
+    onSelect(shape?.pieceId ?? null);
+  }
+
+  const dragTarget: DragTarget = {
+    beginDrag: (motion, dragViewport) => {
+      'worklet';
+      const drag = classifyDrag(hitShapes, selectedId, motion, dragViewport);
+      activeDrag.set(drag);
+      if (drag) scheduleOnRN(onSelect, drag.pieceId);
+      return drag !== null;
+    },
+    updateDrag: (motion, dragViewport) => {
+      'worklet';
+      const drag = activeDrag.get();
+      if (!drag) return;
+      const previous = livePlacement.get() ?? drag.startPlacement;
+      const placement = getDraggedPlacement(drag, motion, dragViewport, snapDeg);
+      livePlacement.set({ ...placement, pieceId: drag.pieceId });
+      if (snapDeg > 0 && placement.rotationDeg !== previous.rotationDeg)
+        scheduleOnRN(playHaptic, 'selection');
+    },
+    endDrag: () => {
+      'worklet';
+      const placement = livePlacement.get();
+      if (placement) scheduleOnRN(commitPlacement, placement);
+    },
+  };
+
+  return { onTap: selectPieceAt, dragTarget, livePlacement };
+}
