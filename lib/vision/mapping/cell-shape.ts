@@ -1,6 +1,11 @@
 import { range } from 'd3-array';
 
-import { getDotProduct, normalizeVector, type Vector3 } from '@/lib/camera/vector3';
+import {
+  getCrossProduct,
+  getDotProduct,
+  normalizeVector,
+  type Vector3,
+} from '@/lib/camera/vector3';
 import { toDegrees } from '@/lib/geometry/angle';
 import type { Homography, Size } from '@/types/geometry';
 
@@ -18,6 +23,8 @@ interface CellShape {
   aspectRatio: number;
   /** How far the angle between the sides is from a right angle. */
   skewDeg: number;
+  /** The angle between the camera's axis and the plane's normal. */
+  tiltDeg: number;
 }
 
 /**
@@ -36,11 +43,13 @@ export function getPossibleCellShapes(planeToImage: Homography, imageSize: Size)
         depth * focalLengthPx,
       ];
     });
+    const normal = normalizeVector(getCrossProduct(xAxis, yAxis));
     const cosine = getDotProduct(normalizeVector(xAxis), normalizeVector(yAxis));
     return {
       zoomOctaves,
       aspectRatio: Math.hypot(...xAxis) / Math.hypot(...yAxis),
       skewDeg: Math.abs(toDegrees(Math.asin(cosine))),
+      tiltDeg: toDegrees(Math.acos(Math.abs(normal[2]))),
     };
   });
 }

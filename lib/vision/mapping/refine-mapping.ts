@@ -26,7 +26,7 @@ const HOMOGRAPHY_PARAMETER_COUNT = 8;
 const STEP_DEVIATION = 0.3;
 
 /** Prior deviations of k1 and k2. A phone corrects its lens to within a few percent. */
-const DISTORTION_DEVIATIONS = [0.02, 0.005];
+const DISTORTION_DEVIATIONS = [0.02, 0.01];
 
 /** Returns a mapping that `refineMapping` accepts: its distortion is zero, centred on the image. */
 export function createInitialMapping(planeToImage: Homography, imageSize: Size): PlaneMapping {

@@ -1,0 +1,151 @@
+import { greatest } from 'd3-array';
+
+import { yieldToEventLoop } from '@/lib/async';
+import { doBoundsOverlap, expandBounds, getBounds, getBoundsSize } from '@/lib/geometry/bounds';
+import { toHomography } from '@/lib/geometry/homography';
+import { getDistance } from '@/lib/geometry/point';
+import type { SourceImage } from '@/lib/vision/image/source-image';
+import {
+  mapImageToPlane,
+  mapPlaneToImage,
+  type PlaneMapping,
+} from '@/lib/vision/mapping/plane-mapping';
+import { createInitialMapping } from '@/lib/vision/mapping/refine-mapping';
+import type { Point } from '@/types/geometry';
+
+import { findClearSquares, getSquareCorners } from './clear-squares';
+import { estimateSeed } from './estimate-seed';
+import { findGridCandidates, type GridCandidate } from './find-candidates';
+import { getSquareSidePx } from './fit-lattice';
+import { hasStandardPitch } from './grid-scale';
+import { growLattice } from './grow-lattice';
+import { isMat } from './is-mat';
+import { locateCrossing } from './locate-crossing';
+import type { Lattice, MatGrid } from './mat-grid';
+import { subdivideLattice } from './subdivide-lattice';
+
+/** These bound the time for a view without a mat. A mat is nearly always the first of each. */
+const MAX_ATTEMPT_COUNT = 20;
+const MAX_FIT_COUNT = 4;
+const ATTEMPTS_PER_YIELD = 7;
+
+/** In gaps between lines. A candidate this near to one that failed would fail too. */
+const MIN_SEED_DISTANCE = 2;
+
+/** A mat whose bounds cover this much of the image can have no larger rival. */
+const DOMINANT_AREA_RATIO = 0.3;
+
+/** A lattice with this many crossings would come out the same from any other seed in it. */
+const CONCLUSIVE_CROSSING_COUNT = 40;
+
+/** How far a mat's border and rulers extend beyond its located crossings. */
+const BORDER_WIDTH_SQUARES = 6;
+
+interface FittedLattice extends Lattice {
+  /** The top-left site of an uncovered square. */
+  clearSite: Point;
+}
+
+/** Returns a lattice without crossings, if one of the four squares at its origin is whole. */
+function seedLattice(image: SourceImage, candidate: GridCandidate): Lattice | null {
+  const squaresToImage = estimateSeed(image, candidate);
+  if (!squaresToImage) return null;
+  const seed = {
+    pixels: image.readPixels(),
+    polarity: candidate.polarity,
+    mapping: createInitialMapping(toHomography(squaresToImage), image),
+    crossings: [],
+  };
+  const hasWholeSquare = getSquareCorners({ x: -1, y: -1 }).some((site) =>
+    getSquareCorners(site).every((corner) => locateCrossing(seed, corner)),
+  );
+  return hasWholeSquare ? seed : null;
+}
+
+async function fitFinestLattice(
+  seed: Lattice,
+  signal?: AbortSignal,
+): Promise<FittedLattice | null> {
+  const lattice = await growLattice(seed, signal);
+  const clearSquares = lattice ? findClearSquares(lattice) : [];
+  if (!lattice || clearSquares.length === 0) return null;
+  const subdivided = subdivideLattice(lattice, clearSquares);
+  const finest = subdivided ? await growLattice(subdivided, signal) : lattice;
+  if (!finest) return null;
+  const { x, y } = mapImageToPlane(
+    finest.mapping,
+    mapPlaneToImage(lattice.mapping, clearSquares[0]),
+  );
+  return { ...finest, clearSite: { x: Math.round(x), y: Math.round(y) } };
+}
+
+function toMatGrid({ mapping, crossings, clearSite }: FittedLattice): MatGrid {
+  const corners = getSquareCorners(clearSite).map((corner) => mapPlaneToImage(mapping, corner));
+  return {
+    mapping,
+    square: [corners[0], corners[1], corners[2], corners[3]],
+    crossings: crossings.map(({ imagePoint }) => imagePoint),
+  };
+}
+
+function getBoundsArea({ crossings }: MatGrid): number {
+  const { width, height } = getBoundsSize(getBounds(crossings));
+  return width * height;
+}
+
+/** Keeps the candidates that are outside `lattice` or much finer, as a mat on floor tiles is. */
+function excludeExplainedCandidates(
+  candidates: GridCandidate[],
+  lattice: Lattice,
+): GridCandidate[] {
+  const bounds = expandBounds(
+    getBounds(lattice.crossings.map(({ site }) => site)),
+    BORDER_WIDTH_SQUARES,
+  );
+  const minGapPx = getSquareSidePx(lattice) / 2;
+  return candidates.filter(
+    ({ center, gapPx }) =>
+      gapPx < minGapPx ||
+      !doBoundsOverlap(bounds, getBounds([mapImageToPlane(lattice.mapping, center)])),
+  );
+}
+
+function excludeCandidatesNear(candidates: GridCandidate[], tried: GridCandidate): GridCandidate[] {
+  return candidates.filter(
+    ({ center, gapPx }) =>
+      getDistance(center, tried.center) > MIN_SEED_DISTANCE * Math.min(gapPx, tried.gapPx),
+  );
+}
+
+/**
+ * Finds a cutting mat and fits perspective and lens distortion to its grid. Of several grids, such
+ * as a mat and a quilting ruler, it returns the largest. With `arMapping`, the image's mapping as
+ * AR reports it, the squares must also be near a standard size.
+ */
+export async function findMatGrid(
+  image: SourceImage,
+  { arMapping, signal }: { arMapping?: PlaneMapping; signal?: AbortSignal } = {},
+): Promise<MatGrid | null> {
+  let candidates = findGridCandidates(image.readPixels());
+  const grids: MatGrid[] = [];
+  let fitCount = 0;
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && fitCount < MAX_FIT_COUNT; attempt++) {
+    if (attempt % ATTEMPTS_PER_YIELD === 0) await yieldToEventLoop(signal);
+    if (candidates.length === 0) break;
+    const seed = seedLattice(image, candidates[0]);
+    candidates = excludeCandidatesNear(candidates, candidates[0]);
+    if (!seed) continue;
+
+    fitCount++;
+    const lattice = await fitFinestLattice(seed, signal);
+    if (!lattice) continue;
+    if (lattice.crossings.length >= CONCLUSIVE_CROSSING_COUNT)
+      candidates = excludeExplainedCandidates(candidates, lattice);
+    if (!isMat(lattice)) continue;
+    const grid = toMatGrid(lattice);
+    if (arMapping && !hasStandardPitch(grid, arMapping)) continue;
+    if (getBoundsArea(grid) >= DOMINANT_AREA_RATIO * image.width * image.height) return grid;
+    grids.push(grid);
+  }
+  return greatest(grids, getBoundsArea) ?? null;
+}

@@ -1,0 +1,72 @@
+import { median } from 'd3-array';
+
+import { getDistance } from '@/lib/geometry/point';
+import { getMmPerPixel, mapPlaneToImage } from '@/lib/vision/mapping/plane-mapping';
+import { type MappingConstraint, refineMapping } from '@/lib/vision/mapping/refine-mapping';
+
+import type { Crossing, Lattice } from './mat-grid';
+
+/** Multiples of the median residual: where a crossing's weight falls off, and where it is dropped. */
+const OUTLIER_SCALE_FACTOR = 4;
+const OUTLIER_LIMIT_FACTOR = 6;
+const MIN_OUTLIER_SCALE_PX = 0.5;
+
+/** In squares. A crossing this near to the fit is kept, because a real mat is not quite flat. */
+const MIN_OUTLIER_LIMIT = 0.04;
+
+/** In squares. The first step must not discount new crossings that were predicted badly. */
+const FIRST_OUTLIER_SCALE = 0.2;
+
+const ITERATION_COUNT = 3;
+
+const AXES = [
+  { x: 1, y: 0 },
+  { x: 0, y: 1 },
+];
+
+/** Returns at most `maxCount` of `items`, evenly spaced. */
+export function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
+  const length = Math.min(items.length, maxCount);
+  return Array.from({ length }, (_, index) => items[Math.floor((index * items.length) / length)]);
+}
+
+/** Returns the side of the square at the lattice's origin, where it was seeded. */
+export function getSquareSidePx({ mapping }: Lattice): number {
+  return 1 / getMmPerPixel(mapping, mapPlaneToImage(mapping, { x: 0, y: 0 }));
+}
+
+function getResidualsPx({ mapping, crossings }: Pick<Lattice, 'mapping' | 'crossings'>): number[] {
+  return crossings.map(({ site, imagePoint }) =>
+    getDistance(mapPlaneToImage(mapping, site), imagePoint),
+  );
+}
+
+export function getMedianResidualPx(lattice: Pick<Lattice, 'mapping' | 'crossings'>): number {
+  return median(getResidualsPx(lattice)) ?? 0;
+}
+
+function toConstraints({ site, imagePoint }: Crossing): MappingConstraint[] {
+  return AXES.map((normal) => ({ planePoint: site, imagePoint, normal, weight: 1 }));
+}
+
+/**
+ * Refits the mapping to at most `maxCrossingCount` crossings by iteratively reweighted least
+ * squares, and drops the crossings that then lie far from it.
+ */
+export function fitLattice(lattice: Lattice, maxCrossingCount: number): Lattice {
+  const squareSidePx = getSquareSidePx(lattice);
+  const sample = sampleEvenly(lattice.crossings, maxCrossingCount);
+  const constraints = sample.flatMap(toConstraints);
+  let { mapping } = lattice;
+  let outlierScalePx = FIRST_OUTLIER_SCALE * squareSidePx;
+  let residualPx = 0;
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    mapping = refineMapping(mapping, constraints, { outlierScalePx, isDistortionFitted: true });
+    residualPx = getMedianResidualPx({ mapping, crossings: sample });
+    outlierScalePx = Math.max(MIN_OUTLIER_SCALE_PX, OUTLIER_SCALE_FACTOR * residualPx);
+  }
+  const limitPx = Math.max(MIN_OUTLIER_LIMIT * squareSidePx, OUTLIER_LIMIT_FACTOR * residualPx);
+  const residualsPx = getResidualsPx({ mapping, crossings: lattice.crossings });
+  const crossings = lattice.crossings.filter((_, index) => residualsPx[index] <= limitPx);
+  return { ...lattice, mapping, crossings };
+}

@@ -1,0 +1,75 @@
+import { range } from 'd3-array';
+
+import { applyAffine, createScaling } from '@/lib/geometry/affine';
+import { transformPlane } from '@/lib/vision/mapping/plane-mapping';
+import type { Point } from '@/types/geometry';
+
+import { sampleLineLevel } from './clear-squares';
+import { getSquareSidePx } from './fit-lattice';
+import type { Lattice } from './mat-grid';
+
+/** The ways that mats divide a major square, the finest first. */
+const DIVISION_COUNTS = [10, 8, 6, 5, 4, 3, 2];
+
+/** A minor line shows in each of these bands of a square, and a dot or a tick mark does not. */
+const BAND_STARTS = [0.2, 0.4, 0.6];
+const BAND_WIDTH = 0.2;
+const SAMPLES_PER_BAND = 16;
+
+/** Of the major lines' contrast. A dashed hairline beside a bold line has about 0.2. */
+const MIN_MINOR_CONTRAST_RATIO = 0.08;
+
+/** Finer lines are a ruler's graduations: too small to locate, or for the user to recognize. */
+const MIN_SQUARE_SIDE_PX = 7;
+const MAX_SQUARES_PER_IMAGE_SIDE = 400;
+
+/** Returns how many minor squares a square of the lattice holds along `axis`. */
+function countDivisions(lattice: Lattice, squares: readonly Point[], axis: keyof Point): number {
+  // Averaging over many squares reveals lines that are too faint to locate in any one.
+  const getMeanLevel = (phase: number, bandStart: number): number => {
+    let sum = 0;
+    for (let index = 0; index < SAMPLES_PER_BAND; index++) {
+      const { x, y } = squares[index % squares.length];
+      const along = bandStart + (BAND_WIDTH * index) / SAMPLES_PER_BAND;
+      const point = axis === 'x' ? { x: x + phase, y: y + along } : { x: x + along, y: y + phase };
+      sum += sampleLineLevel(lattice, point);
+    }
+    return sum / SAMPLES_PER_BAND;
+  };
+  const hasMinorLines = (count: number, bandStart: number): boolean => {
+    const getContrast = (line: number): number => {
+      const [before, level, after] = [-0.5, 0, 0.5].map((offset) =>
+        getMeanLevel((line + offset) / count, bandStart),
+      );
+      return level - Math.max(before, after);
+    };
+    const minContrast = MIN_MINOR_CONTRAST_RATIO * getContrast(0);
+    return minContrast > 0 && range(1, count).every((line) => getContrast(line) >= minContrast);
+  };
+  const longSidePx = Math.max(lattice.pixels.width, lattice.pixels.height);
+  const minSidePx = Math.max(MIN_SQUARE_SIDE_PX, longSidePx / MAX_SQUARES_PER_IMAGE_SIDE);
+  const maxCount = getSquareSidePx(lattice) / minSidePx;
+  const divisionCount = DIVISION_COUNTS.find(
+    (count) => count <= maxCount && BAND_STARTS.every((start) => hasMinorLines(count, start)),
+  );
+  return divisionCount ?? 1;
+}
+
+/**
+ * A seed can lock onto a mat's bold lines alone. Returns the lattice in units of the minor squares
+ * inside `clearSquares`, or null if they hold none.
+ */
+export function subdivideLattice(lattice: Lattice, clearSquares: readonly Point[]): Lattice | null {
+  const columnCount = countDivisions(lattice, clearSquares, 'x');
+  const rowCount = countDivisions(lattice, clearSquares, 'y');
+  if (columnCount === 1 && rowCount === 1) return null;
+  const majorToMinor = createScaling(columnCount, rowCount);
+  return {
+    ...lattice,
+    mapping: transformPlane(lattice.mapping, majorToMinor),
+    crossings: lattice.crossings.map((crossing) => ({
+      ...crossing,
+      site: applyAffine(majorToMinor, crossing.site),
+    })),
+  };
+}
