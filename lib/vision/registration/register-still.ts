@@ -1,0 +1,120 @@
+import { sum } from 'd3-array';
+
+import { yieldToEventLoop } from '@/lib/async';
+import { toHomography } from '@/lib/geometry/homography';
+import type { SourceImage } from '@/lib/vision/image/source-image';
+import { createInitialMapping } from '@/lib/vision/mapping/refine-mapping';
+import type { Homography, Point } from '@/types/geometry';
+
+import type { PatchMatch } from './align-patch';
+import { extractPatch, type Patch, selectPatchCenters, sumProducts } from './patch';
+import { type PyramidLevel, readChannel, selectChannel } from './pyramid-level';
+import { refineRegistration, type Registration } from './refine-registration';
+import { searchSimilarities, THUMBNAIL_SIDE_PX } from './search-similarity';
+
+/**
+ * The coarse levels see only the pieces, so a fit that is off by a period of a mat or a cloth
+ * fails there. The finer ones see the printing and the grain that tell half turns apart.
+ */
+const LEVELS = [
+  { longSidePx: 56, cellsPerSide: 8, passCount: 2, minAgreement: 0.4 },
+  { longSidePx: 160, cellsPerSide: 12, passCount: 2, minAgreement: 0.6 },
+  { longSidePx: 480, cellsPerSide: 18, passCount: 1, minAgreement: 0.8 },
+];
+const PATCH_RADIUS_PX = 4;
+const FULL_SIZE_PATCH_RADIUS_PX = 7;
+
+/** A quarter turn whose correlation or agreement is this far below the best one's is dropped. */
+const MAX_CORRELATION_DEFICIT = 0.25;
+const MAX_AGREEMENT_DEFICIT = 0.25;
+
+/** A second pose with this share of the best one's inliers makes the registration ambiguous. */
+const MAX_RIVAL_INLIER_RATIO = 0.9;
+
+/** Twice what a homography needs if every patch is an edge. */
+const MIN_INLIER_COUNT = 16;
+
+/** Of the frame's sharpness. A still that is softer gives worse outlines than the frame does. */
+const MIN_RELATIVE_SHARPNESS = 0.7;
+
+/** Returns the norm of a square patch's gradient over the norm of its values. */
+function getSharpness(values: readonly number[]): number {
+  const side = Math.sqrt(values.length);
+  let energy = 0;
+  for (let index = side; index < values.length; index++) {
+    if (index % side === 0) continue;
+    energy +=
+      (values[index] - values[index - 1]) ** 2 + (values[index] - values[index - side]) ** 2;
+  }
+  return Math.sqrt(energy / sumProducts(values, values));
+}
+
+/** Compares the strongest edges only, where noise does not pass for detail. */
+function getRelativeSharpness(matches: readonly PatchMatch[]): number {
+  const strongest = [...matches]
+    .sort((first, second) => second.patch.norm - first.patch.norm)
+    .slice(0, MIN_INLIER_COUNT);
+  return (
+    sum(strongest, ({ stillValues }) => getSharpness(stillValues)) /
+    sum(strongest, ({ patch }) => getSharpness(patch.values))
+  );
+}
+
+function extractPatches({ frame }: PyramidLevel, centers: Point[], radiusPx: number): Patch[] {
+  return centers.flatMap((center) => extractPatch(frame, center, radiusPx) ?? []);
+}
+
+/**
+ * Returns the homography from the still's pixels to the frame's, found from coarse to fine. Returns
+ * null unless the still shows the same, unmoved scene in exactly one pose, and about as sharply.
+ */
+export async function registerStill(
+  still: SourceImage,
+  frame: SourceImage,
+  signal?: AbortSignal,
+): Promise<Homography | null> {
+  const channel = selectChannel(frame.readScaled(THUMBNAIL_SIDE_PX));
+  const readLevel = (longSidePx: number): PyramidLevel => ({
+    frame: readChannel(frame, longSidePx, channel),
+    still: readChannel(still, longSidePx, channel),
+  });
+  const similarities = searchSimilarities(readLevel(THUMBNAIL_SIDE_PX));
+  const bestCorrelation = Math.max(...similarities.map(({ correlation }) => correlation));
+  let registrations: Registration[] = similarities
+    .filter(({ correlation }) => correlation >= bestCorrelation - MAX_CORRELATION_DEFICIT)
+    .map(({ stillToFrame }) => ({
+      mapping: createInitialMapping(toHomography(stillToFrame), frame),
+      inliers: [],
+      agreement: 0,
+    }));
+
+  let centers: Point[] = [];
+  for (const { longSidePx, cellsPerSide, passCount, minAgreement } of LEVELS) {
+    await yieldToEventLoop(signal);
+    const level = readLevel(longSidePx);
+    centers = selectPatchCenters(level.frame, cellsPerSide, PATCH_RADIUS_PX + 1);
+    const patches = extractPatches(level, centers, PATCH_RADIUS_PX);
+    for (let pass = 0; pass < passCount; pass++) {
+      registrations = registrations.map(({ mapping }) =>
+        refineRegistration(mapping, patches, level),
+      );
+    }
+    const bestAgreement = Math.max(...registrations.map(({ agreement }) => agreement));
+    registrations = registrations.filter(
+      ({ agreement }) => agreement >= Math.max(minAgreement, bestAgreement - MAX_AGREEMENT_DEFICIT),
+    );
+    if (registrations.length === 0) return null;
+  }
+  const [best, ...rivals] = registrations.sort((a, b) => b.inliers.length - a.inliers.length);
+  if (rivals.some(({ inliers }) => inliers.length > MAX_RIVAL_INLIER_RATIO * best.inliers.length)) {
+    return null;
+  }
+
+  await yieldToEventLoop(signal);
+  const fullSize = readLevel(Math.max(frame.width, frame.height));
+  const patches = extractPatches(fullSize, centers, FULL_SIZE_PATCH_RADIUS_PX);
+  const { mapping, inliers } = refineRegistration(best.mapping, patches, fullSize);
+  const isUsable =
+    inliers.length >= MIN_INLIER_COUNT && getRelativeSharpness(inliers) >= MIN_RELATIVE_SHARPNESS;
+  return isUsable ? mapping.planeToImage : null;
+}
