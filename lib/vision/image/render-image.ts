@@ -1,6 +1,7 @@
 import {
   AlphaType,
   ColorType,
+  ImageFormat,
   type SkCanvas,
   type Skia,
   type SkImage,
@@ -10,6 +11,8 @@ import {
 import type { Size } from '@/types/geometry';
 
 import type { RgbaImage } from './rgba-image';
+
+const JPEG_QUALITY = 85;
 
 /** Creates a transparent CPU surface, which has no texture size limit. The caller disposes it. */
 export function createSurface(skia: Skia, { width, height }: Size): SkSurface {
@@ -37,5 +40,17 @@ export function renderPixels(skia: Skia, size: Size, draw: (canvas: SkCanvas) =>
     return readRgbaPixels(surface.getCanvas(), size);
   } finally {
     surface.dispose();
+  }
+}
+
+export function encodeJpeg(surface: SkSurface): Uint8Array {
+  const image = surface.makeImageSnapshot();
+  try {
+    // Native Skia returns null on failure, although its type says otherwise.
+    const bytes = image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY) as Uint8Array | null;
+    if (!bytes) throw new Error(`Could not encode a JPEG of ${image.width()}×${image.height()} px`);
+    return bytes;
+  } finally {
+    image.dispose();
   }
 }

@@ -6,15 +6,24 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 
+import { CancelledError } from '@/lib/async';
 import { createScaling } from '@/lib/geometry/affine';
 import { toHomography } from '@/lib/geometry/homography';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Homography, Size } from '@/types/geometry';
 
+import { readImageHeader } from './read-image-header';
 import { readRgbaPixels, renderPixels } from './render-image';
 import type { RgbaImage } from './rgba-image';
 
 const UNREADABLE_MESSAGE = 'This photo could not be read. Try another one.';
+const TRUNCATED_MESSAGE = 'Part of this photo is missing. Try another copy of it.';
+const TOO_LARGE_MESSAGE = 'This photo is larger than 50 megapixels. Use a smaller one.';
+const TOO_SMALL_MESSAGE = 'This photo is too small to measure from. Use a larger one.';
+
+/** Sensors that are sold as 50 MP have up to this many pixels. */
+const MAX_PIXEL_COUNT = 52_000_000;
+const MIN_SIDE_PX = 32;
 
 /** A decoded image, after EXIF orientation. */
 export interface SourceImage {
@@ -28,6 +37,15 @@ export interface SourceImage {
   readWarped: (imageToOutput: Homography, outputSize: Size) => RgbaImage;
   draw: (canvas: SkCanvas, imageToCanvas: Homography) => void;
   dispose: () => void;
+}
+
+function validateEncodedImage(bytes: Uint8Array): void {
+  const header = readImageHeader(bytes);
+  if (!header) throw new UserFacingError(UNREADABLE_MESSAGE);
+  const { width, height, isTruncated } = header;
+  if (width * height > MAX_PIXEL_COUNT) throw new UserFacingError(TOO_LARGE_MESSAGE);
+  if (Math.min(width, height) < MIN_SIDE_PX) throw new UserFacingError(TOO_SMALL_MESSAGE);
+  if (isTruncated) throw new UserFacingError(TRUNCATED_MESSAGE);
 }
 
 function decodeRasterImage(skia: Skia, bytes: Uint8Array): SkImage {
@@ -45,20 +63,26 @@ function decodeRasterImage(skia: Skia, bytes: Uint8Array): SkImage {
   }
 }
 
-/** Decodes a JPEG or PNG. Throws `UserFacingError` if `bytes` are unreadable. */
+/** Decodes a JPEG or PNG. Throws `UserFacingError` if `bytes` are unreadable, truncated or too large. */
 export function decodeImage(skia: Skia, bytes: Uint8Array): SourceImage {
-  const image = decodeRasterImage(skia, bytes);
+  validateEncodedImage(bytes);
+  let image: SkImage | null = decodeRasterImage(skia, bytes);
   const width = image.width();
   const height = image.height();
   let pixels: RgbaImage | null = null;
 
+  const getImage = (): SkImage => {
+    // Work that yields can outlive the screen that disposes its image.
+    if (!image) throw new CancelledError('The image was disposed');
+    return image;
+  };
   const draw = (canvas: SkCanvas, imageToCanvas: Homography): void => {
     canvas.save();
     canvas.concat([...imageToCanvas]);
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+    canvas.drawImageOptions(getImage(), 0, 0, FilterMode.Linear, MipmapMode.Nearest);
     canvas.restore();
   };
-  const readPixels = (): RgbaImage => (pixels ??= readRgbaPixels(image, { width, height }));
+  const readPixels = (): RgbaImage => (pixels ??= readRgbaPixels(getImage(), { width, height }));
   const readWarped = (imageToOutput: Homography, outputSize: Size): RgbaImage =>
     renderPixels(skia, outputSize, (canvas) => draw(canvas, imageToOutput));
   const readScaled = (maxSidePx: number): RgbaImage => {
@@ -71,8 +95,9 @@ export function decodeImage(skia: Skia, bytes: Uint8Array): SourceImage {
     return readWarped(toHomography(createScaling(size.width / width, size.height / height)), size);
   };
   const dispose = (): void => {
+    image?.dispose();
+    image = null;
     pixels = null;
-    image.dispose();
   };
   return { width, height, readPixels, readScaled, readWarped, draw, dispose };
 }

@@ -1,0 +1,28 @@
+import type { Skia } from '@shopify/react-native-skia/lib/commonjs/skia/types';
+import simplify from 'simplify-js';
+
+import type { LiveDetection, PlaneFrame } from '@/types/vision';
+
+import { decodeImage } from '../image/source-image';
+import { createPlaneMapping } from '../mapping/plane-mapping';
+import { LIVE_PIXEL_COUNT, segmentImage } from '../segmentation/segment-image';
+
+/** About the size of a pixel of the reduced frame, so that straight edges show no steps. */
+const OUTLINE_TOLERANCE_MM = 2;
+
+export async function detectLive(
+  skia: Skia,
+  { imageBytes, frameToPlane }: PlaneFrame,
+): Promise<LiveDetection> {
+  const image = decodeImage(skia, imageBytes);
+  try {
+    const view = { image, mapping: createPlaneMapping(frameToPlane) };
+    const { outlines, hasCutOffPiece } = await segmentImage(view, LIVE_PIXEL_COUNT);
+    return {
+      outlines: outlines.map((outline) => simplify(outline, OUTLINE_TOLERANCE_MM)),
+      hasCutOffPiece,
+    };
+  } finally {
+    image.dispose();
+  }
+}

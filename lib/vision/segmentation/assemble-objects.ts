@@ -1,0 +1,103 @@
+import { greatest, min } from 'd3-array';
+
+import type { Point } from '@/types/geometry';
+
+import { getColorDistance } from './region-color';
+import {
+  type Boundary,
+  findRegionAt,
+  getNeighbors,
+  type Region,
+  type RegionGraph,
+  removeBoundary,
+} from './region-graph';
+import { traceContour } from './trace-contour';
+
+/** Parts of one object differ from each other by less than this share of their contrast. */
+const MAX_RELATIVE_COLOR_DISTANCE = 0.4;
+
+const JUNCTION_RADIUS_PX = 5;
+
+/** Two regions cover half of the area around a straight edge, and 0.75 around a right-angled nook. */
+const MAX_CONTINUOUS_COVERAGE = 0.58;
+
+function getCoverage(graph: RegionGraph, center: Point, { first, second }: Boundary): number {
+  let coveredCount = 0;
+  for (let y = 0.5 - JUNCTION_RADIUS_PX; y < JUNCTION_RADIUS_PX; y++) {
+    for (let x = 0.5 - JUNCTION_RADIUS_PX; x < JUNCTION_RADIUS_PX; x++) {
+      const region = findRegionAt(graph, { x: center.x + x, y: center.y + y });
+      if (region === first || region === second) coveredCount++;
+    }
+  }
+  return coveredCount / (2 * JUNCTION_RADIUS_PX) ** 2;
+}
+
+/**
+ * T-junction analysis. The silhouette runs straight past both ends of a printed stripe or of a hard
+ * shadow, whereas it turns where one object overlaps another.
+ */
+function findContinuousBoundary(
+  graph: RegionGraph,
+  region: Region,
+  background: ReadonlySet<Region>,
+  candidates: readonly Boundary[],
+): Boundary | undefined {
+  const contour = traceContour(graph, region);
+  const junctions = contour.flatMap((point, index) => {
+    const next = contour[(index + 1) % contour.length];
+    if (background.has(point.outside) === background.has(next.outside)) return [];
+    return background.has(point.outside) ? next : point;
+  });
+  return candidates.find((boundary) => {
+    const ends = junctions.filter(({ outside }) => region.boundaries.get(outside) === boundary);
+    return (
+      ends.length > 0 &&
+      ends.every((end) => getCoverage(graph, end, boundary) < MAX_CONTINUOUS_COVERAGE)
+    );
+  });
+}
+
+function hasSimilarSides({ first, second }: Boundary, background: ReadonlySet<Region>): boolean {
+  const contrasts = [first, second].flatMap((region) =>
+    getNeighbors(region)
+      .filter((neighbor) => background.has(neighbor))
+      .map((surface) => getColorDistance(region, surface)),
+  );
+  return getColorDistance(first, second) < MAX_RELATIVE_COLOR_DISTANCE * (min(contrasts) ?? 0);
+}
+
+/**
+ * Merges the foreground regions that belong to one object: its creases, its print, and the two sides
+ * of a hard shadow. `weights` stay apart.
+ */
+export function assembleObjects(
+  graph: RegionGraph,
+  background: ReadonlySet<Region>,
+  weights: ReadonlySet<Region>,
+): void {
+  const isPart = (region: Region): boolean => !background.has(region) && !weights.has(region);
+  const findInnerBoundary = (region: Region): Boundary | undefined => {
+    const candidates = [...region.boundaries.values()].filter(
+      ({ first, second }) => isPart(first) && isPart(second),
+    );
+    if (candidates.length === 0) return undefined;
+    const isInterior = !getNeighbors(region).some((neighbor) => background.has(neighbor));
+    if (isInterior) return greatest(candidates, ({ lengthPx }) => lengthPx);
+    return (
+      candidates.find((boundary) => hasSimilarSides(boundary, background)) ??
+      findContinuousBoundary(graph, region, background, candidates)
+    );
+  };
+
+  let regionCount;
+  do {
+    regionCount = graph.regions.size;
+    const parts = [...graph.regions]
+      .filter(isPart)
+      .sort((first, second) => first.areaPx - second.areaPx);
+    for (const part of parts) {
+      const boundary = graph.regions.has(part) && findInnerBoundary(part);
+      if (boundary) removeBoundary(graph, boundary);
+    }
+  } while (graph.regions.size < regionCount);
+}

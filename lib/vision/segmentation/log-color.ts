@@ -1,0 +1,21 @@
+// Colours are compared as logarithms of their levels. A shadow then shifts all three channels by
+// one constant, so the difference across an edge does not depend on the illumination.
+
+/** Added to each 8-bit level, so that sensor noise in dark areas does not become contrast. */
+const BLACK_LEVEL_OFFSET = 24;
+
+/** Materials differ in chroma, whereas grain, creases and shadows differ mostly in luminance. */
+const SQUARED_CHROMA_WEIGHT = 3;
+
+export const LOG_LEVELS = Float64Array.from({ length: 256 }, (_, level) =>
+  Math.log(level + BLACK_LEVEL_OFFSET),
+);
+
+/** Returns the size of a difference of log levels, in opponent coordinates. 0.1 is about 10%. */
+export function getColorMagnitude(red: number, green: number, blue: number): number {
+  const luminance = (red + green + blue) / 3;
+  const redGreen = red - green;
+  const yellowBlue = (red + green) / 2 - blue;
+  const squaredChroma = redGreen * redGreen + yellowBlue * yellowBlue;
+  return Math.sqrt(luminance * luminance + SQUARED_CHROMA_WEIGHT * squaredChroma);
+}

@@ -1,0 +1,211 @@
+import type { Point } from '@/types/geometry';
+
+
+import { LOG_LEVELS } from './log-color';
+import { BORDER_LABEL, type Superpixels } from './superpixels';
+import type { RgbaImage } from '../image/rgba-image';
+
+/** A connected set of superpixels. Lengths count pixel sides. */
+export interface Region {
+  labels: number[];
+  areaPx: number;
+  perimeterPx: number;
+  /** The part of the perimeter that lies on the image border. */
+  borderLengthPx: number;
+  /** The index of the region's first pixel in row-major order. */
+  firstPixel: number;
+  /** Log levels, summed over the area. */
+  red: number;
+  green: number;
+  blue: number;
+  boundaries: Map<Region, Boundary>;
+}
+
+/** The sides that two regions share. Each sum is of log levels, `second` minus `first`. */
+export interface Boundary {
+  first: Region;
+  second: Region;
+  lengthPx: number;
+  /** Differences between the superpixels that meet at each side. */
+  wideRed: number;
+  wideGreen: number;
+  wideBlue: number;
+  /** Differences between the pixels 1.5 px from each side. */
+  narrowRed: number;
+  narrowGreen: number;
+  narrowBlue: number;
+}
+
+/** A region adjacency graph. */
+export interface RegionGraph {
+  width: number;
+  height: number;
+  labels: Int32Array;
+  /** The entry for `BORDER_LABEL` is not in `regions`, and has no boundaries. */
+  regionsByLabel: Region[];
+  regions: Set<Region>;
+}
+
+function connectRegions(first: Region, second: Region): Boundary {
+  const boundary = {
+    first,
+    second,
+    lengthPx: 0,
+    wideRed: 0,
+    wideGreen: 0,
+    wideBlue: 0,
+    narrowRed: 0,
+    narrowGreen: 0,
+    narrowBlue: 0,
+  };
+  first.boundaries.set(second, boundary);
+  second.boundaries.set(first, boundary);
+  return boundary;
+}
+
+/** Records every side between a pixel and the one `pixelStep` after it that separates two regions. */
+function addSides(
+  { labels, regionsByLabel }: RegionGraph,
+  data: Uint8Array,
+  pixelStep: number,
+): void {
+  const endPixel = labels.length - pixelStep;
+  for (let pixel = 0; pixel < endPixel; pixel++) {
+    const label = labels[pixel];
+    const nextLabel = labels[pixel + pixelStep];
+    if (label === nextLabel) continue;
+    const region = regionsByLabel[label];
+    const nextRegion = regionsByLabel[nextLabel];
+    nextRegion.firstPixel ||= pixel + pixelStep;
+    if (label === BORDER_LABEL || nextLabel === BORDER_LABEL) {
+      region.borderLengthPx++;
+      nextRegion.borderLengthPx++;
+      continue;
+    }
+    const boundary = region.boundaries.get(nextRegion) ?? connectRegions(region, nextRegion);
+    const isForward = boundary.first === region;
+    const start = (isForward ? pixel - pixelStep : pixel + 2 * pixelStep) * 4;
+    const end = (isForward ? pixel + 2 * pixelStep : pixel - pixelStep) * 4;
+    boundary.lengthPx++;
+    boundary.narrowRed += LOG_LEVELS[data[end]] - LOG_LEVELS[data[start]];
+    boundary.narrowGreen += LOG_LEVELS[data[end + 1]] - LOG_LEVELS[data[start + 1]];
+    boundary.narrowBlue += LOG_LEVELS[data[end + 2]] - LOG_LEVELS[data[start + 2]];
+  }
+}
+
+function completeBoundary(boundary: Boundary): void {
+  const { first, second, lengthPx } = boundary;
+  boundary.wideRed = (second.red / second.areaPx - first.red / first.areaPx) * lengthPx;
+  boundary.wideGreen = (second.green / second.areaPx - first.green / first.areaPx) * lengthPx;
+  boundary.wideBlue = (second.blue / second.areaPx - first.blue / first.areaPx) * lengthPx;
+  first.perimeterPx += lengthPx;
+  second.perimeterPx += lengthPx;
+}
+
+export function forEachBoundary(graph: RegionGraph, visit: (boundary: Boundary) => void): void {
+  graph.regions.forEach((region) =>
+    region.boundaries.forEach((boundary) => {
+      if (boundary.first === region) visit(boundary);
+    }),
+  );
+}
+
+/** Returns a graph with one region for each superpixel. */
+export function createRegionGraph(
+  { width, height, data }: RgbaImage,
+  superpixels: Superpixels,
+): RegionGraph {
+  const { labels, labelCount, areasPx, logLevels } = superpixels;
+  const regionsByLabel = Array.from({ length: labelCount }, (_, label): Region => ({
+    labels: [label],
+    areaPx: areasPx[label],
+    perimeterPx: 0,
+    borderLengthPx: 0,
+    firstPixel: 0,
+    red: logLevels[label * 3] * areasPx[label],
+    green: logLevels[label * 3 + 1] * areasPx[label],
+    blue: logLevels[label * 3 + 2] * areasPx[label],
+    boundaries: new Map(),
+  }));
+  const graph = {
+    width,
+    height,
+    labels,
+    regionsByLabel,
+    regions: new Set(regionsByLabel.slice(1)),
+  };
+  addSides(graph, data, 1);
+  addSides(graph, data, width);
+  for (const region of graph.regions) region.perimeterPx = region.borderLengthPx;
+  forEachBoundary(graph, completeBoundary);
+  return graph;
+}
+
+function addBoundary(target: Boundary, source: Boundary): void {
+  const sign = target.first === source.first ? 1 : -1;
+  target.lengthPx += source.lengthPx;
+  target.wideRed += sign * source.wideRed;
+  target.wideGreen += sign * source.wideGreen;
+  target.wideBlue += sign * source.wideBlue;
+  target.narrowRed += sign * source.narrowRed;
+  target.narrowGreen += sign * source.narrowGreen;
+  target.narrowBlue += sign * source.narrowBlue;
+  source.lengthPx = 0;
+}
+
+/**
+ * Merges the regions on either side of `boundary`, and returns the one that remains. Every boundary
+ * that leaves the graph gets a `lengthPx` of 0, and `onExtend` receives each one that grew.
+ */
+export function removeBoundary(
+  graph: RegionGraph,
+  boundary: Boundary,
+  onExtend?: (extended: Boundary) => void,
+): Region {
+  const isFirstLarger = boundary.first.areaPx >= boundary.second.areaPx;
+  const target = isFirstLarger ? boundary.first : boundary.second;
+  const source = isFirstLarger ? boundary.second : boundary.first;
+  target.areaPx += source.areaPx;
+  target.perimeterPx += source.perimeterPx - 2 * boundary.lengthPx;
+  target.borderLengthPx += source.borderLengthPx;
+  target.firstPixel = Math.min(target.firstPixel, source.firstPixel);
+  target.red += source.red;
+  target.green += source.green;
+  target.blue += source.blue;
+  source.labels.forEach((label) => {
+    target.labels.push(label);
+    graph.regionsByLabel[label] = target;
+  });
+  graph.regions.delete(source);
+  boundary.lengthPx = 0;
+  source.boundaries.forEach((moved, neighbor) => {
+    neighbor.boundaries.delete(source);
+    if (neighbor === target) return;
+    if (moved.first === source) moved.first = target;
+    else moved.second = target;
+    const existing = target.boundaries.get(neighbor);
+    if (existing) {
+      addBoundary(existing, moved);
+      onExtend?.(existing);
+    } else {
+      target.boundaries.set(neighbor, moved);
+      neighbor.boundaries.set(target, moved);
+    }
+  });
+  return target;
+}
+
+export function getNeighbors(region: Region): Region[] {
+  return [...region.boundaries.keys()];
+}
+
+/** Returns null for a point on or beyond the image border. */
+export function findRegionAt(graph: RegionGraph, { x, y }: Point): Region | null {
+  const isInside = x >= 1 && y >= 1 && x < graph.width - 1 && y < graph.height - 1;
+  return isInside ? graph.regionsByLabel[graph.labels[(y | 0) * graph.width + (x | 0)]] : null;
+}
+
+/** Whether `surface` borders most of `region`. */
+export function isLyingOn(region: Region, surface: Region): boolean {
+  return (region.boundaries.get(surface)?.lengthPx ?? 0) > region.perimeterPx / 2;
+}

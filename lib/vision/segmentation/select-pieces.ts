@@ -1,0 +1,113 @@
+import { greatest } from 'd3-array';
+
+import { getArea } from '@/lib/geometry/polygon';
+
+import {
+  COARSE_SIZE_TOLERANCE,
+  isFragment,
+  mapContourToPlane,
+  type Partition,
+  traceOutline,
+} from './partition-image';
+import { getLuminance, isSameMaterial } from './region-color';
+import { getNeighbors, isLyingOn, type Region } from './region-graph';
+import { getRoughness, isPieceSized, isRound } from './shape-tests';
+import { traceContour } from './trace-contour';
+
+const MIN_WEIGHT_AREA_MM2 = Math.PI * 10 ** 2;
+const MAX_WEIGHT_AREA_MM2 = Math.PI * 55 ** 2;
+
+/** A washer's hole takes more of its area than this. */
+const MAX_DRILL_HOLE_SHARE = 0.04;
+
+/** Frayed and deeply notched edges stay under this; a tangle of clutter does not. */
+const MAX_PIECE_ROUGHNESS = 0.12;
+
+/** Weights and print may hide the rest of a piece, but a loop of cord is nearly all hole. */
+const MIN_PIECE_SOLIDITY = 0.4;
+
+/** A table or floor has at least half of its outline on the image border. */
+const MAX_CUT_OFF_BORDER_SHARE = 0.45;
+
+export interface ClassifiedRegions {
+  partition: Partition;
+  /** Includes `matRegions`. */
+  background: ReadonlySet<Region>;
+  matRegions: readonly Region[];
+  discs: ReadonlySet<Region>;
+}
+
+/** Returns the small round objects, which are pattern weights unless they match a piece. */
+export function findDiscs(partition: Partition): Set<Region> {
+  const discs = [...partition.graph.regions].filter((region) => {
+    const areaMm2 = region.areaPx * partition.mmPerPx ** 2;
+    if (areaMm2 < MIN_WEIGHT_AREA_MM2 || areaMm2 > MAX_WEIGHT_AREA_MM2) return false;
+    const outline = traceOutline(partition, region);
+    return getArea(outline) < MAX_WEIGHT_AREA_MM2 && isRound(outline);
+  });
+  return new Set(discs);
+}
+
+function isPieceShaped(partition: Partition, region: Region): boolean {
+  if (isFragment(partition, region)) return false;
+  const contour = traceContour(partition.graph, region);
+  return (
+    region.areaPx >= MIN_PIECE_SOLIDITY * getArea(contour) &&
+    getRoughness(contour) <= MAX_PIECE_ROUGHNESS &&
+    isPieceSized(mapContourToPlane(partition, contour), COARSE_SIZE_TOLERANCE)
+  );
+}
+
+/** Returns the foreground regions that are pieces, the largest first. */
+export function selectPieces({
+  partition,
+  background,
+  matRegions,
+  discs,
+}: ClassifiedRegions): Region[] {
+  const { graph } = partition;
+  const objects = [...graph.regions]
+    .filter((region) => !background.has(region) && isPieceShaped(partition, region))
+    .sort((first, second) => second.areaPx - first.areaPx);
+  const isWasher = (region: Region): boolean =>
+    discs.has(region) &&
+    region.areaPx < (1 - MAX_DRILL_HOLE_SHARE) * getArea(traceContour(graph, region));
+  const isDoubtful = (region: Region): boolean =>
+    discs.has(region) ||
+    (matRegions.length > 0 && !matRegions.some((mat) => region.boundaries.has(mat)));
+
+  // A disc, or an object beside the mat, counts only if it is cut from the same material as a piece.
+  const certainPieces = objects.filter((region) => !isDoubtful(region));
+  return objects.filter(
+    (region) =>
+      !isWasher(region) &&
+      (certainPieces.length === 0 || certainPieces.some((piece) => isSameMaterial(piece, region))),
+  );
+}
+
+function isShadow(region: Region): boolean {
+  const surface = greatest(
+    getNeighbors(region),
+    (neighbor) => region.boundaries.get(neighbor)?.lengthPx,
+  );
+  return (
+    !!surface && isSameMaterial(region, surface) && getLuminance(region) < getLuminance(surface)
+  );
+}
+
+/** Returns the regions that look like a piece but cross the image border. */
+export function findCutOffPieces(
+  { partition, matRegions }: ClassifiedRegions,
+  pieces: readonly Region[],
+): Region[] {
+  return [...partition.graph.regions].filter(
+    (region) =>
+      region.borderLengthPx > 0 &&
+      !matRegions.includes(region) &&
+      !pieces.some((piece) => isLyingOn(piece, region)) &&
+      !isShadow(region) &&
+      region.borderLengthPx <
+        MAX_CUT_OFF_BORDER_SHARE * traceContour(partition.graph, region).length &&
+      isPieceShaped(partition, region),
+  );
+}

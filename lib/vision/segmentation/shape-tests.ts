@@ -1,0 +1,62 @@
+import { min } from 'd3-array';
+import { polygonArea, polygonHull } from 'd3-polygon';
+
+import { listEnclosingRectangles } from '@/lib/geometry/enclosing-rectangle';
+import { getDistance } from '@/lib/geometry/point';
+import { getArea, getCentroid } from '@/lib/geometry/polygon';
+import { getPolylineLength } from '@/lib/geometry/polyline';
+import type { Point } from '@/types/geometry';
+
+import { smoothContour } from './trace-contour';
+
+export const MIN_PIECE_AREA_MM2 = 50 * 50;
+
+/** A collar stand is wider than this, and a cord or a pen is narrower. */
+export const MIN_PIECE_WIDTH_MM = 15;
+
+/** A weight's height and its shadow take its outline this far from a circle. A square has 0.09. */
+const MAX_MEAN_RADIAL_DEVIATION = 0.06;
+
+const STAIRCASE_RADIUS_PX = 3;
+const ROUGHNESS_RADIUS_PX = 10;
+
+/** Smoothing takes about this much length off the corners of any outline. */
+const CORNER_ALLOWANCE_PX = 20;
+
+/** Returns the short side of the rectangle with this area and perimeter, or else of the square. */
+export function getEquivalentWidth(area: number, perimeter: number): number {
+  const discriminant = (perimeter / 4) ** 2 - area;
+  return discriminant > 0 ? perimeter / 4 - Math.sqrt(discriminant) : Math.sqrt(area);
+}
+
+/** `scale` shrinks the limits, for an outline that is not yet measured precisely. */
+export function isPieceSized(outlineMm: readonly Point[], scale = 1): boolean {
+  const areaMm2 = getArea(outlineMm);
+  const widthMm = getEquivalentWidth(areaMm2, getPolylineLength(outlineMm, true));
+  return areaMm2 >= MIN_PIECE_AREA_MM2 * scale ** 2 && widthMm >= MIN_PIECE_WIDTH_MM * scale;
+}
+
+export function isRound(outline: readonly Point[]): boolean {
+  const center = getCentroid(outline);
+  const radius = Math.sqrt(getArea(outline) / Math.PI);
+  const deviationSum = outline.reduce(
+    (sum, point) => sum + Math.abs(getDistance(center, point) / radius - 1),
+    0,
+  );
+  return deviationSum / outline.length < MAX_MEAN_RADIAL_DEVIATION;
+}
+
+/** Returns the area of the convex hull of `points` over that of their smallest rectangle. */
+export function getRectangularity(points: readonly Point[]): number {
+  const hull = polygonHull(points.map(({ x, y }) => [x, y]));
+  if (!hull) return 0;
+  const rectangles = listEnclosingRectangles(hull.map(([x, y]) => ({ x, y })));
+  return polygonArea(hull) / (min(rectangles, ({ width, height }) => width * height) ?? Infinity);
+}
+
+/** Returns the share of a contour's length that is due to small wiggles. A cut edge has none. */
+export function getRoughness(contourPx: readonly Point[]): number {
+  const fineLengthPx = getPolylineLength(smoothContour(contourPx, STAIRCASE_RADIUS_PX), true);
+  const smoothLengthPx = getPolylineLength(smoothContour(contourPx, ROUGHNESS_RADIUS_PX), true);
+  return (fineLengthPx - smoothLengthPx - CORNER_ALLOWANCE_PX) / fineLengthPx;
+}

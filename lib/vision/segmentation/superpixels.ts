@@ -1,0 +1,123 @@
+import { LOG_LEVELS } from './log-color';
+import type { RgbaImage } from '../image/rgba-image';
+
+
+/** The spacing of the seeds. A line that is much thinner than this gets no superpixel of its own. */
+const CELL_SIZE_PX = 6;
+
+/** The cost of a unit of squared distance from the seed, in 8-bit levels summed over the channels. */
+const COMPACTNESS = 1;
+
+/** Bounds how far a pale piece reaches along a pale line of the mat that meets its edge. */
+const MAX_COLOR_COST = 64;
+
+const COST_QUANTUM_BITS = 2;
+const BUCKET_COUNT = 256;
+
+/** A superpixel's colour is that of its cheapest pixels, which excludes ruled lines and print. */
+const COLOR_SAMPLE_COUNT = 14;
+
+/** The label of the outermost pixels, which spares every neighbour lookup a bounds check. */
+export const BORDER_LABEL = 0;
+
+export interface Superpixels {
+  /** The superpixel of each pixel, from 1 to `labelCount - 1`, or `BORDER_LABEL`. */
+  labels: Int32Array;
+  labelCount: number;
+  areasPx: Int32Array;
+  /** Red, green and blue of each superpixel, as mean `LOG_LEVELS`. */
+  logLevels: Float64Array;
+}
+
+/** Returns the index of a pixel of low gradient in each cell, so that no seed lies on an edge. */
+function findSeeds({ width, height, data }: RgbaImage): number[] {
+  const seeds: number[] = [];
+  const rowStride = width * 4;
+  for (let top = 1; top < height - 1; top += CELL_SIZE_PX) {
+    const bottom = Math.min(top + CELL_SIZE_PX, height - 1);
+    for (let left = 1; left < width - 1; left += CELL_SIZE_PX) {
+      const right = Math.min(left + CELL_SIZE_PX, width - 1);
+      let seed = top * width + left;
+      let minGradient = Infinity;
+      for (let y = top; y < bottom; y++) {
+        for (let x = left + (y % 3); x < right; x += 3) {
+          const greenIndex = (y * width + x) * 4 + 1;
+          const green = data[greenIndex];
+          const west = data[greenIndex - 4] - green;
+          const east = data[greenIndex + 4] - green;
+          const north = data[greenIndex - rowStride] - green;
+          const south = data[greenIndex + rowStride] - green;
+          const gradient = west * west + east * east + north * north + south * south;
+          if (gradient < minGradient) {
+            minGradient = gradient;
+            seed = y * width + x;
+          }
+        }
+      }
+      seeds.push(seed);
+    }
+  }
+  return seeds;
+}
+
+/** Simple non-iterative clustering (SNIC) with fixed seeds, on a bucket queue. */
+export function computeSuperpixels(image: RgbaImage): Superpixels {
+  const { width, height, data } = image;
+  const seeds = [BORDER_LABEL, ...findSeeds(image)];
+  const labels = new Int32Array(width * height);
+  const areasPx = new Int32Array(seeds.length);
+  const logLevels = new Float64Array(seeds.length * 3);
+  const distancesPx = new Uint8Array(width * height);
+  // The bucket that holds each pixel's cheapest claim, or 0 once the pixel's label is final.
+  const costs = new Uint16Array(width * height);
+  for (let y = 1; y < height - 1; y++) costs.fill(BUCKET_COUNT, y * width + 1, (y + 1) * width - 1);
+  const buckets = Array.from({ length: BUCKET_COUNT }, (): number[] => []);
+  for (let label = 1; label < seeds.length; label++) {
+    labels[seeds[label]] = label;
+    costs[seeds[label]] = 1;
+    buckets[1].push(seeds[label]);
+  }
+
+  const neighborOffsets = [-1, 1, -width, width];
+  for (let cost = 1; cost < BUCKET_COUNT; cost++) {
+    const bucket = buckets[cost];
+    for (let position = 0; position < bucket.length; position++) {
+      const pixel = bucket[position];
+      if (costs[pixel] === 0) continue;
+      costs[pixel] = 0;
+      const label = labels[pixel];
+      if (areasPx[label]++ < COLOR_SAMPLE_COUNT) {
+        logLevels[label * 3] += LOG_LEVELS[data[pixel * 4]];
+        logLevels[label * 3 + 1] += LOG_LEVELS[data[pixel * 4 + 1]];
+        logLevels[label * 3 + 2] += LOG_LEVELS[data[pixel * 4 + 2]];
+      }
+      for (let direction = 0; direction < 4; direction++) {
+        const neighbor = pixel + neighborOffsets[direction];
+        if (costs[neighbor] <= cost) continue;
+        const seedIndex = seeds[label] * 4;
+        const neighborIndex = neighbor * 4;
+        const red = data[neighborIndex] - data[seedIndex];
+        const green = data[neighborIndex + 1] - data[seedIndex + 1];
+        const blue = data[neighborIndex + 2] - data[seedIndex + 2];
+        const difference =
+          (red < 0 ? -red : red) + (green < 0 ? -green : green) + (blue < 0 ? -blue : blue);
+        const colorCost =
+          difference < MAX_COLOR_COST ? difference : MAX_COLOR_COST + (difference >> 3);
+        const distancePx = distancesPx[pixel] + 1;
+        let neighborCost = (colorCost + distancePx * distancePx * COMPACTNESS) >> COST_QUANTUM_BITS;
+        if (neighborCost < cost) neighborCost = cost;
+        else if (neighborCost >= BUCKET_COUNT) neighborCost = BUCKET_COUNT - 1;
+        if (neighborCost >= costs[neighbor]) continue;
+        costs[neighbor] = neighborCost;
+        labels[neighbor] = label;
+        distancesPx[neighbor] = distancePx;
+        buckets[neighborCost].push(neighbor);
+      }
+    }
+  }
+
+  for (let index = 3; index < logLevels.length; index++) {
+    logLevels[index] /= Math.min(areasPx[(index / 3) | 0], COLOR_SAMPLE_COUNT);
+  }
+  return { labels, labelCount: seeds.length, areasPx, logLevels };
+}
