@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/services/device';
+import { startApp } from '@/start-app';
+
+startApp(createDeviceServices());
