@@ -1,6 +1,6 @@
 import { buf as updateCrc32 } from 'crc-32';
 
-import { MAX_IMAGE_BYTES, MAX_PIECE_COUNT } from '@/lib/records/limits';
+import { MAX_BACKUP_BYTES, MAX_IMAGE_BYTES, MAX_PIECE_COUNT } from '@/lib/records/limits';
 import { createTimeSlicer } from '@/lib/time-slicer';
 
 import { BackupError } from './backup-error';
@@ -31,7 +31,7 @@ export interface RangeSource {
   readRange: (offset: number, length: number) => Promise<Uint8Array>;
 }
 
-export interface ContainerWriter {
+interface ContainerWriter {
   appendSection: (bytes: Uint8Array) => Promise<void>;
   finish: () => Promise<void>;
 }
@@ -128,6 +128,7 @@ async function readTable(source: RangeSource): Promise<Section[]> {
 }
 
 export async function createContainerReader(source: RangeSource): Promise<ContainerReader> {
+  if (source.sizeBytes > MAX_BACKUP_BYTES) throw new BackupError('oversized');
   await checkHeader(source);
   const sections = await readTable(source);
   if (sections.some(({ sizeBytes }) => sizeBytes > MAX_SECTION_BYTES))

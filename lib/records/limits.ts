@@ -6,11 +6,16 @@ import type { PieceShape } from '@/types/piece';
 
 export const MAX_PIECE_COUNT = 500;
 
-/** Twice the size of a JPEG of pure noise at `MAX_IMAGE_SIDE_PX`. */
-export const MAX_IMAGE_BYTES = 32 * 1024 * 1024;
+/** Two bytes per pixel at `MAX_IMAGE_SIDE_PX`; a photo takes a fraction of one. */
+export const MAX_IMAGE_BYTES = 32_000_000;
 
-/** About 100,000 points. In UTF-8, at three bytes per character, it is below `MAX_IMAGE_BYTES`. */
-const MAX_GEOMETRY_JSON_LENGTH = 6_000_000;
+export const MAX_PROJECT_IMAGE_BYTES = 1_000_000_000;
+
+/** Per piece, as JSON: about 30,000 points. */
+const MAX_GEOMETRY_BYTES = 1_990_000;
+
+/** Holds `MAX_PROJECT_IMAGE_BYTES` and `MAX_PIECE_COUNT` pieces of `MAX_GEOMETRY_BYTES`. */
+export const MAX_BACKUP_BYTES = 2_000_000_000;
 
 /** Far beyond any pattern piece. The cost of flattening a curve grows with its size. */
 const MAX_LOCAL_COORDINATE_MM = 100_000;
@@ -27,7 +32,8 @@ export function findGeometryError({ outline, lines, marks }: PieceGeometry): str
   if (!pointLists.every((points) => points.every(isInRange))) {
     return 'This piece is too large to save. Check its size.';
   }
-  if (JSON.stringify([outline, lines, marks]).length > MAX_GEOMETRY_JSON_LENGTH) {
+  const json = JSON.stringify([outline, lines, marks]);
+  if (new TextEncoder().encode(json).length > MAX_GEOMETRY_BYTES) {
     return 'This piece has too many points to save';
   }
   return findOutlineViolation(outline)?.message ?? null;

@@ -6,10 +6,13 @@ import {
   createScaling,
   createTranslation,
 } from '@/lib/geometry/affine';
-import { getBoundsCenter, getBoundsSize } from '@/lib/geometry/bounds';
+import { getBounds, getBoundsCenter, getBoundsSize } from '@/lib/geometry/bounds';
 import { formatPathData } from '@/lib/geometry/path-data';
-import { flattenOutline } from '@/lib/piece/measure';
-import { getLayoutBounds, getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
+import { flattenOutline, getOutlineBounds } from '@/lib/piece/measure';
+import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
+import { transformPath } from '@/lib/piece/transform';
+import { createTimeSlicer } from '@/lib/time-slicer';
+import type { Point } from '@/types/geometry';
 
 const LONG_SIDE_PX = 520;
 const STROKE_WIDTH_PX = 4;
@@ -18,12 +21,28 @@ const SIMPLIFICATION_TOLERANCE_PX = 0.4;
 const FILL_COLOR = '#F4E7CB';
 const STROKE_COLOR = '#1C1C1E';
 
+/** The tolerance holds even if the piece fills the thumbnail. */
+function getSimplifiedWorldPolygon(piece: PlacedShape): Point[] {
+  const { width, height } = getBoundsSize(getOutlineBounds(piece.outline));
+  const toleranceMm = (SIMPLIFICATION_TOLERANCE_PX * Math.max(width, height)) / LONG_SIDE_PX;
+  const pieceToWorld = getPieceToWorld(piece);
+  const polygon = simplify(flattenOutline(piece.outline).slice(), toleranceMm);
+  return polygon.map((point) => applyAffine(pieceToWorld, point));
+}
+
 /**
  * Draws the outlines of `pieces`, which must not be empty. The markup is kept to what every native
  * decoder supports: a pixel size, a view box at the origin and absolute line commands.
  */
-export function createThumbnailSvg(pieces: readonly PlacedShape[]): string {
-  const bounds = getLayoutBounds(pieces);
+export async function createThumbnailSvg(pieces: readonly PlacedShape[]): Promise<string> {
+  const yieldIfDue = createTimeSlicer();
+  const polygons: Point[][] = [];
+  for (const piece of pieces) {
+    await yieldIfDue();
+    polygons.push(getSimplifiedWorldPolygon(piece));
+  }
+
+  const bounds = getBounds(polygons.flat());
   const center = getBoundsCenter(bounds);
   const sizeMm = getBoundsSize(bounds);
   const pxPerMm = (LONG_SIDE_PX - 2 * MARGIN_PX) / Math.max(sizeMm.width, sizeMm.height);
@@ -35,13 +54,9 @@ export function createThumbnailSvg(pieces: readonly PlacedShape[]): string {
     createTranslation(widthPx / 2, heightPx / 2),
   );
 
-  const paths = pieces.map((piece) => {
-    const pieceToThumbnail = composeAffine(getPieceToWorld(piece), worldToThumbnail);
-    const toleranceMm = SIMPLIFICATION_TOLERANCE_PX / pxPerMm;
-    const polygon = simplify(flattenOutline(piece.outline).slice(), toleranceMm);
-    const points = polygon.map((point) => applyAffine(pieceToThumbnail, point));
-    return `<path d="${formatPathData(points, true)}"/>`;
-  });
+  const paths = polygons.map(
+    (polygon) => `<path d="${formatPathData(transformPath(polygon, worldToThumbnail), true)}"/>`,
+  );
 
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',

@@ -16,7 +16,9 @@ export async function refreshThumbnail(
   const pieces = readPieces(storage, record);
   const thumbnailPath = pieces.length > 0 ? createThumbnailPath(projectId) : null;
   try {
-    if (thumbnailPath) await documentFiles.writeFile(thumbnailPath, createThumbnailSvg(pieces));
+    if (thumbnailPath) {
+      await documentFiles.writeFile(thumbnailPath, await createThumbnailSvg(pieces));
+    }
     // The user can reopen and edit the project while the file is being written.
     const isThumbnailStale = projects.getRecord(projectId).layout !== record.layout;
     projects.updateRecord(projectId, { thumbnailPath, isThumbnailStale });

@@ -1,10 +1,16 @@
-import { MAX_IMAGE_BYTES } from '@/lib/records/limits';
+import { MAX_IMAGE_BYTES, MAX_PROJECT_IMAGE_BYTES } from '@/lib/records/limits';
 import { UserFacingError } from '@/lib/user-facing-error';
+import type { FileStore } from '@/services/file-store';
 import { discardFiles } from '@/store/persistence/image-files';
-import { createImagePath } from '@/store/persistence/locations';
+import { createImagePath, getProjectDirectory } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
 import type { PieceImage } from '@/types/piece';
 import type { RectifiedPieceImage } from '@/types/vision';
+
+async function getDirectorySize(files: FileStore, directory: string): Promise<number> {
+  const paths = await files.listFiles(directory);
+  return paths.reduce((sizeBytes, path) => sizeBytes + (files.getFileSize(path) ?? 0), 0);
+}
 
 export function writePieceImage(
   { documentFiles, lockProject }: Persistence,
@@ -15,6 +21,11 @@ export function writePieceImage(
     if (jpegBytes.length > MAX_IMAGE_BYTES) {
       throw new UserFacingError('This image is too large to keep');
     }
+    const usedBytes = await getDirectorySize(documentFiles, getProjectDirectory(projectId));
+    if (usedBytes + jpegBytes.length + previewJpegBytes.length > MAX_PROJECT_IMAGE_BYTES) {
+      throw new UserFacingError('This project has no room for more images');
+    }
+
     const path = createImagePath(projectId);
     const previewPath = createImagePath(projectId);
     try {
