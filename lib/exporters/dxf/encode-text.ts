@@ -22,7 +22,7 @@ function splitIntoValues(encodedText: string): string[] {
     if (values[values.length - 1].length + token.length > MAX_VALUE_LENGTH) values.push('');
     values[values.length - 1] += token;
   }
-  return values;
+  return values.filter((value) => value !== '');
 }
 
 /** Returns `text` as one or more TEXT values, with `\U+XXXX` escapes for non-ASCII characters. */
