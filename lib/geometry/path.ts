@@ -3,6 +3,9 @@ import type { PathPoint, Point } from '@/types/geometry';
 import { interpolatePoints } from './point';
 import { getSegmentCount } from './polyline';
 
+// Without a JIT, looking up `Math` on every call is a large part of flattening a long path.
+const { ceil, max, sqrt } = Math;
+
 /** Greatest distance between a curve and its flattened polyline. */
 const FLATTENING_TOLERANCE_MM = 0.02;
 
@@ -25,8 +28,8 @@ function getCurveControl(previous: Point, point: Point, next: Point): Point {
   const incomingY = y - previous.y;
   const outgoingX = next.x - x;
   const outgoingY = next.y - y;
-  const intervalBefore = Math.sqrt(Math.sqrt(incomingX * incomingX + incomingY * incomingY));
-  const intervalAfter = Math.sqrt(Math.sqrt(outgoingX * outgoingX + outgoingY * outgoingY));
+  const intervalBefore = sqrt(sqrt(incomingX * incomingX + incomingY * incomingY));
+  const intervalAfter = sqrt(sqrt(outgoingX * outgoingX + outgoingY * outgoingY));
   if (intervalBefore === 0) return interpolatePoints(point, next, 1 / 3);
   const divisor = 3 * (intervalBefore + intervalAfter);
   const weightBefore = (intervalAfter * intervalAfter) / (intervalBefore * divisor);
@@ -94,20 +97,20 @@ export function getSegmentPoint({ start, end, controls }: PathSegment, t: number
   };
 }
 
-function getSecondDifference(first: Point, second: Point, third: Point): number {
+function getSquaredSecondDifference(first: Point, second: Point, third: Point): number {
   const differenceX = first.x - 2 * second.x + third.x;
   const differenceY = first.y - 2 * second.y + third.y;
-  return Math.sqrt(differenceX * differenceX + differenceY * differenceY);
+  return differenceX * differenceX + differenceY * differenceY;
 }
 
 /** Wang's formula: the number of equal parameter steps that meets the flattening tolerance. */
 function getStepCount({ start, end, controls }: PathSegment): number {
   if (!controls) return 1;
-  const secondDifference = Math.max(
-    getSecondDifference(start, controls[0], controls[1]),
-    getSecondDifference(controls[0], controls[1], end),
+  const squaredDifference = max(
+    getSquaredSecondDifference(start, controls[0], controls[1]),
+    getSquaredSecondDifference(controls[0], controls[1], end),
   );
-  return Math.ceil(Math.sqrt((0.75 * secondDifference) / FLATTENING_TOLERANCE_MM));
+  return ceil(sqrt((0.75 * sqrt(squaredDifference)) / FLATTENING_TOLERANCE_MM));
 }
 
 /** Appends the start of `segment` and the vertices along it, but not its end. */

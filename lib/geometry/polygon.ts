@@ -52,14 +52,3 @@ export function isPointInPolygon({ x, y }: Point, polygon: readonly Point[]): bo
   }
   return isInside;
 }
-
-/** Returns the vertices from `startIndex` to `endIndex` inclusive: all the way round if they are equal. */
-export function sliceRing<Vertex>(
-  ring: readonly Vertex[],
-  startIndex: number,
-  endIndex: number,
-): Vertex[] {
-  return startIndex < endIndex
-    ? ring.slice(startIndex, endIndex + 1)
-    : [...ring.slice(startIndex), ...ring.slice(0, endIndex + 1)];
-}

@@ -1,7 +1,8 @@
+import { least } from 'd3-array';
+
 import { composeAffine, createRotation, createTranslation } from '@/lib/geometry/affine';
 import { listEnclosingRectangles } from '@/lib/geometry/enclosing-rectangle';
 import { getDirectionDeg } from '@/lib/geometry/point';
-import { findMinimum } from '@/lib/geometry/scalar';
 import type { Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/piece';
 
@@ -19,7 +20,7 @@ function getRotationToVertical(directionDeg: number): number {
 
 function getRotationOfLongSide(polygon: readonly Point[]): number {
   const rectangles = listEnclosingRectangles(polygon);
-  const smallest = findMinimum(rectangles, ({ width, height }) => width * height);
+  const smallest = least(rectangles, ({ width, height }) => width * height);
   if (!smallest) return 0;
   const { width, height, angleDeg } = smallest;
   const widthRotationDeg = getRotationToVertical(angleDeg);

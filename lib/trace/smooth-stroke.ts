@@ -1,9 +1,10 @@
 import { getArcLengths } from '@/lib/geometry/arc-length';
 import { type CornerOptions, findCorners } from '@/lib/geometry/find-corners';
 import { fitCurve } from '@/lib/geometry/fit-curve';
-import { fitLine, getLinePoint, getPositionAlong, intersectLines } from '@/lib/geometry/line';
+import { fitLine, intersectLines } from '@/lib/geometry/line';
 import { toPathPoint } from '@/lib/geometry/path';
 import { getDistance } from '@/lib/geometry/point';
+import { projectOntoLine } from '@/lib/geometry/reflection';
 import type { PathPoint, Point } from '@/types/geometry';
 
 import { isStraightStroke } from './straight-stroke';
@@ -53,9 +54,7 @@ function locateCorner(before: StrokeEdge, sample: Point, after: StrokeEdge): Poi
 
 /** Keeps the tremor of the first or last sample from tilting a whole straight edge. */
 function locateEnd(edge: StrokeEdge, sample: Point): Point {
-  if (!edge.isStraight) return sample;
-  const line = fitLine(edge.samples);
-  return getLinePoint(line, getPositionAlong(line, sample));
+  return edge.isStraight ? projectOntoLine(sample, fitLine(edge.samples)) : sample;
 }
 
 /** A quadratic Savitzky-Golay filter. Unlike an average, it does not pull a curve inwards. */

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { fitLine, getSignedDistance } from '@/lib/geometry/line';
 import type { Point } from '@/types/geometry';
 
@@ -12,7 +14,7 @@ const MAX_TREMOR_MM = 2.5;
 const MAX_MEAN_TO_RMS_RATIO = 0.8;
 
 function getMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return sum(values) / values.length;
 }
 
 /**

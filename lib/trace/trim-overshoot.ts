@@ -1,14 +1,19 @@
+import { least } from 'd3-array';
+
 import { MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
+import { getTurnDeg } from '@/lib/geometry/find-corners';
 import { flattenSegment, getPathSegment, toPathPoint } from '@/lib/geometry/path';
 import { getDistance, interpolatePoints } from '@/lib/geometry/point';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
-import { findMinimum } from '@/lib/geometry/scalar';
 import { intersectSegments } from '@/lib/geometry/self-intersection';
 import type { PathPoint, Point } from '@/types/geometry';
 
 import { MIN_POINT_SPACING_MM, SNAP_RADIUS_MM } from './trace';
 
 const MAX_OVERSHOOT_MM = 20;
+
+/** Over a few millimetres, a smaller turn can be hand tremor. */
+const MIN_CORNER_TURN_DEG = 45;
 
 /** A straight part of a flattened path. */
 interface Chord {
@@ -41,13 +46,26 @@ function getTrailingChords(points: readonly PathPoint[]): Chord[] {
   return getLeadingChords(points.slice().reverse());
 }
 
+/** Whether the trace began just past a corner at `point`, rather than returning beside its start. */
+function isCornerBeforeStart(point: Point, points: readonly Point[]): boolean {
+  const [first, second] = points;
+  return (
+    getDistance(point, first) >= MIN_POINT_SPACING_MM &&
+    Math.abs(getTurnDeg(point, first, second)) < MIN_CORNER_TURN_DEG &&
+    Math.abs(getTurnDeg(points[points.length - 1], point, first)) >= MIN_CORNER_TURN_DEG
+  );
+}
+
 /** Removes the points from where the path comes back within the snap radius of its start. */
 function trimReturn(points: readonly PathPoint[]): readonly PathPoint[] {
-  const getGap = ({ start, end }: Chord): number =>
-    projectOntoPolyline(points[0], [start, end], false).distance;
-  const nearest = findMinimum(getTrailingChords(points), getGap);
-  if (!nearest || getGap(nearest) > SNAP_RADIUS_MM) return points;
+  const approaches = getTrailingChords(points).map(({ start, end, segmentIndex }) => ({
+    ...projectOntoPolyline(points[0], [start, end], false),
+    segmentIndex,
+  }));
+  const nearest = least(approaches, (approach) => approach.distance);
+  if (!nearest || nearest.distance > SNAP_RADIUS_MM) return points;
   const kept = points.slice(0, -1 - nearest.segmentIndex);
+  if (isCornerBeforeStart(nearest.point, kept)) return [...kept, nearest.point];
   const endsOnStart = getDistance(kept[0], kept[kept.length - 1]) < MIN_POINT_SPACING_MM;
   return endsOnStart && kept.length > MIN_OUTLINE_POINT_COUNT ? kept.slice(0, -1) : kept;
 }

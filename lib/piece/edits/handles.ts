@@ -1,8 +1,9 @@
+import { least } from 'd3-array';
+
 import { getPointsAtArcLengths } from '@/lib/geometry/arc-length';
-import { flattenPath } from '@/lib/geometry/path';
 import { getDistance } from '@/lib/geometry/point';
 import { getPolylineLength, projectOntoPolyline } from '@/lib/geometry/polyline';
-import { findMinimum } from '@/lib/geometry/scalar';
+import { flattenLine } from '@/lib/piece/flatten-line';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { Line, PieceShape } from '@/types/piece';
 
@@ -22,8 +23,9 @@ export function findLine(shape: PieceShape, lineId: string): Line | undefined {
   return shape.lines.find((line) => line.id === lineId);
 }
 
-function getLineMidpoint({ points, closed }: Line): Point {
-  const polyline = flattenPath(points, closed);
+function getLineMidpoint(line: Line): Point {
+  const { points, closed } = line;
+  const polyline = flattenLine(line);
   const length = getPolylineLength(polyline, closed);
   return length > 0 ? getPointsAtArcLengths(polyline, closed, [length / 2])[0] : points[0];
 }
@@ -68,9 +70,9 @@ function findPointHits(shape: PieceShape, target: Point, radiusMm: number): Hand
 }
 
 function findLineHits(shape: PieceShape, target: Point, radiusMm: number): HandleHit[] {
-  return shape.lines.flatMap(({ id, points, closed }): HandleHit[] => {
-    const { distance } = projectOntoPolyline(target, flattenPath(points, closed), closed);
-    return distance <= radiusMm ? [{ handle: { kind: 'line', lineId: id }, distance }] : [];
+  return shape.lines.flatMap((line): HandleHit[] => {
+    const { distance } = projectOntoPolyline(target, flattenLine(line), line.closed);
+    return distance <= radiusMm ? [{ handle: { kind: 'line', lineId: line.id }, distance }] : [];
   });
 }
 
@@ -78,5 +80,5 @@ function findLineHits(shape: PieceShape, target: Point, radiusMm: number): Handl
 export function findHandleAt(shape: PieceShape, point: Point, radiusMm: number): Handle | null {
   const pointHits = findPointHits(shape, point, radiusMm);
   const hits = pointHits.length > 0 ? pointHits : findLineHits(shape, point, radiusMm);
-  return findMinimum(hits, (hit) => hit.distance)?.handle ?? null;
+  return least(hits, (hit) => hit.distance)?.handle ?? null;
 }

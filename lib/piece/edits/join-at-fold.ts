@@ -1,11 +1,6 @@
 import { toRadians } from '@/lib/geometry/angle';
 import { fitPath } from '@/lib/geometry/fit-path';
-import {
-  getLinePoint,
-  getPositionAlong,
-  getSignedDistance,
-  type InfiniteLine,
-} from '@/lib/geometry/line';
+import { getSignedDistance, type InfiniteLine } from '@/lib/geometry/line';
 import {
   flattenPath,
   getPathSegment,
@@ -15,6 +10,7 @@ import {
 } from '@/lib/geometry/path';
 import { getDistance, interpolatePoints } from '@/lib/geometry/point';
 import { createPolylineProjector } from '@/lib/geometry/polyline';
+import { mirrorPoint, projectOntoLine } from '@/lib/geometry/reflection';
 import type { PathPoint, Point } from '@/types/geometry';
 
 import { MAX_EDGE_DEVIATION_MM } from './straight-edges';
@@ -32,16 +28,6 @@ const CURVE_TOLERANCE_MM = 0.1;
 
 /** Tried in turn, as the number of parts into which each segment of a curve is divided. */
 const SUBDIVISION_COUNTS = [1, 2, 3, 4, 6, 8];
-
-export function projectOntoFold(point: Point, fold: InfiniteLine): Point {
-  return getLinePoint(fold, getPositionAlong(fold, point));
-}
-
-export function mirrorPoint(point: PathPoint, fold: InfiniteLine): PathPoint {
-  const position = getPositionAlong(fold, point);
-  const mirrored = getLinePoint(fold, position, -getSignedDistance(fold, point));
-  return toPathPoint(mirrored, point.isCurve ?? false);
-}
 
 /** Whether `point` is on the fold, as closely as a trace puts it there, or beyond it. */
 export function reachesFold(point: Point, fold: InfiniteLine): boolean {
@@ -71,7 +57,7 @@ function attachStart(path: readonly PathPoint[], fold: InfiniteLine): PathPoint[
   const [start, ...rest] = path;
   if (getSignedDistance(fold, start) < -CURVE_TOLERANCE_MM) return clipStart(path, fold);
   const keptStart = reachesFold(start, fold) ? [] : [toPathPoint(start, false)];
-  return [projectOntoFold(start, fold), ...keptStart, ...rest];
+  return [projectOntoLine(start, fold), ...keptStart, ...rest];
 }
 
 function startsAsPerpendicularCurve(path: readonly PathPoint[], fold: InfiniteLine): boolean {

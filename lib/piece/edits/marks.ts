@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
+import { normalizeName } from '@/lib/name';
 import { createMark } from '@/lib/piece/create';
 import { snapNotch } from '@/lib/piece/notch';
 import { assertMarkPosition } from '@/lib/piece/validate';
@@ -8,7 +9,7 @@ import type { Mark, MarkKind, PieceShape } from '@/types/piece';
 
 /** Returns `text` as one trimmed line. */
 function parseLabelText(text: string): string {
-  const label = text.replace(/\s+/g, ' ').trim();
+  const label = normalizeName(text);
   if (label === '') throw new UserFacingError('Type the label’s text');
   if (Array.from(label).length > MAX_NAME_LENGTH) {
     throw new UserFacingError(`A label can have up to ${MAX_NAME_LENGTH} characters`);

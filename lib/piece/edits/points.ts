@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import {
   findSourceSegmentIndex,
   flattenPath,
@@ -6,7 +8,6 @@ import {
 } from '@/lib/geometry/path';
 import { getDistance } from '@/lib/geometry/point';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
-import { findMinimum } from '@/lib/geometry/scalar';
 import { flattenOutline } from '@/lib/piece/measure';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/piece';
@@ -72,7 +73,7 @@ export function insertPointAt<Shape extends PieceShape>(
   ]
     .filter((path) => path.points.length > 1)
     .map((path) => findInsertion(path, point));
-  const nearest = findMinimum(insertions, (insertion) => insertion.distance);
+  const nearest = least(insertions, (insertion) => insertion.distance);
   if (!nearest || nearest.distance > radiusMm) return null;
   const { path, index } = nearest;
   const handle: Handle =

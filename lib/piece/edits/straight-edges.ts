@@ -1,8 +1,11 @@
+import { least } from 'd3-array';
+
+import { getPointsAtArcLengths } from '@/lib/geometry/arc-length';
 import { type CornerOptions, findCorners } from '@/lib/geometry/find-corners';
-import { fitLine, getSignedDistance } from '@/lib/geometry/line';
+import { fitLine, getLineThrough, getSignedDistance } from '@/lib/geometry/line';
 import { getDistance } from '@/lib/geometry/point';
-import { sliceRing } from '@/lib/geometry/polygon';
-import { findMinimum } from '@/lib/geometry/scalar';
+import { projectOntoLine } from '@/lib/geometry/reflection';
+import { getRingItem, sliceRing } from '@/lib/geometry/ring';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { flattenOutline, getSignedOutlineArea } from '@/lib/piece/measure';
 import { findOutlineViolation } from '@/lib/piece/validate';
@@ -12,6 +15,9 @@ import type { PathPoint, Point } from '@/types/geometry';
 const CORNER_OPTIONS: CornerOptions = { windowMm: 5, minTurnDeg: 20 };
 
 const MIN_EDGE_LENGTH_MM = 10;
+
+/** Where along an edge its line is measured: clear of both corners. */
+const EDGE_SAMPLE_FRACTIONS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 
 /** A vertex closer than this to a line is on it within rounding error. */
 const SIDE_TOLERANCE_MM = 1e-6;
@@ -33,45 +39,78 @@ export interface StraightEdge {
 function listCorners(path: readonly PathPoint[]): PathPoint[] {
   const polygon = flattenOutline(path);
   const corners = findCorners(polygon, true, CORNER_OPTIONS).flatMap(
-    (index) => findMinimum(path, (point) => getDistance(point, polygon[index])) ?? [],
+    (index) => least(path, (point) => getDistance(point, polygon[index])) ?? [],
   );
   return [...new Set(corners)];
 }
 
 function sliceBetween(ring: readonly PathPoint[], start: Point, end: Point): PathPoint[] {
-  return sliceRing(ring, ring.indexOf(start), ring.indexOf(end));
+  const startIndex = ring.indexOf(start);
+  const endIndex = ring.indexOf(end);
+  return sliceRing(ring, startIndex, endIndex > startIndex ? endIndex : endIndex + ring.length);
+}
+
+function isNearChord(
+  points: readonly Point[],
+  start: Point,
+  end: Point,
+  toleranceMm: number,
+): boolean {
+  const chord = getLineThrough(start, end);
+  return points.every((point) => Math.abs(getSignedDistance(chord, point)) <= toleranceMm);
 }
 
 function isStraight(polygon: readonly Point[], start: Point, end: Point): boolean {
-  const line = fitLine([start, end]);
   const toleranceMm = Math.min(
     BASE_DEVIATION_MM + DEVIATION_PER_LENGTH * getDistance(start, end),
     MAX_EDGE_DEVIATION_MM,
   );
-  return sliceBetween(polygon, start, end).every(
-    (vertex) => Math.abs(getSignedDistance(line, vertex)) <= toleranceMm,
-  );
+  return isNearChord(sliceBetween(polygon, start, end), start, end, toleranceMm);
+}
+
+/** Returns the corners that the longest straight edge from `corners[startIndex]` passes through. */
+function listPassedCorners(
+  polygon: readonly Point[],
+  corners: readonly Point[],
+  startIndex: number,
+): Point[] {
+  const start = corners[startIndex];
+  let passedCorners: Point[] = [];
+  for (let endIndex = startIndex + 2; endIndex < startIndex + corners.length; endIndex++) {
+    const end = getRingItem(corners, endIndex);
+    const innerCorners = sliceRing(corners, startIndex + 1, endIndex - 1);
+    // A chord that ends on a wobble to one side is twice as far from a wobble to the other.
+    if (!isNearChord(innerCorners, start, end, 2 * MAX_EDGE_DEVIATION_MM)) break;
+    if (isStraight(polygon, start, end)) passedCorners = innerCorners;
+  }
+  return passedCorners;
 }
 
 /** Drops the corners that are only a wobble in a straight edge. */
-function removeFalseCorners(
-  polygon: readonly Point[],
-  corners: readonly Point[],
-): readonly Point[] {
-  return corners.reduce((kept, corner) => {
-    const index = kept.indexOf(corner);
-    const previous = kept[(index + kept.length - 1) % kept.length];
-    const isFalse =
-      kept.length > 2 && isStraight(polygon, previous, kept[(index + 1) % kept.length]);
-    return isFalse ? kept.filter((other) => other !== corner) : kept;
-  }, corners);
+function removeFalseCorners(polygon: readonly Point[], corners: readonly Point[]): Point[] {
+  const falseCorners = new Set(
+    corners.flatMap((_, index) => listPassedCorners(polygon, corners, index)),
+  );
+  return corners.filter((corner) => !falseCorners.has(corner));
 }
 
 function hasRemainderOnOneSide(polygon: readonly Point[], start: Point, end: Point): boolean {
-  const line = fitLine([start, end]);
+  const line = getLineThrough(start, end);
   return sliceBetween(polygon, end, start)
     .slice(1, -1)
     .every((vertex) => getSignedDistance(line, vertex) > SIDE_TOLERANCE_MM);
+}
+
+/** Returns the corners projected onto the line of the edge, from which a worn corner stands back. */
+function fitEdgeEnds(
+  polygon: readonly Point[],
+  start: Point,
+  end: Point,
+): { start: Point; end: Point } {
+  const lengthMm = getDistance(start, end);
+  const positions = EDGE_SAMPLE_FRACTIONS.map((fraction) => fraction * lengthMm);
+  const line = fitLine(getPointsAtArcLengths(sliceBetween(polygon, start, end), false, positions));
+  return { start: projectOntoLine(start, line), end: projectOntoLine(end, line) };
 }
 
 /** Returns the corner-to-corner straight edges of a closed path that have all of it on one side. */
@@ -82,12 +121,14 @@ export const listStraightEdges = memoizeByIdentity(
     const polygon = flattenOutline(path);
     const corners = removeFalseCorners(polygon, listCorners(path));
     return corners.flatMap((start, index) => {
-      const end = corners[(index + 1) % corners.length];
+      const end = getRingItem(corners, index + 1);
       const isEdge =
         getDistance(start, end) >= MIN_EDGE_LENGTH_MM &&
         isStraight(polygon, start, end) &&
         hasRemainderOnOneSide(polygon, start, end);
-      return isEdge ? { start, end, remainder: sliceBetween(path, end, start) } : [];
+      return isEdge
+        ? { ...fitEdgeEnds(polygon, start, end), remainder: sliceBetween(path, end, start) }
+        : [];
     });
   },
 );

@@ -1,10 +1,13 @@
+import { least } from 'd3-array';
+
 import {
-  fitLine,
+  getLineThrough,
   getPositionAlong,
   getSignedDistance,
   type InfiniteLine,
 } from '@/lib/geometry/line';
 import { getDirectionDeg, getDistance, offsetPoint } from '@/lib/geometry/point';
+import { mirrorPoint, projectOntoLine } from '@/lib/geometry/reflection';
 import { createLine, createMark } from '@/lib/piece/create';
 import { measureOutline } from '@/lib/piece/measure';
 import { isNotchOnOutline, snapNotch } from '@/lib/piece/notch';
@@ -13,13 +16,7 @@ import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { Line, Mark, PieceShape } from '@/types/piece';
 
-import {
-  joinAtBothEnds,
-  joinAtStart,
-  mirrorPoint,
-  projectOntoFold,
-  reachesFold,
-} from './join-at-fold';
+import { joinAtBothEnds, joinAtStart, reachesFold } from './join-at-fold';
 import { listStraightEdges, MAX_EDGE_DEVIATION_MM, type StraightEdge } from './straight-edges';
 
 /** A closed seam line with less of the outline's perimeter is a detail, such as a pocket. */
@@ -34,17 +31,23 @@ export interface FoldEdge {
   source: 'outline' | 'seam';
 }
 
+function getEdgeLength({ start, end }: StraightEdge): number {
+  return getDistance(start, end);
+}
+
 /** Returns the edge of a closed path that is parallel to `fold` and has the path on the same side. */
 function findParallelEdge(
   path: readonly PathPoint[],
   fold: InfiniteLine,
 ): StraightEdge | undefined {
-  return listStraightEdges(path).find(({ start, end }) => {
-    const skewMm = Math.abs(getSignedDistance(fold, start) - getSignedDistance(fold, end));
-    return (
-      skewMm <= MAX_EDGE_DEVIATION_MM && getPositionAlong(fold, end) > getPositionAlong(fold, start)
-    );
-  });
+  const getSkewMm = ({ start, end }: StraightEdge): number =>
+    Math.abs(getSignedDistance(fold, start) - getSignedDistance(fold, end));
+  const candidates = listStraightEdges(path).filter(
+    (edge) =>
+      getSkewMm(edge) <= MAX_EDGE_DEVIATION_MM &&
+      getPositionAlong(fold, edge.end) > getPositionAlong(fold, edge.start),
+  );
+  return least(candidates, (edge) => getSkewMm(edge) / getEdgeLength(edge));
 }
 
 /** Returns the edge beside `fold` if `line` is a seam line that runs round the whole piece. */
@@ -63,12 +66,11 @@ function findSeamEdge(
  * allowance follows its seam line, which is the fold that keeps the size of the sewn garment.
  */
 export function listFoldEdges({ outline, lines }: PieceShape): FoldEdge[] {
-  const getLength = ({ start, end }: StraightEdge): number => getDistance(start, end);
   return listStraightEdges(outline)
     .slice()
-    .sort((first, second) => getLength(second) - getLength(first))
+    .sort((first, second) => getEdgeLength(second) - getEdgeLength(first))
     .flatMap(({ start, end }): FoldEdge[] => {
-      const fold = fitLine([start, end]);
+      const fold = getLineThrough(start, end);
       const seamEdges = lines
         .flatMap((line) => findSeamEdge(line, outline, fold) ?? [])
         .filter((edge) => !reachesFold(edge.start, fold))
@@ -106,7 +108,7 @@ function unfoldLine(line: Line, outline: readonly PathPoint[], fold: InfiniteLin
 function unfoldMark(mark: Mark, unfoldedOutline: readonly PathPoint[], fold: InfiniteLine): Mark[] {
   if (mark.kind === 'label') return [mark];
   if (reachesFold(mark, fold)) {
-    const centered = { ...mark, ...projectOntoFold(mark, fold) };
+    const centered = { ...mark, ...projectOntoLine(mark, fold) };
     const isCenterNotch = isNotchOnOutline(centered, unfoldedOutline);
     return [isCenterNotch ? snapNotch(centered, unfoldedOutline) : centered];
   }
@@ -120,7 +122,7 @@ function unfoldMark(mark: Mark, unfoldedOutline: readonly PathPoint[], fold: Inf
  * The image, the grainline and the labels stay on their half.
  */
 export function unfoldShape<Shape extends PieceShape>(shape: Shape, edge: FoldEdge): Shape {
-  const fold = fitLine([edge.start, edge.end]);
+  const fold = getLineThrough(edge.start, edge.end);
   const isSameEdge = ({ start, end }: FoldEdge): boolean =>
     getDistance(start, edge.start) === 0 && getDistance(end, edge.end) === 0;
   const outlineEdge = findParallelEdge(shape.outline, fold);
