@@ -1,4 +1,9 @@
-import { createBodice, MIXED_SCRIPT_NAME } from '@/testing/exports/fixtures';
+import {
+  createBodice,
+  createPhotographedPiece,
+  MIXED_SCRIPT_NAME,
+  readPhotoBytes,
+} from '@/testing/exports/fixtures';
 import { readSvg } from '@/testing/exports/read-svg';
 import { runExport } from '@/testing/exports/run-export';
 import { createCircle } from '@/testing/outlines';
@@ -27,6 +32,18 @@ test('writes curves as Bézier segments', async () => {
     'path',
   );
   expect(path.getAttribute('d').replace(/[^A-Z]/g, '')).toBe('MCCCCCCZ');
+});
+
+test('clips an image with unequal scales by the same curve as the outline', async () => {
+  const piece = createPhotographedPiece({ outline: createCircle(40, 5) });
+  const image = { ...piece.image, imageToPiece: [0.5, 0, 0, 0.25, -50, -50] };
+  const bytes = await runExport(
+    [{ ...piece, image }],
+    { format: 'svg', includeImages: true },
+    { readImageBytes: readPhotoBytes },
+  );
+  const [clip, outline] = readSvg(bytes).paths;
+  expect(clip.samples).toEqual(outline.samples);
 });
 
 test('is cropped to the geometry and its stroke', async () => {

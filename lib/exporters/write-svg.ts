@@ -84,12 +84,14 @@ function formatImageStart(
   clipId: string,
   worldToCanvas: AffineMatrix,
 ): string {
+  const imageToCanvas = composeAffine(imageToWorld, worldToCanvas);
+  const clipData = formatPathData(transformPath(outline.points, worldToCanvas), true);
   // A clip path is in the coordinates of the element that refers to it: here, image pixels.
-  const clipData = formatPathData(transformPath(outline.points, invertAffine(imageToWorld)), true);
+  const clipMatrix = formatMatrix(invertAffine(imageToCanvas));
   return (
-    `<clipPath id="${clipId}"><path d="${clipData}"/></clipPath>\n` +
+    `<clipPath id="${clipId}"><path transform="matrix(${clipMatrix})" d="${clipData}"/></clipPath>\n` +
     `<image width="${widthPx}" height="${heightPx}" preserveAspectRatio="none"` +
-    ` transform="matrix(${formatMatrix(composeAffine(imageToWorld, worldToCanvas))})"` +
+    ` transform="matrix(${formatMatrix(imageToCanvas)})"` +
     ` clip-path="url(#${clipId})" xlink:href="data:image/jpeg;base64,`
   );
 }

@@ -37,7 +37,7 @@ const MIN_WIDTH_GAIN = 1.5;
 const MIN_BASELINE_ANGLE_DEG = -100;
 
 /** The centre of a piece's name, in the piece's frame. */
-export interface NamePosition extends Point {
+interface NamePosition extends Point {
   /** The distance to the nearest edge, line, drill hole or label. */
   radiusMm: number;
   /** The baseline direction: 0, or along the piece where it is narrow. */
@@ -119,7 +119,8 @@ function measureFreeBand(
   return isEnclosed ? { backwardMm, forwardMm } : { backwardMm: 0, forwardMm: 0 };
 }
 
-function toReadableAngle(angleDeg: number): number {
+/** Returns `angleDeg` or its opposite, whichever does not set text upside down. */
+export function toReadableAngle(angleDeg: number): number {
   const excessDeg = normalizeDegrees(angleDeg - MIN_BASELINE_ANGLE_DEG) % 180;
   return normalizeDegrees(MIN_BASELINE_ANGLE_DEG + excessDeg);
 }

@@ -13,6 +13,10 @@ test('limits the size of a short name on a large piece', () => {
   expect(layOutName('Front', createPiece()).fontSizeMm).toBe(14);
 });
 
+test('obeys a maximum size that is below the minimum', () => {
+  expect(layOutName('Front', createPiece(), 0.5).fontSizeMm).toBe(0.5);
+});
+
 test.each([
   'Upper collar, cut 2 on the bias',
   'WAISTBAND FACING',
@@ -23,4 +27,12 @@ test.each([
   const widthMm = (font.layout(name).advanceWidth / font.unitsPerEm) * fontSizeMm;
   expect(widthMm).toBeLessThan(80);
   expect(widthMm).toBeGreaterThan(50);
+});
+
+test.each([
+  [45, 0],
+  [180, 180],
+  [270, 0],
+])('keeps a name readable on a piece turned by %d°', (rotationDeg, expectedAngleDeg) => {
+  expect(layOutName('Front', createPiece(), 14, rotationDeg).angleDeg).toBe(expectedAngleDeg);
 });

@@ -1,14 +1,15 @@
+import { normalizeDegrees } from '@/lib/geometry/angle';
 import { offsetPoint } from '@/lib/geometry/point';
 import { clamp } from '@/lib/geometry/scalar';
 import type { Point } from '@/types/geometry';
 import type { Mark, PieceShape } from '@/types/piece';
 
-import { getNamePosition } from './name-position';
+import { getNamePosition, toReadableAngle } from './name-position';
 import { CAP_HEIGHT_EM, estimateTextWidthEm, LABEL_FONT_SIZE_MM } from './text-metrics';
 
 /** About 6 pt: a name that would need smaller type overflows its space instead. */
 const MIN_NAME_FONT_SIZE_MM = 2;
-const MAX_NAME_FONT_SIZE_MM = 14;
+export const MAX_NAME_FONT_SIZE_MM = 14;
 
 /** The total space kept clear at the two ends of a name. */
 const NAME_PADDING_EM = 1;
@@ -22,12 +23,21 @@ export interface PieceText {
   fontSizeMm: number;
 }
 
-/** Fits `name` into the clearest part of `shape`, in the shape's frame. */
-export function layOutName(name: string, shape: PieceShape): PieceText {
+/**
+ * Fits `name` into the clearest part of `shape`, in the shape's frame. The baseline is reversed if
+ * the name would be upside down once the shape is turned by `rotationDeg`.
+ */
+export function layOutName(
+  name: string,
+  shape: PieceShape,
+  maxFontSizeMm = MAX_NAME_FONT_SIZE_MM,
+  rotationDeg = 0,
+): PieceText {
   const position = getNamePosition(shape);
-  const { angleDeg, radiusMm, widthMm } = position;
+  const { radiusMm, widthMm } = position;
+  const angleDeg = normalizeDegrees(toReadableAngle(position.angleDeg + rotationDeg) - rotationDeg);
   const fittingSizeMm = Math.min(radiusMm, widthMm / (estimateTextWidthEm(name) + NAME_PADDING_EM));
-  const fontSizeMm = clamp(fittingSizeMm, MIN_NAME_FONT_SIZE_MM, MAX_NAME_FONT_SIZE_MM);
+  const fontSizeMm = clamp(fittingSizeMm, MIN_NAME_FONT_SIZE_MM, maxFontSizeMm);
   const anchor = offsetPoint(position, angleDeg + 90, (fontSizeMm * CAP_HEIGHT_EM) / 2);
   return { text: name, anchor, angleDeg, fontSizeMm };
 }

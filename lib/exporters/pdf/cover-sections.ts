@@ -1,7 +1,7 @@
 import { getBoundsSize } from '@/lib/geometry/bounds';
 import type { Bounds } from '@/types/geometry';
 
-import { drawText, wrapText } from './draw-text';
+import { drawText, truncateText, wrapText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
 import { strokePath, tracePath } from './operators';
 import { ACCENT_COLOR, GUIDE_STROKE, MUTED_COLOR } from './page-styles';
@@ -18,6 +18,9 @@ const NUMBER_INDENT_MM = 5.5;
 const LIST_ROW_HEIGHT_MM = 4.8;
 const MIN_LIST_COLUMN_WIDTH_MM = 42;
 const MAX_LIST_ROW_COUNT = 8;
+
+/** A longer name would have to be set below 6 pt to fit its column. */
+const MAX_LISTED_NAME_WIDTH_EM = 15;
 
 const STEPS = [
   {
@@ -106,7 +109,12 @@ export function drawPieceList(
     const y = section.minY + BODY_FONT_SIZE_MM + (index % rowCount) * LIST_ROW_HEIGHT_MM;
     return (
       drawText(font, number, { x, y }, numberStyle) +
-      drawText(font, name, { x: x + NUMBER_INDENT_MM, y }, nameStyle)
+      drawText(
+        font,
+        truncateText(font, name, MAX_LISTED_NAME_WIDTH_EM),
+        { x: x + NUMBER_INDENT_MM, y },
+        nameStyle,
+      )
     );
   });
   return rows.join('');

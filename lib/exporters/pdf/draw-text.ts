@@ -55,6 +55,18 @@ export function drawCenteredText(
   return drawText(font, text, anchor, { ...style, align: 'center' });
 }
 
+/** Returns `text`, cut short with an ellipsis if it is wider than `maxWidthEm`. */
+export function truncateText(font: EmbeddedFont, text: string, maxWidthEm: number): string {
+  let prefix = '';
+  let widthEm = 0;
+  for (const character of text) {
+    widthEm += font.encodeText(font.toDrawableText(character)).widthEm;
+    if (widthEm > maxWidthEm) return `${prefix.trimEnd()}…`;
+    prefix += character;
+  }
+  return text;
+}
+
 /** Breaks `text` at spaces into lines of at most `maxWidthEm`. */
 export function wrapText(font: EmbeddedFont, text: string, maxWidthEm: number): string[] {
   const [firstWord, ...otherWords] = text.split(' ');

@@ -35,7 +35,7 @@ const STROKE_LAYERS: Record<StrokeKind, Layer> = {
 };
 
 /** A form in world coordinates. */
-export interface PieceForm extends XObject {
+interface PieceForm extends XObject {
   bounds: Bounds;
 }
 

@@ -48,6 +48,13 @@ test('the piece list counts the pieces for which it has no room', async () => {
   expect(pages[0].text).toMatch(/31 Front and 9 more/);
 });
 
+test('the piece list shortens a name that would be too small to read', async () => {
+  const { pages } = await exportPdf([
+    createPiece({ name: 'Neck facing interfacing, cut two on the bias, view B' }),
+  ]);
+  expect(pages[0].text).toMatch(/Neck facing interfacing[^B]*…/);
+});
+
 test('has the pages that the plan announces, all of one size', async () => {
   const pieces = [createBodice(), createBodice({ posX: 900, posY: 700 })];
   const plan = planExport(pieces, createOptions()).pdf;
