@@ -119,13 +119,16 @@ export function resetMockViro() {
   mockViro.onNavigatorUnmount.mockReset();
 }
 
-export function ViroARScene(props) {
-  return <View testID="viro-scene" {...props} />;
+export class ViroARScene extends Component {
+  render() {
+    return <View testID="viro-scene" {...this.props} />;
+  }
 }
 
 export class ViroARSceneNavigator extends Component {
   arSceneNavigator = { project: mockViro.project, takeScreenshot: mockViro.takeScreenshot };
   initialScene = this.props.initialScene;
+  state = { remountCount: 0 };
 
   componentWillUnmount() {
     mockViro.onNavigatorUnmount();
@@ -133,7 +136,12 @@ export class ViroARSceneNavigator extends Component {
 
   render() {
     return (
-      <View testID="viro-navigator" {...this.props}>
+      <View
+        key={this.state.remountCount}
+        testID="viro-navigator"
+        onTabSwitch={() => this.setState({ remountCount: this.state.remountCount + 1 })}
+        {...this.props}
+      >
         <this.initialScene.scene />
       </View>
     );

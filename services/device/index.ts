@@ -1,4 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
+import type { Skia as SkiaApi } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import { Directory, Paths } from 'expo-file-system';
 
 import type { Services } from '@/services/services';
@@ -28,7 +29,8 @@ export function createDeviceServices(): Services {
     cacheFiles: createFileStore(new Directory(Paths.cache, FILE_STORE_DIRECTORY)),
     cameraPermission,
     connectivity,
-    contours: createSkiaContourService(Skia),
+    // The package ships its declarations twice, and the enums of the two copies are incompatible.
+    contours: createSkiaContourService(Skia as unknown as SkiaApi),
     documentFiles: createFileStore(new Directory(Paths.document, FILE_STORE_DIRECTORY)),
     filePicker,
     haptics,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { applyHomography } from '@/lib/geometry/homography';
@@ -155,6 +155,17 @@ describe('onCameraPose', () => {
 
     expect(poses).toHaveLength(1);
   });
+});
+
+it('stops measuring when Viro replaces its scene, and with it the world', async () => {
+  const { poses, trackingStates } = await mountLockedSession();
+
+  act(screen.getByTestId('viro-navigator').props.onTabSwitch);
+  getSceneProps().onTrackingUpdated(3, 1);
+  moveCamera(OBLIQUE_CAMERA);
+
+  expect(trackingStates).toEqual(['normal', 'unavailable']);
+  expect(poses).toHaveLength(1);
 });
 
 describe('hitTest', () => {

@@ -20,8 +20,9 @@ export interface TrackerListeners {
 
 /** Turns the events of one Viro navigator into measurements on a locked plane. */
 export interface Tracker {
-  /** The event props of `ViroARScene`. */
+  /** The callback props of `ViroARScene`. */
   sceneHandlers: {
+    ref: (scene: object | null) => void;
     onAnchorFound: (anchor: ViroAnchor) => void;
     onAnchorUpdated: (anchor: ViroAnchor) => void;
     onAnchorRemoved: (anchor?: ViroAnchor) => void;
@@ -44,6 +45,7 @@ export function createTracker(renderer: ViroRenderer, listeners: TrackerListener
   let trackedPose: WorldPose | null = null;
   let interruptionCount = 0;
   let hasDepthSensor = false;
+  let firstScene: object | null = null;
   let isStopped = false;
 
   function discardPoses(): void {
@@ -52,12 +54,24 @@ export function createTracker(renderer: ViroRenderer, listeners: TrackerListener
     interruptionCount++;
   }
 
-  function handleTrackingUpdate(stateCode: number, reasonCode: number): void {
-    const state = toTrackingState(stateCode, reasonCode);
+  function stopTracking(): void {
+    isStopped = true;
+    discardPoses();
+  }
+
+  function setTrackingState(state: TrackingState): void {
     if (isStopped || state === trackingState) return;
     trackingState = state;
     discardPoses();
     listeners.onTrackingState(state);
+  }
+
+  /** On Android, Viro replaces a scene that was off screen, and the new one has another world. */
+  function handleScene(scene: object | null): void {
+    firstScene ??= scene;
+    if (!scene || scene === firstScene) return;
+    setTrackingState('unavailable');
+    stopTracking();
   }
 
   function handlePose(pose: WorldPose): void {
@@ -93,6 +107,7 @@ export function createTracker(renderer: ViroRenderer, listeners: TrackerListener
 
   return {
     sceneHandlers: {
+      ref: handleScene,
       onAnchorFound: planeLock.updateAnchor,
       onAnchorUpdated: planeLock.updateAnchor,
       onAnchorRemoved: (anchor) => {
@@ -102,7 +117,8 @@ export function createTracker(renderer: ViroRenderer, listeners: TrackerListener
       onDepthReady: () => {
         hasDepthSensor = true;
       },
-      onTrackingUpdated: handleTrackingUpdate,
+      onTrackingUpdated: (stateCode, reasonCode) =>
+        setTrackingState(toTrackingState(stateCode, reasonCode)),
     },
     setViewSize: ({ width, height }) => {
       const center = { x: width / 2, y: height / 2 };
@@ -111,9 +127,6 @@ export function createTracker(renderer: ViroRenderer, listeners: TrackerListener
     },
     hitTest: reticleHistory.getPointBeforeTap,
     captureFrame: captureTrackedFrame,
-    stopTracking: () => {
-      isStopped = true;
-      discardPoses();
-    },
+    stopTracking,
   };
 }
