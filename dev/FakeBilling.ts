@@ -3,8 +3,7 @@ import { BillingError, type BillingService } from '@/services/billing-service';
 import type { Entitlement } from '@/types/entitlement';
 import { addDays, subDays } from 'date-fns';
 
-export const BILLING_MODES = ['ok', 'cancel', 'slow', 'offline', 'expired', 'unavailable'] as const;
-export type BillingMode = (typeof BILLING_MODES)[number];
+export type BillingMode = 'ok' | 'cancel' | 'slow' | 'offline' | 'expired' | 'unavailable';
 
 const PRODUCT_ID = 'premium_monthly';
 const SUBSCRIPTION_DAYS = 30;

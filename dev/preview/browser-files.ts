@@ -8,12 +8,15 @@ import { encodeJpeg } from '@/dev/camera/render-photo';
 import { createBrowserContext } from './browser-canvas';
 
 function showFileDialog(accept: string): Promise<File | null> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+  input.hidden = true;
+  // A detached input can be garbage-collected while its dialog is open.
+  document.body.append(input);
+  return new Promise<File | null>((resolve) => {
     input.onchange = () => resolve(input.files?.item(0) ?? null);
     input.oncancel = () => resolve(null);
     input.click();
-  });
+  }).finally(() => input.remove());
 }
 
 export async function pickFile(): Promise<PickedFile | null> {

@@ -3,7 +3,6 @@ import { StorageFullError } from '@/services/storage-full-error';
 import { fromByteArray } from 'base64-js';
 import { clear, createStore, del, entries, keys, set, type UseStore } from 'idb-keyval';
 
-
 import type { MemoryFileStore } from '@/dev/storage/memory-file-store';
 import {
   createMemoryKeyValueStorage,

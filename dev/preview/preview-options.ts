@@ -3,7 +3,6 @@ import type { PermissionStatus } from '@/services/camera-permission';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-
 import type { BillingMode } from '@/dev/FakeBilling';
 import type { SceneName } from '@/dev/table/scenes';
 

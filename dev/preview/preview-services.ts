@@ -5,7 +5,6 @@ import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 
-
 import { createFakeAr, type FakeAr } from '@/dev/FakeAr';
 import { createFakeBilling } from '@/dev/FakeBilling';
 import {

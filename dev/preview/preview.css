@@ -108,7 +108,7 @@
 
 .panel {
   box-sizing: border-box;
-  width: 310px;
+  width: 322px;
   max-height: 100vh;
   overflow-y: auto;
   color-scheme: light dark;

@@ -3,7 +3,6 @@ import { MonaSans_600SemiBold } from '@expo-google-fonts/mona-sans/600SemiBold';
 import { loadAsync as loadFont } from 'expo-font';
 import { TextInput } from 'react-native';
 
-
 import { addSampleProjects } from '@/dev/sample-projects';
 import { PRINT_FONT_FAMILY } from '@/dev/table/draw-text';
 import { SCENES } from '@/dev/table/scenes';

@@ -11,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { type StoreApi, useStore } from 'zustand';
 
-
 import type { FakeArState } from '@/dev/FakeAr';
 import { getFocalLength, getTableToImage } from '@/dev/camera/pinhole';
 import { SCENES } from '@/dev/table/scenes';
@@ -19,7 +18,6 @@ import { getTableBounds } from '@/dev/table/table-texture';
 
 import { usePreviewOptions } from './preview-options';
 import { getSceneTexture } from './scene-texture';
-
 
 const MIN_DISTANCE_MM = 220;
 const MAX_DISTANCE_MM = 1600;
