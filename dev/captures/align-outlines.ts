@@ -1,4 +1,3 @@
-
 import {
   applyAffine,
   composeAffine,

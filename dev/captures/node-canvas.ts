@@ -1,7 +1,6 @@
 import type { Size } from '@/types/geometry';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 
-
 import { PRINT_FONT_FAMILY } from '@/dev/table/draw-text';
 
 GlobalFonts.registerFromPath(

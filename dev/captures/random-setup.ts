@@ -1,4 +1,3 @@
-
 import { getBoundsSize, mergeBounds } from '@/lib/geometry/bounds';
 import { interpolatePoints } from '@/lib/geometry/point';
 import { getOutlineBounds } from '@/lib/piece/measure';

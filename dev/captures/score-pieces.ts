@@ -1,4 +1,3 @@
-
 import { applyAffine } from '@/lib/geometry/affine';
 import { subdividePolyline } from '@/lib/geometry/arc-length';
 import { getDistance } from '@/lib/geometry/point';

@@ -1,4 +1,3 @@
-
 import { getBoundsSize } from '@/lib/geometry/bounds';
 import type { Bounds } from '@/types/geometry';
 import { randomLcg } from 'd3-random';

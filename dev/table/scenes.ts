@@ -19,6 +19,7 @@ const {
 
 const A4_SHEET = {
   ...rectangle,
+  name: 'A4 sheet',
   outline: parsePoints('-105,-148.5 105,-148.5 105,148.5 -105,148.5'),
 };
 
@@ -87,8 +88,8 @@ export const SCENES = {
     pieces: [
       placePiece(yoke, 'manila', { x: 140, y: -20 }, 92),
       placePiece(cuff, 'manila', { x: -100, y: -170 }, -4),
+      placePiece(A4_SHEET, 'white_paper', { x: -105, y: 85 }, 2),
     ],
-    sheet: placePiece(A4_SHEET, 'white_paper', { x: -105, y: 85 }, 2),
     camera: holdCamera(920, 2),
   },
   empty: { wood: 'walnut', pieces: [], camera: holdCamera(660, 0) },

@@ -29,8 +29,6 @@ export interface TableScene {
   wood: Wood;
   mat?: Mat;
   pieces: TablePiece[];
-  /** A blank sheet of paper that serves as a size reference. */
-  sheet?: TablePiece;
   weights?: Point[];
   /** The centre of the soft shadow that the phone casts. */
   shadowCenter?: Point;

@@ -84,7 +84,6 @@ function drawScene(
   context.setTransform(...invertAffine(textureToTable));
   drawWood(context, scene.wood, boundsMm, createContext);
   if (scene.mat) drawMat(context, scene.mat);
-  if (scene.sheet) drawPiece(context, scene.sheet, noiseTile);
   for (const piece of scene.pieces) drawPiece(context, piece, noiseTile);
   for (const center of scene.weights ?? []) drawWeight(context, center);
   if (scene.shadowCenter) drawSoftSpot(context, scene.shadowCenter, SHADOW_RADIUS_MM, '#000000');
