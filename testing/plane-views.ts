@@ -49,3 +49,18 @@ export async function renderView({ width, height, mapping }, getGray) {
   );
   return decodeImage(skia, image.encodeToBytes());
 }
+
+/** Returns 0 outside a shape and 1 inside it, given the distance inside its edge. */
+export function getCoverage(distanceMm, blurMm = 1) {
+  return Math.min(1, Math.max(0, distanceMm / blurMm + 0.5));
+}
+
+/** Returns how much of `positionMm` is covered by lines at every multiple of `pitchMm`. */
+export function getLineCoverage(positionMm, pitchMm, widthMm) {
+  const distanceMm = positionMm - Math.round(positionMm / pitchMm) * pitchMm;
+  return getCoverage(distanceMm + widthMm / 2) - getCoverage(distanceMm - widthMm / 2);
+}
+
+export function getGridCoverage(x, y, pitchMm, widthMm = 0.6) {
+  return Math.max(getLineCoverage(x, pitchMm, widthMm), getLineCoverage(y, pitchMm, widthMm));
+}

@@ -14,7 +14,7 @@ import { createInitialMapping } from '@/lib/vision/mapping/refine-mapping';
 import type { Point } from '@/types/geometry';
 
 import { findClearSquares, getSquareCorners } from './clear-squares';
-import { estimateSeed } from './estimate-seed';
+import { estimateSeeds } from './estimate-seeds';
 import { findGridCandidates, type GridCandidate } from './find-candidates';
 import { getSquareSidePx } from './fit-lattice';
 import { hasStandardPitch } from './grid-scale';
@@ -46,20 +46,19 @@ interface FittedLattice extends Lattice {
   clearSite: Point;
 }
 
-/** Returns a lattice without crossings, if one of the four squares at its origin is whole. */
-function seedLattice(image: SourceImage, candidate: GridCandidate): Lattice | null {
-  const squaresToImage = estimateSeed(image, candidate);
-  if (!squaresToImage) return null;
-  const seed = {
+/** Returns a lattice without crossings that has a whole square beside its origin. */
+function seedLattice(image: SourceImage, candidate: GridCandidate): Lattice | undefined {
+  const seeds = estimateSeeds(image, candidate).map((squaresToImage) => ({
     pixels: image.readPixels(),
     polarity: candidate.polarity,
     mapping: createInitialMapping(toHomography(squaresToImage), image),
     crossings: [],
-  };
-  const hasWholeSquare = getSquareCorners({ x: -1, y: -1 }).some((site) =>
-    getSquareCorners(site).every((corner) => locateCrossing(seed, corner)),
+  }));
+  return seeds.find((seed) =>
+    getSquareCorners({ x: -1, y: -1 }).some((site) =>
+      getSquareCorners(site).every((corner) => locateCrossing(seed, corner)),
+    ),
   );
-  return hasWholeSquare ? seed : null;
 }
 
 async function fitFinestLattice(

@@ -112,7 +112,9 @@ export async function growLattice(seed: Lattice, signal?: AbortSignal): Promise<
     const bounds = getBounds([{ x: 0, y: 0 }, ...lattice.crossings.map(({ site }) => site)]);
     const { width, height } = getBoundsSize(bounds);
     const margin = Math.floor(reach * Math.max(width, height)) + 1;
-    const stride = margin > maxStride ? maxStride : 1;
+    // Narrow strips of mat around a large piece can lie between the sites of the usual stride.
+    const isMostlyCovered = reach > MIN_REACH && lattice.crossings.length < GROWTH_SAMPLE_SIZE;
+    const stride = margin > maxStride ? Math.ceil(maxStride / (isMostlyCovered ? 2 : 1)) : 1;
     const added = findNewCrossings(lattice, expandBounds(bounds, margin), stride, searchedPoints);
     const crossings = [...lattice.crossings, ...added];
     if (crossings.length < MIN_CROSSING_COUNT) return null;

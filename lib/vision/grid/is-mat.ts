@@ -9,14 +9,16 @@ import type { Lattice } from './mat-grid';
 
 /** Fewer crossings or squares are a few floor tiles, or too little of a mat to measure with. */
 const MIN_CROSSING_COUNT = 20;
-const MIN_LONG_SPAN_SQUARES = 6;
-const MIN_SHORT_SPAN_SQUARES = 3;
+const MIN_LENGTH_SQUARES = 7;
+
+/** Of the image's longer side. A narrower strip of mat does not determine the perspective. */
+const MIN_WIDTH_RATIO = 0.1;
 
 /** In squares. The stripes of checked cloth are half a square wide. */
 const MAX_LINE_WIDTH = 0.33;
 
 /** Of the lines' contrast. A mat has one colour, where tiles and checks each have their own. */
-const MAX_SHADE_STEP = 0.12;
+const MAX_SHADE_STEP = 0.1;
 
 /**
  * The median residual as a fraction of the grid's extent. Printed lines are straighter than woven
@@ -32,12 +34,14 @@ const MAX_RESIDUAL = 0.09;
 const MAX_ASPECT_ERROR = 0.12;
 const MAX_SKEW_DEG = 7;
 
-function isLargeEnough({ crossings }: Lattice): boolean {
+function isLargeEnough(lattice: Lattice): boolean {
+  const { pixels, crossings } = lattice;
   if (crossings.length < MIN_CROSSING_COUNT) return false;
   const { width, height } = getBoundsSize(getBounds(crossings.map(({ site }) => site)));
+  const minWidthPx = MIN_WIDTH_RATIO * Math.max(pixels.width, pixels.height);
   return (
-    Math.max(width, height) >= MIN_LONG_SPAN_SQUARES &&
-    Math.min(width, height) >= MIN_SHORT_SPAN_SQUARES
+    Math.max(width, height) >= MIN_LENGTH_SQUARES &&
+    Math.min(width, height) * getSquareSidePx(lattice) >= minWidthPx
   );
 }
 

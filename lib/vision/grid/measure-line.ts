@@ -1,6 +1,6 @@
 import type { Point } from '@/types/geometry';
 
-import type { Lattice } from './mat-grid';
+import type { Lattice, LinePolarity } from './mat-grid';
 
 /**
  * Where an arm is sampled, in squares from its crossing. They clear the other line and its tick
@@ -14,6 +14,9 @@ const MIN_SEARCH_RADIUS_PX = 4;
 
 /** In grey levels: JPEG quantization erases less. */
 const MIN_CONTRAST = 3;
+
+/** In grey levels: what sensor noise adds to the step between the two sides of a line. */
+const GROUND_NOISE = 1.5;
 
 /** Of a line's contrast. A number, a diagonal or a piece's edge beside the line exceeds it. */
 const MAX_GROUND_DEVIATION_RATIO = 0.25;
@@ -66,8 +69,53 @@ function measurePeak(profile: number[], samplesPerUnit: number): LineMeasurement
     offset: (start + end - last) / 2 / samplesPerUnit,
     width: Math.abs((end - start) / samplesPerUnit),
     contrast,
-    shadeStep: Math.abs(leftSum / leftCount - rightSum / rightCount) / contrast,
+    shadeStep: (Math.abs(leftSum / leftCount - rightSum / rightCount) - GROUND_NOISE) / contrast,
   };
+}
+
+/** The pixels as rows or as columns: `runCount` runs of `runLength`, with their strides in bytes. */
+interface PixelRuns {
+  data: Uint8Array;
+  runLength: number;
+  runCount: number;
+  pixelStride: number;
+  runStride: number;
+}
+
+/** `measureLine` in coordinates where x counts pixels in a run and y counts runs. */
+function measureAcrossRuns(
+  { data, runLength, runCount, pixelStride, runStride }: PixelRuns,
+  polarity: LinePolarity,
+  [origin, along, across]: Point[],
+): LineMeasurement | null {
+  const squareAreaPx = across.x * along.y - across.y * along.x;
+  const diagonalHeightPx = Math.hypot(along.y, across.y);
+  const radiusPx = Math.max(
+    MIN_SEARCH_RADIUS_PX,
+    Math.round((SEARCH_RADIUS * Math.abs(squareAreaPx)) / diagonalHeightPx),
+  );
+  const length = 2 * radiusPx + 1;
+  if (!(length < runLength)) return null;
+  // A run that crosses the line at a slant also reaches back towards the other line.
+  const clearance = (SEARCH_RADIUS / 2) * (Math.abs(across.y) / diagonalHeightPx);
+  const gain = polarity / (2 * RUN_POSITIONS.length);
+  const profile = new Array<number>(length).fill(0);
+  for (const position of RUN_POSITIONS) {
+    const run = Math.floor(origin.y + along.y * (position + clearance));
+    const start = origin.x + ((run + 0.5 - origin.y) * along.x) / along.y - 0.5 - radiusPx;
+    if (run < 0 || run >= runCount || start < 0 || start + length >= runLength) return null;
+    const nextWeight = (start - (start | 0)) * gain;
+    const weight = gain - nextWeight;
+    let index = (start | 0) * pixelStride + run * runStride;
+    let value = data[index] + data[index + 1];
+    for (let sample = 0; sample < length; sample++) {
+      index += pixelStride;
+      const nextValue = data[index] + data[index + 1];
+      profile[sample] += value * weight + nextValue * nextWeight;
+      value = nextValue;
+    }
+  }
+  return measurePeak(profile, squareAreaPx / along.y);
 }
 
 /**
@@ -81,35 +129,21 @@ export function measureLine(
   along: Point,
   across: Point,
 ): LineMeasurement | null {
-  const isSteep = Math.abs(along.y) >= Math.abs(along.x);
-  const squarePx = (across.x * along.y - across.y * along.x) / (isSteep ? along.y : -along.x);
-  const radius = Math.max(MIN_SEARCH_RADIUS_PX, Math.round(SEARCH_RADIUS * Math.abs(squarePx)));
-  const runLimit = isSteep ? width : height;
-  if (!(2 * radius < runLimit)) return null;
-  const length = 2 * radius + 1;
-  const stride = isSteep ? 4 : width * 4;
-  const gain = polarity / (2 * RUN_POSITIONS.length);
-  const profile = new Array<number>(length).fill(0);
-  for (let run = 0; run < RUN_POSITIONS.length; run++) {
-    const runIndex = Math.floor(
-      isSteep ? origin.y + along.y * RUN_POSITIONS[run] : origin.x + along.x * RUN_POSITIONS[run],
-    );
-    const center = isSteep
-      ? origin.x + ((runIndex + 0.5 - origin.y) * along.x) / along.y
-      : origin.y + ((runIndex + 0.5 - origin.x) * along.y) / along.x;
-    const start = center - 0.5 - radius;
-    if (start < 0 || start + length >= runLimit) return null;
-    if (runIndex < 0 || runIndex >= (isSteep ? height : width)) return null;
-    const nextWeight = (start - (start | 0)) * gain;
-    const weight = gain - nextWeight;
-    let index = (start | 0) * stride + runIndex * (isSteep ? width * 4 : 4);
-    let value = data[index] + data[index + 1];
-    for (let sample = 0; sample < length; sample++) {
-      index += stride;
-      const nextValue = data[index] + data[index + 1];
-      profile[sample] += value * weight + nextValue * nextWeight;
-      value = nextValue;
-    }
+  const points = [origin, along, across];
+  if (Math.abs(along.y) >= Math.abs(along.x)) {
+    const rows = { data, runLength: width, runCount: height, pixelStride: 4, runStride: width * 4 };
+    return measureAcrossRuns(rows, polarity, points);
   }
-  return measurePeak(profile, squarePx);
+  const columns = {
+    data,
+    runLength: height,
+    runCount: width,
+    pixelStride: width * 4,
+    runStride: 4,
+  };
+  return measureAcrossRuns(
+    columns,
+    polarity,
+    points.map(({ x, y }) => ({ x: y, y: x })),
+  );
 }

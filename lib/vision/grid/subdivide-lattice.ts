@@ -19,6 +19,9 @@ const SAMPLES_PER_BAND = 16;
 /** Of the major lines' contrast. A dashed hairline beside a bold line has about 0.2. */
 const MIN_MINOR_CONTRAST_RATIO = 0.08;
 
+/** In grey levels: the sensor noise that is left in a band's mean. */
+const MIN_MINOR_CONTRAST = 1.5;
+
 /** Finer lines are a ruler's graduations: too small to locate, or for the user to recognize. */
 const MIN_SQUARE_SIDE_PX = 7;
 const MAX_SQUARES_PER_IMAGE_SIDE = 400;
@@ -43,8 +46,8 @@ function countDivisions(lattice: Lattice, squares: readonly Point[], axis: keyof
       );
       return level - Math.max(before, after);
     };
-    const minContrast = MIN_MINOR_CONTRAST_RATIO * getContrast(0);
-    return minContrast > 0 && range(1, count).every((line) => getContrast(line) >= minContrast);
+    const minContrast = Math.max(MIN_MINOR_CONTRAST, MIN_MINOR_CONTRAST_RATIO * getContrast(0));
+    return range(1, count).every((line) => getContrast(line) >= minContrast);
   };
   const longSidePx = Math.max(lattice.pixels.width, lattice.pixels.height);
   const minSidePx = Math.max(MIN_SQUARE_SIDE_PX, longSidePx / MAX_SQUARES_PER_IMAGE_SIDE);

@@ -16,12 +16,16 @@ import type { PyramidLevel } from './pyramid-level';
 /** Unrelated patches rarely correlate this well, even after alignment. */
 const MIN_CORRELATION = 0.7;
 
-/** Gives a piece's sharp outline several times the weight of noisy wood grain. */
+/** Discounts a patch whose content differs, as under the phone's shadow, which moves with it. */
 const CORRELATION_EXPONENT = 8;
 
 /** In pixels of the level, for each step of the fit. */
-const OUTLIER_SCALES_PX = [3, 1.5, 0.75];
+const OUTLIER_SCALES_PX = [2, 1, 0.5, 0.25];
 const MAX_INLIER_RESIDUAL_PX = 0.6;
+
+const MAX_PASS_COUNT = 5;
+const CONVERGED_AGREEMENT = 0.95;
+const MIN_AGREEMENT_GAIN = 0.02;
 
 export interface Registration {
   /** Its image is the frame and its plane is the still, both in full-size pixels. */
@@ -31,21 +35,31 @@ export interface Registration {
   agreement: number;
 }
 
-/** The pieces are in the middle of the view. Its margins may show the floor, on another plane. */
-function getCentrality({ center }: Patch, mapping: PlaneMapping): number {
+/**
+ * Favours the pieces' outlines: strong edges in the middle of the view. Its margins may show the
+ * floor, which is another plane.
+ */
+function getStrength({ center, xx, yy }: Patch, mapping: PlaneMapping): number {
   const frameCenter = mapping.distortion.center;
-  return Math.exp(-((center.x / frameCenter.x - 1) ** 2) - (center.y / frameCenter.y - 1) ** 2);
+  const squaredRadius = (center.x / frameCenter.x - 1) ** 2 + (center.y / frameCenter.y - 1) ** 2;
+  return (xx + yy) * Math.exp(-squaredRadius);
 }
 
-function toConstraints(match: PatchMatch, mapping: PlaneMapping): MappingConstraint[] {
-  const { patch, stillPoint, correlation } = match;
-  const weight = correlation ** CORRELATION_EXPONENT * getCentrality(patch, mapping);
-  return getPatchNormals(patch).map((normal) => ({
-    planePoint: stillPoint,
-    imagePoint: patch.center,
-    normal,
-    weight,
-  }));
+/** Returns constraints whose mean weight is about 1. */
+function toConstraints(matches: readonly PatchMatch[], mapping: PlaneMapping): MappingConstraint[] {
+  const weights = matches.map(
+    ({ patch, correlation }) =>
+      correlation ** CORRELATION_EXPONENT * Math.sqrt(getStrength(patch, mapping)),
+  );
+  const meanWeight = sum(weights) / weights.length;
+  return matches.flatMap(({ patch, stillPoint }, index) =>
+    getPatchNormals(patch).map((normal) => ({
+      planePoint: stillPoint,
+      imagePoint: patch.center,
+      normal,
+      weight: weights[index] / meanWeight,
+    })),
+  );
 }
 
 function getResidualPx({ patch, stillPoint }: PatchMatch, mapping: PlaneMapping): number {
@@ -65,7 +79,7 @@ function getPatchToStill({ center }: Patch, mapping: PlaneMapping, scale: number
 }
 
 /** Aligns the frame's `patches` from where `initialMapping` puts them, and refits the mapping. */
-export function refineRegistration(
+function alignAndFit(
   initialMapping: PlaneMapping,
   patches: readonly Patch[],
   { frame, still }: PyramidLevel,
@@ -74,7 +88,7 @@ export function refineRegistration(
     (patch) => alignPatch(patch, still, getPatchToStill(patch, initialMapping, frame.scale)) ?? [],
   );
   const goodMatches = matches.filter(({ correlation }) => correlation >= MIN_CORRELATION);
-  const constraints = goodMatches.flatMap((match) => toConstraints(match, initialMapping));
+  const constraints = toConstraints(goodMatches, initialMapping);
   let mapping = initialMapping;
   for (const scalePx of OUTLIER_SCALES_PX) {
     const outlierScalePx = scalePx / frame.scale;
@@ -83,8 +97,27 @@ export function refineRegistration(
   const inliers = goodMatches.filter(
     (match) => getResidualPx(match, mapping) * frame.scale <= MAX_INLIER_RESIDUAL_PX,
   );
-  const getStrength = ({ patch }: PatchMatch): number =>
-    (patch.xx + patch.yy) * getCentrality(patch, mapping);
-  const agreement = inliers.length > 0 ? sum(inliers, getStrength) / sum(matches, getStrength) : 0;
+  const sumStrengths = (list: PatchMatch[]): number =>
+    sum(list, ({ patch }) => getStrength(patch, mapping));
+  const agreement = inliers.length > 0 ? sumStrengths(inliers) / sumStrengths(matches) : 0;
   return { mapping, inliers, agreement };
+}
+
+/** Aligns and refits for as long as that brings more of the frame into agreement. */
+export function refineRegistration(
+  initialMapping: PlaneMapping,
+  patches: readonly Patch[],
+  level: PyramidLevel,
+): Registration {
+  let registration = alignAndFit(initialMapping, patches, level);
+  for (
+    let pass = 1;
+    pass < MAX_PASS_COUNT && registration.agreement < CONVERGED_AGREEMENT;
+    pass++
+  ) {
+    const previousAgreement = registration.agreement;
+    registration = alignAndFit(registration.mapping, patches, level);
+    if (registration.agreement < previousAgreement + MIN_AGREEMENT_GAIN) break;
+  }
+  return registration;
 }

@@ -17,9 +17,9 @@ import { searchSimilarities, THUMBNAIL_SIDE_PX } from './search-similarity';
  * fails there. The finer ones see the printing and the grain that tell half turns apart.
  */
 const LEVELS = [
-  { longSidePx: 56, cellsPerSide: 8, passCount: 2, minAgreement: 0.4 },
-  { longSidePx: 160, cellsPerSide: 12, passCount: 2, minAgreement: 0.6 },
-  { longSidePx: 480, cellsPerSide: 18, passCount: 1, minAgreement: 0.8 },
+  { longSidePx: 56, cellsPerSide: 8, minAgreement: 0.4 },
+  { longSidePx: 160, cellsPerSide: 12, minAgreement: 0.6 },
+  { longSidePx: 480, cellsPerSide: 18, minAgreement: 0.8 },
 ];
 const PATCH_RADIUS_PX = 4;
 const FULL_SIZE_PATCH_RADIUS_PX = 7;
@@ -31,11 +31,11 @@ const MAX_AGREEMENT_DEFICIT = 0.25;
 /** A second pose with this share of the best one's inliers makes the registration ambiguous. */
 const MAX_RIVAL_INLIER_RATIO = 0.9;
 
-/** Twice what a homography needs if every patch is an edge. */
-const MIN_INLIER_COUNT = 16;
+/** Half as many again as a homography needs if every patch is an edge. */
+const MIN_INLIER_COUNT = 12;
 
 /** Of the frame's sharpness. A still that is softer gives worse outlines than the frame does. */
-const MIN_RELATIVE_SHARPNESS = 0.7;
+const MIN_RELATIVE_SHARPNESS = 0.9;
 
 /** Returns the norm of a square patch's gradient over the norm of its values. */
 function getSharpness(values: readonly number[]): number {
@@ -89,16 +89,12 @@ export async function registerStill(
     }));
 
   let centers: Point[] = [];
-  for (const { longSidePx, cellsPerSide, passCount, minAgreement } of LEVELS) {
+  for (const { longSidePx, cellsPerSide, minAgreement } of LEVELS) {
     await yieldToEventLoop(signal);
     const level = readLevel(longSidePx);
     centers = selectPatchCenters(level.frame, cellsPerSide, PATCH_RADIUS_PX + 1);
     const patches = extractPatches(level, centers, PATCH_RADIUS_PX);
-    for (let pass = 0; pass < passCount; pass++) {
-      registrations = registrations.map(({ mapping }) =>
-        refineRegistration(mapping, patches, level),
-      );
-    }
+    registrations = registrations.map(({ mapping }) => refineRegistration(mapping, patches, level));
     const bestAgreement = Math.max(...registrations.map(({ agreement }) => agreement));
     registrations = registrations.filter(
       ({ agreement }) => agreement >= Math.max(minAgreement, bestAgreement - MAX_AGREEMENT_DEFICIT),

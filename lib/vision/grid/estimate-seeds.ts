@@ -31,8 +31,11 @@ const MIN_ANGLE_SINE = 0.55;
 /** A band-pass filter, which removes what the other family of lines adds to a projection. */
 const LINE_KERNEL = [-1, -1, 1, 2, 1, -1, -1];
 
-/** Of the strongest line of a family. A dashed line beside a bold one has about 0.25. */
-const MIN_LINE_RATIO = 0.18;
+/**
+ * Thresholds for a line, as fractions of the strongest. The first excludes rows of dots and tick
+ * marks, and the last admits a dashed line beside a bold one.
+ */
+const MIN_LINE_RATIOS = [0.6, 0.35, 0.18];
 
 /** How much two adjacent gaps may differ, through perspective and sampling. */
 const MAX_GAP_DIFFERENCE_RATIO = 0.15;
@@ -41,6 +44,11 @@ interface RidgePixel {
   x: number;
   y: number;
   strength: number;
+}
+
+interface Peak {
+  position: number;
+  value: number;
 }
 
 /** Parallel lines at `offsetPx + k × gapPx` from the patch's centre, along their normal. */
@@ -101,7 +109,7 @@ function getSharpness(bins: Int32Array): number {
 }
 
 /** Returns the local maxima, each at the vertex of the parabola through its neighbours. */
-function findPeaks(values: readonly number[]): { position: number; value: number }[] {
+function findPeaks(values: readonly number[]): Peak[] {
   return range(1, values.length - 1)
     .filter((index) => values[index] > values[index - 1] && values[index] >= values[index + 1])
     .map((index) => {
@@ -128,19 +136,26 @@ function findLineNormals(ridgePixels: readonly RidgePixel[]): number[] {
   return [first, second].map(({ position }) => position * stepRad).sort((a, b) => a - b);
 }
 
-/** Finds the three consecutive, evenly spaced lines that are nearest to the patch's centre. */
-function findLineFamily(
-  ridgePixels: readonly RidgePixel[],
-  normalRad: number,
-): LineFamily | undefined {
+/** Returns the lines that are normal to `normalRad`, positioned from the patch's centre. */
+function findLines(ridgePixels: readonly RidgePixel[], normalRad: number): Peak[] {
   const bins = [0, 0, 0, ...projectRidges(ridgePixels, normalRad), 0, 0, 0];
   const responses = range(2 * DISC_RADIUS_PX + 1).map((index) =>
     LINE_KERNEL.reduce((sum, weight, offset) => sum + weight * bins[index + offset], 0),
   );
-  const minValue = MIN_LINE_RATIO * Math.max(...responses);
-  const offsets = findPeaks(responses)
-    .filter(({ value }) => value >= minValue)
-    .map(({ position }) => position - DISC_RADIUS_PX);
+  return findPeaks(responses).map(({ position, value }) => ({
+    position: position - DISC_RADIUS_PX,
+    value,
+  }));
+}
+
+/** Finds the three consecutive, evenly spaced lines that are nearest to the patch's centre. */
+function findLineFamily(
+  lines: readonly Peak[],
+  normalRad: number,
+  minLineRatio: number,
+): LineFamily | undefined {
+  const minValue = minLineRatio * Math.max(...lines.map(({ value }) => value));
+  const offsets = lines.filter(({ value }) => value >= minValue).map(({ position }) => position);
   const families = range(offsets.length - 2).flatMap((index) => {
     const [before, offsetPx, after] = offsets.slice(index);
     const gapPx = (after - before) / 2;
@@ -150,8 +165,8 @@ function findLineFamily(
   return least(families, ({ offsetPx }) => Math.abs(offsetPx));
 }
 
-/** Returns a rough transform from squares to pixels around `candidate`, or null if it has no grid. */
-export function estimateSeed(image: SourceImage, candidate: GridCandidate): AffineMatrix | null {
+/** Returns rough transforms from squares to pixels that may fit the lines around `candidate`. */
+export function estimateSeeds(image: SourceImage, candidate: GridCandidate): AffineMatrix[] {
   const imageToDisc = composeAffine(
     createTranslation(-candidate.center.x, -candidate.center.y),
     createScaling(PATCH_GAP_PX / candidate.gapPx),
@@ -162,12 +177,16 @@ export function estimateSeed(image: SourceImage, candidate: GridCandidate): Affi
     height: PATCH_SIDE_PX,
   });
   const ridgePixels = findRidgePixels(patch, candidate.polarity);
-  const families = findLineNormals(ridgePixels).flatMap(
-    (normalRad) => findLineFamily(ridgePixels, normalRad) ?? [],
-  );
-  if (families.length < 2) return null;
-  const [[a, c, e], [b, d, f]] = families.map(({ normalRad, offsetPx, gapPx }) =>
-    [Math.cos(normalRad), Math.sin(normalRad), -offsetPx].map((value) => value / gapPx),
-  );
-  return invertAffine(composeAffine(imageToDisc, [a, b, c, d, e, f]));
+  const normalsRad = findLineNormals(ridgePixels);
+  const lineLists = normalsRad.map((normalRad) => findLines(ridgePixels, normalRad));
+  return MIN_LINE_RATIOS.flatMap((minLineRatio) => {
+    const families = lineLists.flatMap(
+      (lines, index) => findLineFamily(lines, normalsRad[index], minLineRatio) ?? [],
+    );
+    if (families.length < 2) return [];
+    const [[a, c, e], [b, d, f]] = families.map(({ normalRad, offsetPx, gapPx }) =>
+      [Math.cos(normalRad), Math.sin(normalRad), -offsetPx].map((value) => value / gapPx),
+    );
+    return [invertAffine(composeAffine(imageToDisc, [a, b, c, d, e, f]))];
+  });
 }
