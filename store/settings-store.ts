@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Entitlement } from '@/types/entitlement';
 import type { Settings } from '@/types/settings';
 
+import { runBestEffort } from './persistence/best-effort';
 import { ENTITLEMENT_KEY, SETTINGS_KEY } from './persistence/locations';
 import { hasKey, readRecord, writeSingletonRecord } from './persistence/record-io';
 import { entitlementSchema, settingsSchema } from './persistence/record-schemas';
@@ -41,7 +42,10 @@ export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
       setState({ settings, hasUnreadableSettings: false });
     },
     cacheEntitlement: (entitlement) => {
-      writeSingletonRecord(storage, ENTITLEMENT_KEY, entitlementSchema, entitlement);
+      // A purchase must take effect on a full disk too. The next launch asks the store again.
+      runBestEffort(() =>
+        writeSingletonRecord(storage, ENTITLEMENT_KEY, entitlementSchema, entitlement),
+      );
       setState({ entitlement });
     },
   }));

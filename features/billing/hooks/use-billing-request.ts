@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services-context';
-import { useSettings } from '@/context/stores-context';
+import { useStores } from '@/context/stores-context';
 import { TimeoutError, withTimeout } from '@/lib/async';
-import { BillingError, type BillingFailure } from '@/services/billing-service';
+import { BillingError, type BillingFailure, type BillingService } from '@/services/billing-service';
+import type { SettingsStore } from '@/store/settings-store';
 
 const BILLING_TIMEOUT_MS = 15_000;
 
@@ -23,10 +24,22 @@ function getFailureStatus(error: unknown): BillingStatus {
   return error instanceof TimeoutError ? 'timeout' : 'failed';
 }
 
+async function requestEntitlement(
+  billing: BillingService,
+  settings: SettingsStore,
+  method: BillingMethod,
+): Promise<void> {
+  const cachedAtStart = settings.getState().entitlement;
+  const entitlement = await billing[method]();
+  // A slow refresh must not overwrite a purchase that was made while it was under way.
+  const isStale = method === 'getEntitlement' && settings.getState().entitlement !== cachedAtStart;
+  if (entitlement.isPremium || !isStale) settings.getState().cacheEntitlement(entitlement);
+}
+
 /** Calls the store and caches the entitlement that it returns, even after the timeout. */
 export function useBillingRequest(): BillingRequest {
   const { billing } = useServices();
-  const cacheEntitlement = useSettings((state) => state.cacheEntitlement);
+  const { settings } = useStores();
   const [method, setMethod] = useState<BillingMethod>('getEntitlement');
   const [status, setStatus] = useState<BillingStatus>('idle');
 
@@ -34,12 +47,12 @@ export function useBillingRequest(): BillingRequest {
     (nextMethod: BillingMethod) => {
       setMethod(nextMethod);
       setStatus('pending');
-      withTimeout(billing[nextMethod]().then(cacheEntitlement), BILLING_TIMEOUT_MS).then(
+      withTimeout(requestEntitlement(billing, settings, nextMethod), BILLING_TIMEOUT_MS).then(
         () => setStatus('succeeded'),
         (error: unknown) => setStatus(getFailureStatus(error)),
       );
     },
-    [billing, cacheEntitlement],
+    [billing, settings],
   );
 
   return { method, status, sendRequest };
