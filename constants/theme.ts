@@ -10,7 +10,7 @@ export const FIXED_COLORS = {
   confirmed: '#34C759',
   white: '#FFFFFF',
   camera: '#000000',
-  cameraPanel: 'rgba(10, 10, 10, 0.62)',
+  cameraPanel: 'rgba(10, 10, 10, 0.7)',
   cameraControl: 'rgba(255, 255, 255, 0.16)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
 };

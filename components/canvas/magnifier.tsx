@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { FIXED_COLORS, GAP, SHADOWS } from '@/constants/theme';
@@ -7,6 +8,7 @@ import { useTheme } from '@/context/theme-context';
 import { anchorViewport, getContentToView, toViewPoint } from '@/lib/viewport/viewport';
 import type { Point } from '@/types/geometry';
 
+import { type CanvasPhoto, PhotoLayer } from './photo-layer';
 import { formatSvgTransform } from './svg-transform';
 import type { ViewportController } from './use-viewport';
 
@@ -19,11 +21,12 @@ interface MagnifierProps {
   /** The point to magnify, in content units. */
   center: Point;
   /** Returns SVG elements in content units, for the magnified `scale`. */
-  renderContent: (scale: number) => ReactNode;
+  renderContent?: (scale: number) => ReactNode;
+  photo: CanvasPhoto | null;
 }
 
 /** Shows what a finger covers, in the top corner that is further from the finger. */
-export function Magnifier({ controller, center, renderContent }: MagnifierProps): ReactNode {
+export function Magnifier({ controller, center, renderContent, photo }: MagnifierProps): ReactNode {
   const { colors } = useTheme();
   const { viewport, viewSize } = controller;
   const magnified = anchorViewport(
@@ -31,6 +34,7 @@ export function Magnifier({ controller, center, renderContent }: MagnifierProps)
     { x: RADIUS, y: RADIUS },
     viewport.scale * MAGNIFICATION,
   );
+  const photoViewport = useDerivedValue(() => magnified);
   const isFingerOnLeft = toViewPoint(viewport, center).x < viewSize.width / 2;
   return (
     <View
@@ -41,9 +45,10 @@ export function Magnifier({ controller, center, renderContent }: MagnifierProps)
         isFingerOnLeft ? { right: GAP } : { left: GAP },
       ]}
     >
-      <Svg width={2 * RADIUS} height={2 * RADIUS}>
+      {photo && <PhotoLayer photo={photo} liveViewport={photoViewport} />}
+      <Svg style={styles.svg} width={2 * RADIUS} height={2 * RADIUS}>
         <G transform={formatSvgTransform(getContentToView(magnified))}>
-          {renderContent(magnified.scale)}
+          {renderContent?.(magnified.scale)}
         </G>
         <Path d={CROSSHAIR_PATH} stroke={colors.highlight} strokeWidth={2} strokeLinecap="round" />
       </Svg>
@@ -52,6 +57,7 @@ export function Magnifier({ controller, center, renderContent }: MagnifierProps)
 }
 
 const styles = StyleSheet.create({
+  svg: { position: 'relative' },
   lens: {
     position: 'absolute',
     top: GAP,

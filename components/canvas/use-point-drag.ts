@@ -3,11 +3,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { useLatestCallback } from '@/hooks/use-latest-callback';
 import { getDistance } from '@/lib/geometry/point';
 import { getContentOffset, toContentPoint } from '@/lib/viewport/viewport';
 import type { Point } from '@/types/geometry';
 
-import type { DragTarget } from './use-canvas-gesture';
+import type { DragTarget } from './drag-target';
 
 /** The distance in view points within which a touch hits a point. */
 export const TOUCH_RADIUS = MIN_TOUCH_SIZE / 2;
@@ -53,10 +54,10 @@ export function usePointDrag(
   const draggedIndex = useSharedValue(-1);
   const latestDrag = useSharedValue<PointDrag | null>(null);
 
-  function finishDrag(drag: PointDrag | null): void {
+  const finishDrag = useLatestCallback((drag: PointDrag | null) => {
     setActiveDrag(null);
     if (drag) onDragEnd(drag);
-  }
+  });
 
   const dragTarget: DragTarget = {
     beginDrag: (motion, viewport) => {
@@ -77,6 +78,10 @@ export function usePointDrag(
     endDrag: () => {
       'worklet';
       scheduleOnRN(finishDrag, latestDrag.get());
+    },
+    cancelDrag: () => {
+      'worklet';
+      scheduleOnRN(finishDrag, null);
     },
   };
 

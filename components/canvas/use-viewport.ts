@@ -14,6 +14,9 @@ import type { Bounds, Size } from '@/types/geometry';
 /** How far a layer is drawn beyond each edge of the view, so that a pan reveals no blank strip. */
 export const OVERSCAN = 80;
 
+/** Leaves room for the content to grow a little through edits. */
+const ZOOMED_IN_RATIO = 1.15;
+
 const IDENTITY_VIEWPORT: Viewport = { x: 0, y: 0, scale: 1 };
 
 export interface ViewportController {
@@ -23,6 +26,8 @@ export interface ViewportController {
   viewport: Viewport;
   /** The content that `viewport` shows, with the overscan. */
   visibleBounds: Bounds;
+  /** Whether `viewport` is closer than the one that fits the content. */
+  isZoomedIn: boolean;
   /** The viewport on screen, which a gesture changes on the UI thread. */
   liveViewport: SharedValue<Viewport>;
   redrawAt: (viewport: Viewport) => void;
@@ -32,11 +37,14 @@ export interface ViewportController {
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Pan and zoom state for a canvas. It fits `contentBounds` whenever the view changes size. */
+/** Pan and zoom state for a canvas. Unless zoomed in, it fits `contentBounds` when resized. */
 export function useViewport(contentBounds: Bounds, padding: ViewPadding): ViewportController {
   const [viewSize, setViewSize] = useState<Size>({ width: 0, height: 0 });
   const [viewport, redrawAt] = useState(IDENTITY_VIEWPORT);
   const liveViewport = useSharedValue(IDENTITY_VIEWPORT);
+
+  const fittedScale = fitViewport(contentBounds, viewSize, padding).scale;
+  const isZoomedIn = viewSize.width > 0 && viewport.scale > ZOOMED_IN_RATIO * fittedScale;
 
   function animateTo(target: Viewport): void {
     redrawAt(target);
@@ -55,8 +63,9 @@ export function useViewport(contentBounds: Bounds, padding: ViewPadding): Viewpo
   function handleLayout(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;
     if (width === 0 || (width === viewSize.width && height === viewSize.height)) return;
-    const fitted = fitViewport(contentBounds, { width, height }, padding);
     setViewSize({ width, height });
+    if (isZoomedIn) return;
+    const fitted = fitViewport(contentBounds, { width, height }, padding);
     redrawAt(fitted);
     liveViewport.set({ ...fitted });
   }
@@ -65,6 +74,7 @@ export function useViewport(contentBounds: Bounds, padding: ViewPadding): Viewpo
     viewSize,
     viewport,
     visibleBounds: getVisibleBounds(viewport, viewSize, OVERSCAN),
+    isZoomedIn,
     liveViewport,
     redrawAt,
     zoomToFit: () => zoomToBounds(contentBounds),

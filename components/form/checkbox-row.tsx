@@ -20,6 +20,7 @@ export function CheckboxRow({
   ...rowProps
 }: CheckboxRowProps): ReactNode {
   const { colors } = useTheme();
+  const toggle = (): void => onChange(!isChecked);
   return (
     <BouncyCheckbox
       role="checkbox"
@@ -27,7 +28,8 @@ export function CheckboxRow({
       aria-checked={isChecked}
       isChecked={isChecked}
       useBuiltInState={false}
-      onPress={() => onChange(!isChecked)}
+      onPress={toggle}
+      onLongPress={toggle}
       disabled={disabled}
       size={24}
       fillColor={disabled ? colors.border : colors.text}

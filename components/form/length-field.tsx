@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { parseLength } from '@/lib/units/parse-length';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Units } from '@/types/project';
 
 import { TextField, type TextFieldProps } from './text-field';
+
+/** A decimal keypad has no slash or space, which fractions need. */
+const FRACTION_KEYBOARD = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
 
 const EXAMPLES: Record<Units, string> = { mm: '15 or 12,5', cm: '1.5 or 1,5', in: '5/8 or 1 1/2' };
 
@@ -20,11 +24,10 @@ interface LengthFieldProps extends TextFieldProps {
 }
 
 export function LengthField({ units, ...fieldProps }: LengthFieldProps): ReactNode {
-  // A decimal keypad has no slash or space, which fractions need.
   return (
     <TextField
       suffix={units}
-      keyboardType="numbers-and-punctuation"
+      keyboardType={units === 'in' ? FRACTION_KEYBOARD : 'decimal-pad'}
       autoCorrect={false}
       autoCapitalize="none"
       selectTextOnFocus

@@ -77,5 +77,6 @@ export function PickerRow<Value extends string | number>({
 const styles = StyleSheet.create({
   value: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 4 },
   // The native control takes the touches and the accessibility focus; the row supplies the look.
-  invisiblePicker: { position: 'absolute', inset: 0, opacity: 0 },
+  // TalkBack skips a view whose opacity is exactly 0.
+  invisiblePicker: { position: 'absolute', inset: 0, opacity: 0.01 },
 });

@@ -1,16 +1,19 @@
 import { memo, type ReactNode, useId } from 'react';
-import { ClipPath, Defs, G, Path } from 'react-native-svg';
+import { ClipPath, Defs, G, Image, Path } from 'react-native-svg';
 
-import { CanvasImage } from '@/components/canvas/canvas-image';
 import { Stroke } from '@/components/canvas/stroke';
 import { formatSvgTransform } from '@/components/canvas/svg-transform';
 import { FIXED_COLORS } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
+import { layOutLabel, layOutName } from '@/lib/piece/text-layout';
 import type { PieceImage, PieceShape } from '@/types/piece';
 
 import { getLineData, getMarkData, getOutlineData } from './piece-strokes';
-import { PieceName, PieceText } from './piece-text';
+import { MIN_FONT_SIZE, PieceTextDrawing } from './piece-text';
+
+/** In points. A name is smaller where its piece is narrow, and left out where it is illegible. */
+const NAME_FONT_SIZE = 12;
 
 interface ClippedPreviewProps {
   image: PieceImage;
@@ -28,12 +31,14 @@ function ClippedPreview({ image, outlineData }: ClippedPreviewProps): ReactNode 
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${clipId})`}>
-        <CanvasImage
-          uri={documentFiles.getUri(image.previewPath)}
-          widthPx={image.widthPx}
-          heightPx={image.heightPx}
-          imageToContent={image.imageToPiece}
-        />
+        <G transform={formatSvgTransform(image.imageToPiece)}>
+          <Image
+            href={documentFiles.getUri(image.previewPath)}
+            width={image.widthPx}
+            height={image.heightPx}
+            preserveAspectRatio="none"
+          />
+        </G>
       </G>
     </>
   );
@@ -44,13 +49,23 @@ interface PieceLinesProps {
   /** View points per millimetre. Line widths are the same at every scale. */
   scale: number;
   name?: string;
+  /** The piece's rotation on screen. A name that would be upside down is turned around. */
+  rotationDeg?: number;
   isOverPhoto?: boolean;
 }
 
 /** The outline, lines, marks and text of a piece, as SVG elements in its local frame. */
-export function PieceLines({ shape, scale, name, isOverPhoto }: PieceLinesProps): ReactNode {
+export function PieceLines({
+  shape,
+  scale,
+  name,
+  rotationDeg,
+  isOverPhoto,
+}: PieceLinesProps): ReactNode {
   const { ink, seam, markLine, white } = FIXED_COLORS;
   const lineData = getLineData(shape.lines);
+  const nameLayout =
+    name === undefined ? null : layOutName(name, shape, NAME_FONT_SIZE / scale, rotationDeg);
   const commonProps = { scale, haloColor: isOverPhoto ? white : undefined };
   return (
     <>
@@ -62,10 +77,12 @@ export function PieceLines({ shape, scale, name, isOverPhoto }: PieceLinesProps)
       {shape.marks.map(
         (mark) =>
           mark.text !== null && (
-            <PieceText key={mark.id} {...commonProps} text={mark.text} position={mark} />
+            <PieceTextDrawing key={mark.id} {...commonProps} layout={layOutLabel(mark)} />
           ),
       )}
-      {name !== undefined && <PieceName {...commonProps} text={name} shape={shape} />}
+      {nameLayout && nameLayout.fontSizeMm * scale >= MIN_FONT_SIZE && (
+        <PieceTextDrawing {...commonProps} layout={nameLayout} />
+      )}
     </>
   );
 }
@@ -99,7 +116,7 @@ export const PlacedPieceDrawing = memo(function PlacedPieceDrawing(
 ): ReactNode {
   return (
     <G transform={formatSvgTransform(getPieceToWorld(props.shape))}>
-      <PieceDrawing {...props} />
+      <PieceDrawing {...props} rotationDeg={props.shape.rotationDeg} />
     </G>
   );
 });

@@ -3,35 +3,25 @@ import { G, Text } from 'react-native-svg';
 
 import { FIXED_COLORS } from '@/constants/theme';
 import { FONT_FAMILIES } from '@/constants/typography';
-import { getNamePosition } from '@/lib/piece/name-position';
-import type { Point } from '@/types/geometry';
-import type { PieceShape } from '@/types/piece';
+import type { PieceText } from '@/lib/piece/text-layout';
 
-const FONT_SIZE = 11;
-const AVERAGE_CHARACTER_WIDTH = 0.58 * FONT_SIZE;
+/** Smaller text cannot be read, in points. */
+export const MIN_FONT_SIZE = 6.5;
 
-/** A name with room for fewer characters is left out rather than truncated. */
-const MIN_CHARACTER_COUNT = 4;
-
-interface PieceTextProps {
-  text: string;
-  position: Point & { angleDeg: number };
-  /** View points per millimetre. The text has the same size at every scale. */
+interface PieceTextDrawingProps {
+  layout: PieceText;
+  /** View points per millimetre. */
   scale: number;
   haloColor?: string;
 }
 
-export function PieceText({ text, position, scale, haloColor }: PieceTextProps): ReactNode {
-  const textProps = {
-    y: FONT_SIZE * 0.36,
-    fontFamily: FONT_FAMILIES.semibold,
-    fontSize: FONT_SIZE,
-    textAnchor: 'middle',
-  } as const;
+export function PieceTextDrawing({ layout, scale, haloColor }: PieceTextDrawingProps): ReactNode {
+  const { text, anchor, angleDeg, fontSizeMm } = layout;
+  // The text is laid out in points, because Android rounds glyph advances to whole units.
+  const fontSize = Math.max(MIN_FONT_SIZE, fontSizeMm * scale);
+  const textProps = { fontFamily: FONT_FAMILIES.semibold, fontSize, textAnchor: 'middle' } as const;
   return (
-    <G
-      transform={`translate(${position.x} ${position.y}) rotate(${position.angleDeg}) scale(${1 / scale})`}
-    >
+    <G transform={`translate(${anchor.x} ${anchor.y}) rotate(${angleDeg}) scale(${1 / scale})`}>
       {haloColor !== undefined && (
         <Text {...textProps} stroke={haloColor} strokeWidth={3} strokeLinejoin="round">
           {text}
@@ -42,22 +32,4 @@ export function PieceText({ text, position, scale, haloColor }: PieceTextProps):
       </Text>
     </G>
   );
-}
-
-interface PieceNameProps extends Omit<PieceTextProps, 'position'> {
-  shape: PieceShape;
-}
-
-/** Draws as much of a piece's name as fits inside its outline. */
-export function PieceName({ text, shape, scale, haloColor }: PieceNameProps): ReactNode {
-  const position = getNamePosition(shape);
-  const maxCharacterCount = Math.floor((position.widthMm * scale) / AVERAGE_CHARACTER_WIDTH);
-  if (maxCharacterCount < MIN_CHARACTER_COUNT || 2 * position.radiusMm * scale < FONT_SIZE)
-    return null;
-  const characters = Array.from(text);
-  const fittedText =
-    characters.length > maxCharacterCount
-      ? `${characters.slice(0, maxCharacterCount - 1).join('')}…`
-      : text;
-  return <PieceText text={fittedText} position={position} scale={scale} haloColor={haloColor} />;
 }

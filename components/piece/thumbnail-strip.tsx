@@ -13,17 +13,24 @@ interface ThumbnailStripProps {
   /** `checkbox` where several items can be selected, `radio` where one is. */
   role: 'checkbox' | 'radio';
   items: readonly { label: string; outline: readonly PathPoint[]; isSelected: boolean }[];
+  isVertical?: boolean;
   onPress: (index: number) => void;
 }
 
-export function ThumbnailStrip({ role, items, onPress }: ThumbnailStripProps): ReactNode {
+export function ThumbnailStrip({
+  role,
+  items,
+  isVertical,
+  onPress,
+}: ThumbnailStripProps): ReactNode {
   const { colors } = useTheme();
   return (
     <ScrollView
-      horizontal
+      horizontal={!isVertical}
+      showsVerticalScrollIndicator={false}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={isVertical ? styles.column : styles.row}
     >
       {items.map(({ label, outline, isSelected }, index) => (
         <Touchable
@@ -52,7 +59,8 @@ export function ThumbnailStrip({ role, items, onPress }: ThumbnailStripProps): R
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 },
+  column: { gap: 8, padding: 8 },
+  row: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 },
   item: { borderRadius: 14, borderWidth: 2 },
   badge: { position: 'absolute', top: -8, right: -8, borderRadius: 10 },
 });

@@ -1,17 +1,23 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
+import { useLatestCallback } from '@/hooks/use-latest-callback';
 
+const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: 260 };
 
 export interface SheetProps {
@@ -31,14 +37,39 @@ export function useSheetContentPadding(): ViewStyle {
   };
 }
 
+/** Replaces the library's background, which is an empty stop for a screen reader. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.card }]} />;
+}
+
+/** Closes a keyboard that is open at mount, which a sheet would not notice and would stay behind. */
+function useIsKeyboardDismissed(): boolean {
+  const [isDismissed, setIsDismissed] = useState(() => !KeyboardController.isVisible());
+  useEffect(() => {
+    if (!isDismissed) void KeyboardController.dismiss().then(() => setIsDismissed(true));
+  }, [isDismissed]);
+  return isDismissed;
+}
+
 /**
  * A bottom sheet that opens when mounted; its child is one of the library's scrollables. It is part
  * of its screen, so a pushed route covers it and it is still there on return.
  */
 export function SheetFrame({ title, onClose, isProtected, children }: SheetProps): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const isKeyboardDismissed = useIsKeyboardDismissed();
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const handleClosed = useLatestCallback(onClose);
+
+  // The library's own onClose is skipped if the keyboard moves during the closing animation.
+  useAnimatedReaction(
+    () => animatedIndex.get() <= CLOSED_INDEX,
+    (isClosed, wasClosed) => {
+      if (isClosed && wasClosed === false) scheduleOnRN(handleClosed);
+    },
+  );
 
   const closeSheet = useCallback(() => {
     Keyboard.dismiss();
@@ -79,28 +110,35 @@ export function SheetFrame({ title, onClose, isProtected, children }: SheetProps
 
   return (
     <Overlay onDismiss={closeSheet}>
-      <BottomSheet
-        ref={sheetRef}
-        // The default, true, merges the sheet's controls into one element for VoiceOver.
-        accessible={false}
-        animationConfigs={ANIMATION_CONFIG}
-        topInset={insets.top + 8}
-        enablePanDownToClose={!isProtected}
-        // Content panning competes with the iOS picker wheel.
-        enableContentPanningGesture={false}
-        keyboardBlurBehavior="restore"
-        handleComponent={renderHeader}
-        backdropComponent={renderBackdrop}
-        backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADII.sheet }}
-        onClose={onClose}
-      >
-        {children}
-      </BottomSheet>
+      {isKeyboardDismissed && (
+        <BottomSheet
+          ref={sheetRef}
+          // The default, true, merges the sheet's controls into one element for VoiceOver.
+          accessible={false}
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={insets.top + 8}
+          enablePanDownToClose={!isProtected}
+          // Content panning competes with the iOS picker wheel.
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          handleComponent={renderHeader}
+          backdropComponent={renderBackdrop}
+          backgroundComponent={SheetBackground}
+          animatedIndex={animatedIndex}
+        >
+          {children}
+        </BottomSheet>
+      )}
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    pointerEvents: 'none',
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

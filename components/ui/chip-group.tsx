@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
   chip: { flexGrow: 1 },
   equalChip: { flex: 1 },
-  pill: { paddingHorizontal: 10 },
+  pill: { minWidth: 58, paddingHorizontal: 10 },
 });

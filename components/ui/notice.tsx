@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -31,10 +32,11 @@ export interface NoticeProps {
 export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { content, background } = TONES[tone];
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? TONES[tone].icon} size={18} color={content} />
-      <AppText aria-live="polite" variant="detailMedium" color={content} style={styles.message}>
+      <AppText variant="detailMedium" color={content} style={styles.message}>
         {message}
       </AppText>
       {action && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FIXED_COLORS, RADII } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -14,8 +15,9 @@ export interface Status {
 
 /** Guidance in a translucent pill, over the camera or a canvas. */
 export function StatusPill({ message, detail, tone }: Status): ReactNode {
+  useAnnouncement(message);
   return (
-    <View accessible role="status" aria-live="polite" style={styles.pill}>
+    <View accessible role="status" style={styles.pill}>
       {tone === 'success' && <Icon name="check-circle" size={18} color="confirmed" />}
       {tone === 'warning' && <Icon name="alert-circle" size={18} color="highlight" />}
       <View style={styles.text}>

@@ -17,6 +17,8 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
+      // Otherwise Android dims each stacked fill separately, and the sum looks enabled.
+      needsOffscreenAlphaCompositing={Boolean(disabled)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

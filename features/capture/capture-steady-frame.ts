@@ -4,10 +4,10 @@ import type { ArFrame, ArSession } from '@/services/ar-session';
 const MAX_ATTEMPT_COUNT = 3;
 
 /** A frame this steady is used at once. */
-const STEADY_MOTION_MM = 0.5;
+const STEADY_MOTION_MM = 2;
 
-/** Beyond this, the frame's image and its pose may belong to different moments. */
-const MAX_MOTION_MM = 5;
+/** Over twice a hand's tremor at 1 m. Beyond it, the image is likely to be blurred. */
+const MAX_MOTION_MM = 12;
 
 /** Returns the steadiest of up to three frames. */
 export async function captureSteadyFrame(ar: Pick<ArSession, 'captureFrame'>): Promise<ArFrame> {

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/lib/async';
 import { showError } from '@/hooks/toasts';
 import { createId } from '@/lib/create-id';
 import { getDefaultPieceName } from '@/lib/name';
@@ -75,6 +76,7 @@ export async function createDetectedDrafts(
       createShapeFromDetection(piece, await writeOptionalImage(source.projectStore, rectified)),
     );
   }
+  await yieldToEventLoop(source.signal);
   const draftIds = shapes.map((shape) => storeDraft(source, shape));
   return draftIds[0];
 }
@@ -86,5 +88,6 @@ export async function createTracingDraft(
 ): Promise<string> {
   const rectified = await source.scan.rectifyPiece(area, source.signal);
   const image = await source.projectStore.getState().writePieceImage(rectified);
+  await yieldToEventLoop(source.signal);
   return storeDraft(source, { outline: [], lines: [], marks: [], image });
 }

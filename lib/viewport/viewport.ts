@@ -73,18 +73,13 @@ export function getContentOffset(viewport: Viewport, { start, current }: TouchMo
   return { x: (current.x - start.x) / viewport.scale, y: (current.y - start.y) / viewport.scale };
 }
 
-/** Returns how far the edges of a view drawn under `drawn` have moved under `live`, in points. */
-export function getEdgeDisplacement(drawn: Viewport, live: Viewport, viewSize: Size): number {
+/** Returns the widest strip of the view, in points, that `live` shows and `drawn` did not. */
+export function getUncoveredMargin(drawn: Viewport, live: Viewport, viewSize: Size): number {
   'worklet';
   const { width, height } = viewSize;
   const topLeft = toViewPoint(live, toContentPoint(drawn, { x: 0, y: 0 }));
   const bottomRight = toViewPoint(live, toContentPoint(drawn, { x: width, y: height }));
-  return Math.max(
-    Math.abs(topLeft.x),
-    Math.abs(topLeft.y),
-    Math.abs(bottomRight.x - width),
-    Math.abs(bottomRight.y - height),
-  );
+  return Math.max(topLeft.x, topLeft.y, width - bottomRight.x, height - bottomRight.y);
 }
 
 /** Returns the content that is inside the view or within `margin` points of it. */

@@ -15,6 +15,9 @@ import { findSnapTarget, getLastPoint } from '@/lib/trace/selectors';
 import type { Trace } from '@/lib/trace/trace';
 import { formatLength } from '@/lib/units/format';
 
+/** The segment is a scaled view. At this width, rounding to pixels does not show in its length. */
+const SEGMENT_LAYOUT_WIDTH = 320;
+
 const SIZE = 68;
 const RING = {
   cx: SIZE / 2,
@@ -54,7 +57,11 @@ export function Reticle({ trace }: { trace: Trace }): ReactNode {
   const segmentStyle = useAnimatedStyle(() => {
     const { length, directionDeg } = segment.get();
     return {
-      transform: [{ rotate: `${directionDeg}deg` }, { translateX: length / 2 }, { scaleX: length }],
+      transform: [
+        { rotate: `${directionDeg}deg` },
+        { translateX: length / 2 },
+        { scaleX: length / SEGMENT_LAYOUT_WIDTH },
+      ],
     };
   });
 
@@ -88,7 +95,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  segment: { position: 'absolute', width: 1, height: 2, backgroundColor: FIXED_COLORS.highlight },
+  segment: {
+    position: 'absolute',
+    width: SEGMENT_LAYOUT_WIDTH,
+    height: 2,
+    backgroundColor: FIXED_COLORS.highlight,
+  },
   label: {
     position: 'absolute',
     left: '50%',

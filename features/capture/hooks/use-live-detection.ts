@@ -9,7 +9,7 @@ import type { LiveDetection } from '@/types/vision';
 const FRAME_INTERVAL_MS = 700;
 
 /** Loose, because hands tremble and the live contour is only a guide. */
-const MAX_LIVE_MOTION_MM = 15;
+const MAX_LIVE_MOTION_MM = 30;
 
 export interface LiveResult extends LiveDetection {
   isUnsteady: boolean;

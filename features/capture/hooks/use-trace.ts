@@ -1,5 +1,4 @@
 import { type Dispatch, type SetStateAction, useRef, useState } from 'react';
-import type { PressableProps } from 'react-native';
 
 import { useServices } from '@/context/services-context';
 import { tryAction } from '@/hooks/toasts';
@@ -11,7 +10,7 @@ import { beginStroke, endStroke, extendStroke } from '@/lib/trace/stroke';
 import { EMPTY_TRACE, type Trace } from '@/lib/trace/trace';
 import type { Point } from '@/types/geometry';
 
-const HOLD_DELAY_MS = 350;
+import { type HoldPressHandlers, useHoldPress } from './use-hold-press';
 
 export interface TraceSession {
   trace: Trace;
@@ -19,7 +18,7 @@ export interface TraceSession {
   isCurve: boolean;
   setIsCurve: (isCurve: boolean) => void;
   /** For the button that drops a point when tapped, and samples continuously while held. */
-  pressHandlers: Omit<PressableProps, 'style' | 'children'>;
+  pressHandlers: HoldPressHandlers & { onPress: () => void };
 }
 
 /** Turns presses and camera poses into a trace. */
@@ -29,6 +28,7 @@ export function useTrace(): TraceSession {
   const [trace, setTrace] = useState(EMPTY_TRACE);
   const [isCurve, setIsCurve] = useState(false);
   const pressInPoint = useRef<Point | null>(null);
+  const isStrokePress = useRef(false);
 
   useSubscription(ar.onCameraPose, ({ reticlePoint }) => {
     if (reticlePoint && trace.strokeStartIndex !== null)
@@ -52,19 +52,26 @@ export function useTrace(): TraceSession {
     setTrace(nextTrace);
   }
 
-  const pressHandlers: TraceSession['pressHandlers'] = {
-    delayLongPress: HOLD_DELAY_MS,
+  const holdHandlers = useHoldPress({
     onPressIn: () => {
       pressInPoint.current = ar.hitTest();
+      isStrokePress.current = false;
     },
-    onPress: () => tryAction(() => applyPress((point) => addTappedPoint(trace, point, isCurve))),
-    onLongPress:
-      getOpenPath(trace) && (() => applyPress((point) => extendStroke(beginStroke(trace), point))),
-    onPressOut: () => {
+    onHold: () => {
+      if (!getOpenPath(trace)) return;
+      isStrokePress.current = true;
+      applyPress((point) => extendStroke(beginStroke(trace), point));
+    },
+    onRelease: () => {
       const releasePoint = ar.hitTest();
       setTrace((current) => endStroke(current, releasePoint));
     },
-  };
+  });
 
-  return { trace, setTrace, isCurve, setIsCurve, pressHandlers };
+  function onPress(): void {
+    if (isStrokePress.current) isStrokePress.current = false;
+    else tryAction(() => applyPress((point) => addTappedPoint(trace, point, isCurve)));
+  }
+
+  return { trace, setTrace, isCurve, setIsCurve, pressHandlers: { ...holdHandlers, onPress } };
 }

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import { type ReactNode, useMemo, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CheckboxRow } from '@/components/form/checkbox-row';
 import { InputRow } from '@/components/form/input-row';
@@ -53,6 +54,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   const projectName = useProject((state) => state.project.name);
   const pieces = useProject((state) => state.pieces);
   const { progress, startExport, cancelExport, shareAgain } = useExport();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [pageSize, setPageSize] = useState<PageSize>('a4');
   const [dxfVariant, setDxfVariant] = useState<DxfVariant>('standard');
@@ -86,7 +88,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
         disabled={progress !== null}
         hasEqualWidths
       />
-      <ExportPreview plan={plan} includeImages={includeImages} />
+      {!isKeyboardVisible && <ExportPreview plan={plan} includeImages={includeImages} />}
       {overlapCount > 0 && (
         <Notice
           tone="warning"

@@ -16,6 +16,8 @@ import type { PhotoCalibration } from '@/types/vision';
 export interface CalibrationStep {
   photoUri: string | null;
   sizePx: Size;
+  /** What the user confirmed before coming back to this step. */
+  previousCalibration: PhotoCalibration | null;
   /** Switches to the other way of giving the scale, where there is one. */
   alternative?: Action;
   progress: ReactNode;

@@ -18,7 +18,11 @@ export function MatCalibration({
   square: Quadrilateral;
 }): ReactNode {
   // No size is preselected: a default that is accepted unread would be a wrong size.
-  const [gridPitchMm, setGridPitchMm] = useState<number | null>(null);
+  const [gridPitchMm, setGridPitchMm] = useState(
+    step.previousCalibration?.scaleSource === 'mat_grid'
+      ? step.previousCalibration.gridPitchMm
+      : null,
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const squareBounds = getBounds(square);
   const initialBounds = expandBounds(

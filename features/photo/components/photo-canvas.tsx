@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { CanvasImage } from '@/components/canvas/canvas-image';
 import { ViewportLayer } from '@/components/canvas/canvas-layer';
 import { CanvasSurface } from '@/components/canvas/canvas-surface';
 import { Magnifier } from '@/components/canvas/magnifier';
+import { PhotoLayer } from '@/components/canvas/photo-layer';
 import { RingMarkers } from '@/components/canvas/point-markers';
 import { applyPointDrag, usePointDrag } from '@/components/canvas/use-point-drag';
 import { useViewport } from '@/components/canvas/use-viewport';
 import { ReferenceOutline } from '@/components/scale/reference-outline';
+import { createScaling } from '@/lib/geometry/affine';
 import type { Bounds, Point, Size } from '@/types/geometry';
 
 const VIEW_PADDING = { top: 12, bottom: 12, horizontal: 12 };
@@ -35,20 +36,21 @@ export function PhotoCanvas({
   );
   const shownCorners = applyPointDrag(corners, activeDrag);
   const { scale } = controller.viewport;
-  const photo = <CanvasImage uri={uri} widthPx={sizePx.width} heightPx={sizePx.height} />;
+  const photo = {
+    uri,
+    widthPx: sizePx.width,
+    heightPx: sizePx.height,
+    imageToContent: createScaling(1),
+  };
   return (
     <CanvasSurface label="Photo" controller={controller} dragTarget={onChangeCorners && dragTarget}>
-      <ViewportLayer controller={controller}>{photo}</ViewportLayer>
+      <PhotoLayer photo={photo} liveViewport={controller.liveViewport} />
       <ViewportLayer controller={controller}>
         <ReferenceOutline corners={shownCorners} scale={scale} />
         {onChangeCorners && <RingMarkers points={shownCorners} scale={scale} />}
       </ViewportLayer>
       {activeDrag && (
-        <Magnifier
-          controller={controller}
-          center={activeDrag.position}
-          renderContent={() => photo}
-        />
+        <Magnifier controller={controller} center={activeDrag.position} photo={photo} />
       )}
     </CanvasSurface>
   );

@@ -23,23 +23,22 @@ function LoadedPhotoFlow({
   const task = useTask();
   const [stage, setStage] = useState<ScanStage>('segmenting');
   const [prefersSheet, setPrefersSheet] = useState(false);
-  const [scan, setScan] = useDisposable<Scan & { calibration: PhotoCalibration }>();
+  const [scan, setScan] = useDisposable<Scan>();
+  const [calibration, setCalibration] = useState<PhotoCalibration | null>(null);
 
-  function scanPhoto(calibration: PhotoCalibration): void {
+  function scanPhoto(confirmedCalibration: PhotoCalibration): void {
+    setCalibration(confirmedCalibration);
     task.run(async (signal) => {
-      setScan({
-        ...(await photo.scanPhoto(calibration, { signal, onStage: setStage })),
-        calibration,
-      });
+      setScan(await photo.scanPhoto(confirmedCalibration, { signal, onStage: setStage }));
     });
   }
 
-  if (scan) {
+  if (scan && calibration) {
     return (
       <ScanResult
         scan={scan}
         captureMethod="photo"
-        isPreselected={(piece) => !isReferenceSheet(piece, scan.calibration)}
+        isPreselected={(piece) => !isReferenceSheet(piece, calibration)}
         onBack={() => setScan(null)}
         onRetake={onRetake}
       />
@@ -49,6 +48,7 @@ function LoadedPhotoFlow({
   const step: CalibrationStep = {
     photoUri,
     sizePx: photo.sizePx,
+    previousCalibration: calibration,
     alternative: photo.gridSquare
       ? {
           label: prefersSheet ? 'Use the mat' : 'Use a sheet',

@@ -24,6 +24,11 @@ const SHEET_OPTIONS: readonly Option<SheetKind>[] = [
 /** Long side first, which is how the corners are ordered. */
 const PAPER_SIZES_MM = { a4: { width: 297, height: 210 }, letter: { width: 279.4, height: 215.9 } };
 
+function getSheetKind(sizeMm: Size): SheetKind {
+  if (sizeMm === PAPER_SIZES_MM.a4) return 'a4';
+  return sizeMm === PAPER_SIZES_MM.letter ? 'letter' : 'other';
+}
+
 function getDefaultCorners({ width, height }: Size): Quadrilateral {
   return getBoundsCorners({
     minX: 0.3 * width,
@@ -42,19 +47,27 @@ export function SheetCalibration({
 }): ReactNode {
   const { sizePx } = step;
   const units = useProject((state) => state.project.units);
-  // Null until the sheet is detected or a corner is dragged: the default corners mark nothing.
-  const [corners, setCorners] = useState<readonly Point[] | null>(detectedCorners);
-  const [reference, setReference] = useState<{ kind: SheetKind; sizeMm: Size } | null>(null);
+  const previous =
+    step.previousCalibration?.scaleSource === 'reference_rectangle'
+      ? step.previousCalibration
+      : null;
+  const [defaultCorners] = useState(() => getDefaultCorners(sizePx));
+  const [corners, setCorners] = useState<readonly Point[]>(
+    previous?.corners ?? detectedCorners ?? defaultCorners,
+  );
+  const [sizeMm, setSizeMm] = useState(previous?.sizeMm ?? null);
   const [isSizeSheetOpen, setIsSizeSheetOpen] = useState(false);
-  const orderedCorners = corners && orderSheetCorners(corners, sizePx);
+  // A corner that is still at its default position marks nothing.
+  const areCornersPlaced = !corners.some((corner) => defaultCorners.includes(corner));
+  const orderedCorners = areCornersPlaced ? orderSheetCorners(corners, sizePx) : null;
 
   function chooseKind(kind: SheetKind): void {
     if (kind === 'other') setIsSizeSheetOpen(true);
-    else setReference({ kind, sizeMm: PAPER_SIZES_MM[kind] });
+    else setSizeMm(PAPER_SIZES_MM[kind]);
   }
 
-  function chooseMeasuredSize(sizeMm: Size): void {
-    setReference({ kind: 'other', sizeMm });
+  function chooseMeasuredSize(measuredSizeMm: Size): void {
+    setSizeMm(measuredSizeMm);
     setIsSizeSheetOpen(false);
   }
 
@@ -66,17 +79,17 @@ export function SheetCalibration({
           uri={step.photoUri}
           sizePx={sizePx}
           initialBounds={{ minX: 0, minY: 0, maxX: sizePx.width, maxY: sizePx.height }}
-          corners={corners ?? getDefaultCorners(sizePx)}
+          corners={corners}
           onChangeCorners={setCorners}
         />
       }
-      question="Drag the rings onto the sheet’s corners"
+      question="Drag a ring onto each corner of the sheet"
       calibration={
         orderedCorners &&
-        reference && {
+        sizeMm && {
           scaleSource: 'reference_rectangle',
           corners: orderedCorners,
-          sizeMm: reference.sizeMm,
+          sizeMm,
         }
       }
       sheet={
@@ -88,19 +101,17 @@ export function SheetCalibration({
         )
       }
     >
-      {corners && !orderedCorners ? (
+      {areCornersPlaced && !orderedCorners ? (
         <Notice tone="error" message="These four points don’t make a rectangle" />
       ) : (
         <AppText variant="detail" color="textSecondary">
-          {reference
-            ? `The sheet is ${formatSize(reference.sizeMm, units)}.`
-            : 'Then choose its size.'}
+          {sizeMm ? `The sheet is ${formatSize(sizeMm, units)}.` : 'Then choose its size.'}
         </AppText>
       )}
       <ChipGroup
         label="Sheet size"
         options={SHEET_OPTIONS}
-        value={reference?.kind ?? null}
+        value={sizeMm && getSheetKind(sizeMm)}
         onChange={chooseKind}
         hasEqualWidths
       />

@@ -48,7 +48,7 @@ export function HomeScreen(): ReactNode {
         <View style={styles.notice}>
           <Notice
             tone="warning"
-            message={`${formatCount(unreadableCount, 'project')} couldn’t be read. Nothing was deleted. You can restore a backup in Settings.`}
+            message={`${formatCount(unreadableCount, 'project')} couldn’t be read. Any pieces that could be saved are in “Recovered pieces”.`}
           />
         </View>
       )}

@@ -8,6 +8,7 @@ import { ScaleNotice } from '@/components/scale/scale-notice';
 import { AppText } from '@/components/ui/app-text';
 import { ControlPanel } from '@/components/ui/control-panel';
 import { type Action, Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { findNameError } from '@/lib/name';
 import { measureOutline } from '@/lib/piece/measure';
 import type { ShapeViolation } from '@/lib/piece/validate';
@@ -59,6 +60,7 @@ interface DetailsCardProps {
 /** The piece's measurements, above either its name and image rows or the active tool's controls. */
 export function DetailsCard({ editor, tool, violation }: DetailsCardProps): ReactNode {
   const { draft, updateDetails } = editor;
+  useAnnouncement(tool.hint);
   return (
     <ControlPanel style={styles.card}>
       {editor.state.toolName !== 'trace' && (
@@ -94,7 +96,7 @@ export function DetailsCard({ editor, tool, violation }: DetailsCardProps): Reac
           </RowGroup>
         ) : (
           <>
-            <AppText aria-live="polite" variant="detail" color="textSecondary">
+            <AppText variant="detail" color="textSecondary">
               {tool.hint}
             </AppText>
             {tool.controls}

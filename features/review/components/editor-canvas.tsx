@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 
-import { CanvasImage } from '@/components/canvas/canvas-image';
 import { ViewportLayer } from '@/components/canvas/canvas-layer';
 import { CanvasSurface } from '@/components/canvas/canvas-surface';
 import { Magnifier } from '@/components/canvas/magnifier';
+import { PhotoLayer } from '@/components/canvas/photo-layer';
 import { PointMarkers, RingMarkers } from '@/components/canvas/point-markers';
 import { PieceDrawing, PieceLines } from '@/components/piece/piece-drawing';
 import { getOutlineData } from '@/components/piece/piece-strokes';
@@ -26,8 +26,8 @@ import type { EditorTool, PieceEditor } from '../tools/editor-tool';
 
 const MOVE_ACTION_STEP_MM = 1;
 
-/** The photo shows faintly outside the outline, so that a misplaced edge can be seen. */
-const OUTSIDE_MASK_OPACITY = 0.72;
+/** During close work the photo shows outside the outline too, so that the real edge can be seen. */
+const CLOSE_WORK_MASK_OPACITY = 0.55;
 
 interface EditorCanvasProps {
   editor: EditorSession;
@@ -63,14 +63,11 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
 
   const isTracing = editor.state.toolName === 'trace';
   const image = draft.keepImage || isTracing ? draft.image : null;
-  const photo = image && (
-    <CanvasImage
-      uri={documentFiles.getUri(image.path)}
-      widthPx={image.widthPx}
-      heightPx={image.heightPx}
-      imageToContent={image.imageToPiece}
-    />
-  );
+  const photo = image && {
+    ...image,
+    uri: documentFiles.getUri(image.path),
+    imageToContent: image.imageToPiece,
+  };
 
   function renderPiece(scale: number): ReactNode {
     if (isTracing) return null;
@@ -96,14 +93,14 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
       onTap={(point) => tryAction(() => tool.handleTap(point))}
       accessibilityActions={createHandleActions(editor, handles)}
     >
-      {photo && <ViewportLayer controller={controller}>{photo}</ViewportLayer>}
+      {photo && <PhotoLayer photo={photo} liveViewport={controller.liveViewport} />}
       <ViewportLayer controller={controller}>
         {image && !isTracing && (
           <Path
             d={outsideData}
             fillRule="evenodd"
             fill={colors.canvas}
-            fillOpacity={OUTSIDE_MASK_OPACITY}
+            fillOpacity={controller.isZoomedIn || magnifiedPoint ? CLOSE_WORK_MASK_OPACITY : 1}
           />
         )}
         {renderPiece(scale)}
@@ -121,12 +118,8 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
         <Magnifier
           controller={controller}
           center={magnifiedPoint}
-          renderContent={(magnifiedScale) => (
-            <>
-              {photo}
-              {renderPiece(magnifiedScale)}
-            </>
-          )}
+          photo={photo}
+          renderContent={renderPiece}
         />
       )}
     </CanvasSurface>

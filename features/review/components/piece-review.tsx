@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { CanvasFrame } from '@/components/canvas/canvas-frame';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { Screen } from '@/components/ui/screen';
+import { Screen, useBottomInset } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useProject } from '@/context/project-context';
 import { navigateBack } from '@/hooks/navigation';
@@ -48,6 +48,7 @@ export function PieceReview({
   const { draft, state, sheet } = editor;
   const isSavedPiece = useProject(({ pieces }) => pieces.some(({ id }) => id === draft.id));
   const hasStoredDraft = useProject(({ drafts }) => drafts.some(({ id }) => id === draft.id));
+  const bottomInset = useBottomInset();
   const [isLeaving, setIsLeaving] = useState(false);
 
   function handleBack(): void {
@@ -99,24 +100,27 @@ export function PieceReview({
           isSmall
         />
       </ScreenHeader>
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        {queueStrip}
-        <CanvasFrame>
-          <EditorCanvas editor={editor} tool={tool} violationPoint={violation?.point ?? null} />
-          <View style={styles.canvasFooter}>
-            {state.selection && <HandleBar editor={editor} handle={state.selection} />}
-            {!state.selection && tool.controls === undefined && (
-              <Card style={styles.hint}>
-                <AppText variant="caption" color="textSecondary" isCompact>
-                  {tool.hint}
-                </AppText>
-              </Card>
-            )}
-          </View>
-        </CanvasFrame>
-        <ToolTiles editor={editor} />
+      <CanvasFrame sidebar={queueStrip}>
+        <EditorCanvas editor={editor} tool={tool} violationPoint={violation?.point ?? null} />
+        <View style={styles.canvasFooter}>
+          {state.selection && <HandleBar editor={editor} handle={state.selection} />}
+          {!state.selection && tool.controls === undefined && (
+            <Card style={styles.hint}>
+              <AppText variant="caption" color="textSecondary" isCompact>
+                {tool.hint}
+              </AppText>
+            </Card>
+          )}
+        </View>
+      </CanvasFrame>
+      <ToolTiles editor={editor} />
+      <KeyboardStickyView
+        enabled={sheet === null}
+        offset={{ opened: bottomInset }}
+        style={styles.details}
+      >
         <DetailsCard editor={editor} tool={tool} violation={violation} />
-      </KeyboardAvoidingView>
+      </KeyboardStickyView>
     </Screen>
   );
 }
@@ -124,7 +128,7 @@ export function PieceReview({
 const styles = StyleSheet.create({
   saveButton: { marginLeft: 6, marginRight: 10 },
   savePill: { paddingHorizontal: 20 },
-  body: { flex: 1 },
+  details: { flexShrink: 1 },
   canvasFooter: {
     position: 'absolute',
     left: 8,

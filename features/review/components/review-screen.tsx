@@ -81,6 +81,7 @@ export function ReviewScreen(): ReactNode {
         nextDraft && (
           <ThumbnailStrip
             role="radio"
+            isVertical
             items={stripItems}
             onPress={(index) => setCurrent(queue[index])}
           />

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { DragTarget } from '@/components/canvas/use-canvas-gesture';
+import type { DragTarget } from '@/components/canvas/drag-target';
 import { applyPointDrag, type PointDrag, usePointDrag } from '@/components/canvas/use-point-drag';
 import { tryAction } from '@/hooks/toasts';
 import { findHandlePoint, getHandlePosition, type Handle } from '@/lib/piece/edits/handles';

@@ -2,11 +2,12 @@ import { minIndex } from 'd3-array';
 
 import { Stroke } from '@/components/canvas/stroke';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { FIXED_COLORS } from '@/constants/theme';
 import { tryAction } from '@/hooks/toasts';
 import { formatPathData } from '@/lib/geometry/path-data';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
-import { listFoldEdges, unfoldShape } from '@/lib/piece/edits/unfold';
+import { type FoldEdge, listFoldEdges, unfoldShape } from '@/lib/piece/edits/unfold';
 import type { Point } from '@/types/geometry';
 
 import { ControlRow } from './control-row';
@@ -19,18 +20,23 @@ export function createUnfoldTool({
   updateState,
 }: PieceEditor): EditorTool {
   const edges = listFoldEdges(draft);
-  const edge = edges.at(state.foldEdgeIndex);
+  const cutEdges = edges.filter(({ source }) => source === 'outline');
+  const cutEdge = cutEdges.at(state.foldEdgeIndex);
 
   function handleTap(point: Point): void {
     updateState({
       foldEdgeIndex: minIndex(
-        edges,
+        cutEdges,
         ({ start, end }) => projectOntoPolyline(point, [start, end], false).distance,
       ),
     });
   }
 
-  if (!edge) {
+  function unfoldAcross(edge: FoldEdge): void {
+    tryAction(() => commitTransform(unfoldShape(draft, edge)));
+  }
+
+  if (!cutEdge) {
     return {
       hint: 'This piece has no straight edge to unfold across.',
       handleTap,
@@ -38,13 +44,19 @@ export function createUnfoldTool({
       controls: null,
     };
   }
+
+  // Either line can be the fold, and the results differ by two allowances, so the user chooses.
+  const precedingEdge = edges.at(edges.indexOf(cutEdge) - 1);
+  const seamEdge = precedingEdge?.source === 'seam' ? precedingEdge : null;
   return {
-    hint: 'Tap the edge that lies on the fold.',
+    hint: seamEdge
+      ? 'Tap the side on the fold. Is the fold its seam line, or the cut edge itself?'
+      : 'Tap the edge that lies on the fold.',
     handleTap,
     editableShape: EMPTY_SHAPE,
     renderOverlay: (scale) => (
       <Stroke
-        pathData={formatPathData([edge.start, edge.end], false)}
+        pathData={formatPathData([cutEdge.start, cutEdge.end], false)}
         scale={scale}
         color={FIXED_COLORS.highlight}
         width={5}
@@ -52,17 +64,19 @@ export function createUnfoldTool({
     ),
     controls: (
       <ControlRow>
-        <Button
+        <IconButton
+          icon="rotate-right"
           label="Next edge"
-          variant="secondary"
-          disabled={edges.length === 1}
-          onPress={() => updateState({ foldEdgeIndex: (state.foldEdgeIndex + 1) % edges.length })}
-          isSmall
+          background="fill"
+          disabled={cutEdges.length === 1}
+          onPress={() =>
+            updateState({ foldEdgeIndex: (state.foldEdgeIndex + 1) % cutEdges.length })
+          }
         />
+        {seamEdge && <Button label="On seam line" onPress={() => unfoldAcross(seamEdge)} isSmall />}
         <Button
-          label="Unfold"
-          icon="book-open-blank-variant-outline"
-          onPress={() => tryAction(() => commitTransform(unfoldShape(draft, edge)))}
+          label={seamEdge ? 'On cut edge' : 'Unfold'}
+          onPress={() => unfoldAcross(cutEdge)}
           isSmall
         />
       </ControlRow>

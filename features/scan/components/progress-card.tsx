@@ -8,6 +8,7 @@ import { Overlay } from '@/components/ui/overlay';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useBottomInset } from '@/components/ui/screen';
 import { FIXED_COLORS, SCREEN_PADDING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface ProgressCardProps {
   message: string;
@@ -18,10 +19,11 @@ interface ProgressCardProps {
 /** An overlay that blocks the screen during long work, and can cancel it. */
 export function ProgressCard({ message, fraction, onCancel }: ProgressCardProps): ReactNode {
   const paddingBottom = useBottomInset();
+  useAnnouncement(message);
   return (
     <Overlay onDismiss={onCancel} style={[styles.backdrop, { paddingBottom }]}>
       <Card style={styles.card}>
-        <AppText aria-live="polite" variant="subheading" isCentered>
+        <AppText variant="subheading" isCentered>
           {message}
         </AppText>
         <ProgressBar label="Progress" fraction={fraction} />

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { CanvasImage } from '@/components/canvas/canvas-image';
 import { ViewportLayer } from '@/components/canvas/canvas-layer';
 import { CanvasSurface } from '@/components/canvas/canvas-surface';
+import { PhotoLayer } from '@/components/canvas/photo-layer';
 import { Stroke } from '@/components/canvas/stroke';
 import { useViewport } from '@/components/canvas/use-viewport';
 import { getOutlineData } from '@/components/piece/piece-strokes';
@@ -17,7 +17,7 @@ import type { RectifiedImage, Scan } from '@/types/vision';
 
 import type { Candidate } from '../hooks/use-piece-selection';
 
-const VIEW_PADDING = { top: 0, bottom: 0, horizontal: 0 };
+const VIEW_PADDING = { top: 0, bottom: 36, horizontal: 0 };
 
 /** Enough of the surroundings to show a missed piece beside the found ones. */
 const SURROUNDINGS_MM = 60;
@@ -45,13 +45,11 @@ export function ScanCanvas({ scan, overview, candidates, onTap }: ScanCanvasProp
   const { white, ink } = FIXED_COLORS;
   return (
     <CanvasSurface label="Detected pieces" controller={controller} onTap={onTap}>
+      <PhotoLayer
+        photo={{ ...overview, uri, imageToContent: overview.imageToPlane }}
+        liveViewport={controller.liveViewport}
+      />
       <ViewportLayer controller={controller}>
-        <CanvasImage
-          uri={uri}
-          widthPx={overview.widthPx}
-          heightPx={overview.heightPx}
-          imageToContent={overview.imageToPlane}
-        />
         {candidates.map(({ outline, isSelected }, index) => (
           <Fragment key={index}>
             {isSelected ? (

@@ -10,6 +10,7 @@ import { UNIT_OPTIONS } from '@/components/form/unit-options';
 import { AppText } from '@/components/ui/app-text';
 import type { Option } from '@/components/ui/chip-group';
 import { Icon } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
 import { useSettings } from '@/context/stores-context';
 import { useTheme } from '@/context/theme-context';
 import { useExportAllowance, useManageSubscription } from '@/features/billing';
@@ -28,8 +29,7 @@ const SNAP_OPTIONS: readonly Option<SnapDeg>[] = [
 
 export function SettingsScreen(): ReactNode {
   const { colors } = useTheme();
-  const settings = useSettings((state) => state.settings);
-  const updateSettings = useSettings((state) => state.updateSettings);
+  const { settings, hasUnreadableSettings, updateSettings } = useSettings((state) => state);
   const allowance = useExportAllowance();
   const manageSubscription = useManageSubscription();
   const openHelp = useOpenHelp();
@@ -43,6 +43,12 @@ export function SettingsScreen(): ReactNode {
   const externalLinkIcon = <Icon name="open-in-new" size={18} color="textSecondary" />;
   return (
     <SettingsPage title="Settings">
+      {hasUnreadableSettings && (
+        <Notice
+          tone="warning"
+          message="Your settings couldn’t be read, so these are the defaults."
+        />
+      )}
       <SettingsGroup title="Workspace">
         <PickerRow
           icon="ruler"

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { ProjectContext } from '@/context/project-context';
 import { useStores } from '@/context/stores-context';
+import { useTheme } from '@/context/theme-context';
 
 import { NotFoundScreen } from './not-found-screen';
 
@@ -12,6 +13,7 @@ const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false };
 /** Opens the project in the route for the Workspace, capture and Review screens. */
 export function ProjectLayout(): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const { colors } = useTheme();
   const stores = useStores();
   const projectStore = useMemo(() => stores.openProject(projectId), [stores, projectId]);
 
@@ -25,7 +27,9 @@ export function ProjectLayout(): ReactNode {
   }
   return (
     <ProjectContext value={projectStore}>
-      <Stack screenOptions={SCREEN_OPTIONS} />
+      <Stack
+        screenOptions={{ ...SCREEN_OPTIONS, contentStyle: { backgroundColor: colors.background } }}
+      />
     </ProjectContext>
   );
 }

@@ -8,6 +8,7 @@ import { MessageBlock } from '@/components/ui/message-block';
 import { useProject } from '@/context/project-context';
 import type { Piece } from '@/types/piece';
 
+import { assertNoUnsavedEdit } from '../assert-no-unsaved-edit';
 import { PieceRow } from './piece-row';
 
 interface PieceListSheetProps {
@@ -16,8 +17,7 @@ interface PieceListSheetProps {
 }
 
 export function PieceListSheet({ onSelect, onClose }: PieceListSheetProps): ReactNode {
-  const pieces = useProject((state) => state.pieces);
-  const renamePiece = useProject((state) => state.renamePiece);
+  const { pieces, drafts, renamePiece } = useProject((state) => state);
   const padding = useSheetContentPadding();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const [pieceToRename, setPieceToRename] = useState<Piece | null>(null);
@@ -31,6 +31,7 @@ export function PieceListSheet({ onSelect, onClose }: PieceListSheetProps): Reac
         initialName={pieceToRename.name}
         submitLabel="Save"
         onSubmit={(name) => {
+          assertNoUnsavedEdit(pieceToRename, drafts);
           renamePiece(pieceToRename.id, name);
           setPieceToRename(null);
         }}

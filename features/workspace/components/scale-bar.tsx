@@ -15,7 +15,7 @@ export function ScaleBar({ controller }: { controller: ViewportController }): Re
   const { lengthMm, label } = getScaleBar(viewport.scale, units);
   const widthStyle = useAnimatedStyle(() => ({ width: lengthMm * liveViewport.get().scale }));
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, { backgroundColor: colors.background }]}>
       <AppText variant="caption" color="textSecondary" isCompact>
         {label}
       </AppText>
@@ -25,6 +25,14 @@ export function ScaleBar({ controller }: { controller: ViewportController }): Re
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'flex-start', pointerEvents: 'none' },
+  container: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 6,
+    paddingBottom: 5,
+    paddingTop: 1,
+    marginLeft: -6,
+    borderRadius: 8,
+    pointerEvents: 'none',
+  },
   bar: { height: 6, borderWidth: 1, borderTopWidth: 0 },
 });

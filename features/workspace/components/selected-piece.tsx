@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
-import { formatRoundedRectangleData } from '@/components/canvas/figure-data';
 import { CanvasLayer, type LayerTransform } from '@/components/canvas/canvas-layer';
+import { formatRoundedRectangleData } from '@/components/canvas/figure-data';
 import { Stroke } from '@/components/canvas/stroke';
 import type { ViewportController } from '@/components/canvas/use-viewport';
 import { PieceDrawing } from '@/components/piece/piece-drawing';
@@ -58,6 +58,7 @@ export function SelectedPiece({ piece, controller, livePlacement }: SelectedPiec
         <PieceDrawing
           shape={piece}
           name={piece.name}
+          rotationDeg={piece.rotationDeg}
           showImage={piece.showImage}
           scale={scale}
           isSelected

@@ -6,12 +6,13 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Button } from '@/components/ui/button';
 import { FloatingBar } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { useProjectStore } from '@/context/project-context';
+import { useProject, useProjectStore } from '@/context/project-context';
 import { tryAction } from '@/hooks/toasts';
 import { useProjectHref } from '@/hooks/use-project-href';
 import { flipShape } from '@/lib/piece/edits/flip';
 import type { Piece } from '@/types/piece';
 
+import { assertNoUnsavedEdit } from '../assert-no-unsaved-edit';
 import { useDeletePiece } from '../hooks/use-delete-piece';
 
 interface SelectionBarProps {
@@ -23,6 +24,13 @@ export function SelectionBar({ piece, onSelect }: SelectionBarProps): ReactNode 
   const { placePiece, updatePieceShape, duplicatePiece } = useProjectStore().getState();
   const projectHref = useProjectHref();
   const deletePiece = useDeletePiece();
+  const drafts = useProject((state) => state.drafts);
+
+  function flipPiece(): void {
+    assertNoUnsavedEdit(piece, drafts);
+    updatePieceShape(piece.id, flipShape(piece));
+  }
+
   return (
     <Animated.View entering={FadeInDown.duration(160)} style={styles.container}>
       <FloatingBar style={styles.bar}>
@@ -40,11 +48,7 @@ export function SelectionBar({ piece, onSelect }: SelectionBarProps): ReactNode 
             tryAction(() => placePiece(piece.id, { ...piece, rotationDeg: piece.rotationDeg + 90 }))
           }
         />
-        <IconButton
-          icon="flip-horizontal"
-          label="Flip"
-          onPress={() => tryAction(() => updatePieceShape(piece.id, flipShape(piece)))}
-        />
+        <IconButton icon="flip-horizontal" label="Flip" onPress={() => tryAction(flipPiece)} />
         <IconButton
           icon="content-duplicate"
           label="Duplicate"

@@ -3,7 +3,8 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import simplify from 'simplify-js';
 
-import type { CanvasHandlers, DragTarget } from '@/components/canvas/use-canvas-gesture';
+import type { DragTarget } from '@/components/canvas/drag-target';
+import type { CanvasHandlers } from '@/components/canvas/use-canvas-gesture';
 import { useProject } from '@/context/project-context';
 import { useSettings } from '@/context/stores-context';
 import { tryAction } from '@/hooks/toasts';
@@ -95,6 +96,10 @@ export function usePieceGestures(
       'worklet';
       const placement = livePlacement.get();
       if (placement) scheduleOnRN(commitPlacement, placement);
+    },
+    cancelDrag: () => {
+      'worklet';
+      livePlacement.set(null);
     },
   };
 
