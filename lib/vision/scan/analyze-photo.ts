@@ -3,18 +3,17 @@ import type { Skia } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import { createScaling } from '@/lib/geometry/affine';
 import { toHomography } from '@/lib/geometry/homography';
 import { UserFacingError } from '@/lib/user-facing-error';
+import { findMatGrid } from '@/lib/vision/grid/find-mat-grid';
+import type { MatGrid } from '@/lib/vision/grid/mat-grid';
+import { decodeImage, type SourceImage } from '@/lib/vision/image/source-image';
+import { createPlaneMapping, mapPlaneToImage } from '@/lib/vision/mapping/plane-mapping';
+import { CAPTURE_PIXEL_COUNT, segmentImage } from '@/lib/vision/segmentation/segment-image';
+import { findSheetCorners } from '@/lib/vision/sheet/find-sheet-corners';
 import type { Quadrilateral } from '@/types/geometry';
 import type { PhotoAnalysis, PhotoCalibration, Scan, ScanOptions } from '@/types/vision';
 
 import { type CalibratedView, calibrateFromGrid, calibrateFromRectangle } from './calibrate-view';
 import { createScan, startStage } from './create-scan';
-import { findMatGrid } from '../grid/find-mat-grid';
-import type { MatGrid } from '../grid/mat-grid';
-import { decodeImage, type SourceImage } from '../image/source-image';
-import { createPlaneMapping, mapPlaneToImage } from '../mapping/plane-mapping';
-import { CAPTURE_PIXEL_COUNT, segmentImage } from '../segmentation/segment-image';
-import { findSheetCorners } from '../sheet/find-sheet-corners';
-
 
 /** Segmentation needs a rough scale. This is what a phone sees from 60 cm above a table. */
 export const TYPICAL_VIEW_LENGTH_MM = 800;

@@ -2,20 +2,23 @@ import { getBoundsCorners } from '@/lib/geometry/bounds';
 import { fitHomography } from '@/lib/geometry/homography';
 import { getCentroid, getSignedArea } from '@/lib/geometry/polygon';
 import { UserFacingError } from '@/lib/user-facing-error';
-import type { Quadrilateral, Size } from '@/types/geometry';
-import type { Scan } from '@/types/vision';
-
-import { findMatGrid } from '../grid/find-mat-grid';
-import { createGridMapping, getPlaneToUpright, selectGridPitch } from '../grid/grid-scale';
-import type { MatGrid } from '../grid/mat-grid';
-import type { SourceImage } from '../image/source-image';
+import { findMatGrid } from '@/lib/vision/grid/find-mat-grid';
+import {
+  createGridMapping,
+  getPlaneToUpright,
+  selectGridPitch,
+} from '@/lib/vision/grid/grid-scale';
+import type { MatGrid } from '@/lib/vision/grid/mat-grid';
+import type { PlaneView } from '@/lib/vision/image/plane-view';
+import type { SourceImage } from '@/lib/vision/image/source-image';
 import {
   createPlaneMapping,
   mapImageToPlane,
   type PlaneMapping,
   transformPlane,
-} from '../mapping/plane-mapping';
-import type { PlaneView } from '../segmentation/segment-image';
+} from '@/lib/vision/mapping/plane-mapping';
+import type { Quadrilateral, Size } from '@/types/geometry';
+import type { Scan } from '@/types/vision';
 
 /** An image whose mapping is in millimetres, with the source of that scale. */
 export type CalibratedView = PlaneView & Pick<Scan, 'scaleSource' | 'grid'>;

@@ -3,15 +3,15 @@ import type { Skia } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import { yieldToEventLoop } from '@/lib/async';
 import { flattenPath } from '@/lib/geometry/path';
 import { isPointInPolygon } from '@/lib/geometry/polygon';
+import { refinePiece } from '@/lib/vision/edges/refine-piece';
+import type { PlaneView } from '@/lib/vision/image/plane-view';
+import { type Segmentation, segmentAtPoint } from '@/lib/vision/segmentation/segment-image';
+import { isPieceSized } from '@/lib/vision/segmentation/shape-tests';
 import type { Point } from '@/types/geometry';
 import type { DetectedPiece, Scan, ScanOptions, ScanStage } from '@/types/vision';
 
 import type { CalibratedView } from './calibrate-view';
 import { rectifyOverview, rectifyPiece } from './rectify';
-import { refinePiece } from '../edges/refine-piece';
-import { type PlaneView, type Segmentation, segmentAtPoint } from '../segmentation/segment-image';
-import { isPieceSized } from '../segmentation/shape-tests';
-
 
 /** Keeps a piece of exactly the minimum size that measures slightly small. */
 const MEASURED_SIZE_TOLERANCE = 0.97;

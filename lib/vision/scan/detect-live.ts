@@ -1,11 +1,11 @@
 import type { Skia } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import simplify from 'simplify-js';
 
-import type { LiveDetection, PlaneFrame } from '@/types/vision';
 
-import { decodeImage } from '../image/source-image';
-import { createPlaneMapping } from '../mapping/plane-mapping';
-import { LIVE_PIXEL_COUNT, segmentImage } from '../segmentation/segment-image';
+import { decodeImage } from '@/lib/vision/image/source-image';
+import { createPlaneMapping } from '@/lib/vision/mapping/plane-mapping';
+import { LIVE_PIXEL_COUNT, segmentImage } from '@/lib/vision/segmentation/segment-image';
+import type { LiveDetection, PlaneFrame } from '@/types/vision';
 
 /** About the size of a pixel of the reduced frame, so that straight edges show no steps. */
 const OUTLINE_TOLERANCE_MM = 2;

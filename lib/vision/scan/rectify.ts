@@ -19,17 +19,17 @@ import {
 import { fitHomography } from '@/lib/geometry/homography';
 import { flattenPath } from '@/lib/geometry/path';
 import { getSignedArea } from '@/lib/geometry/polygon';
-import type { AffineMatrix, Bounds, PathPoint, Point } from '@/types/geometry';
-import type { RectifiedImage, RectifiedPieceImage } from '@/types/vision';
-
-import { createSurface, encodeJpeg } from '../image/render-image';
+import type { PlaneView } from '@/lib/vision/image/plane-view';
+import { createSurface, encodeJpeg } from '@/lib/vision/image/render-image';
 import {
   getMmPerPixel,
   linearizeImageToPlane,
   mapImageToPlane,
   mapPlaneToImage,
-} from '../mapping/plane-mapping';
-import type { PlaneView } from '../segmentation/segment-image';
+} from '@/lib/vision/mapping/plane-mapping';
+import type { AffineMatrix, Bounds, PathPoint, Point } from '@/types/geometry';
+import type { RectifiedImage, RectifiedPieceImage } from '@/types/vision';
+
 
 /** Room around a piece for the user to move its points outwards. */
 const PIECE_MARGIN_MM = 25;

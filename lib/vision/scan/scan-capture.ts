@@ -2,20 +2,19 @@ import type { Skia } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 
 import { composeHomographies } from '@/lib/geometry/homography';
 import { UserFacingError } from '@/lib/user-facing-error';
+import { decodeImage, type SourceImage } from '@/lib/vision/image/source-image';
+import { createPlaneMapping } from '@/lib/vision/mapping/plane-mapping';
+import { registerStill } from '@/lib/vision/registration/register-still';
+import {
+  CAPTURE_PIXEL_COUNT,
+  type Segmentation,
+  segmentImage,
+} from '@/lib/vision/segmentation/segment-image';
 import type { Homography } from '@/types/geometry';
 import type { Capture, Scan, ScanOptions } from '@/types/vision';
 
 import { type CalibratedView, calibrateFromAr } from './calibrate-view';
 import { createScan, startStage } from './create-scan';
-import { decodeImage, type SourceImage } from '../image/source-image';
-import { createPlaneMapping } from '../mapping/plane-mapping';
-import { registerStill } from '../registration/register-still';
-import {
-  CAPTURE_PIXEL_COUNT,
-  type Segmentation,
-  segmentImage,
-} from '../segmentation/segment-image';
-
 
 interface SegmentedView extends Segmentation {
   view: CalibratedView;

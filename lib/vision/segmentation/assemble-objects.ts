@@ -2,7 +2,9 @@ import { greatest, min } from 'd3-array';
 
 import type { Point } from '@/types/geometry';
 
-import { getColorDistance } from './region-color';
+import { getMeanWidthPx } from './merge-regions';
+import type { Partition } from './partition-image';
+import { getColorDistance, isSameMaterial } from './region-color';
 import {
   type Boundary,
   findRegionAt,
@@ -16,10 +18,16 @@ import { traceContour } from './trace-contour';
 /** Parts of one object differ from each other by less than this share of their contrast. */
 const MAX_RELATIVE_COLOR_DISTANCE = 0.4;
 
-const JUNCTION_RADIUS_PX = 5;
+/** A hard shadow is broader than a steel ruler, which has the same colour on white paper. */
+const MIN_SHADOW_MEAN_WIDTH_MM = 28;
+
+const JUNCTION_RADIUS_PX = 7;
+
+/** A region that shares less of its perimeter with another only touches it. */
+const MIN_CONTINUOUS_SHARE = 0.2;
 
 /** Two regions cover half of the area around a straight edge, and 0.75 around a right-angled nook. */
-const MAX_CONTINUOUS_COVERAGE = 0.58;
+const MAX_CONTINUOUS_COVERAGE = 0.6;
 
 function getCoverage(graph: RegionGraph, center: Point, { first, second }: Boundary): number {
   let coveredCount = 0;
@@ -42,13 +50,19 @@ function findContinuousBoundary(
   background: ReadonlySet<Region>,
   candidates: readonly Boundary[],
 ): Boundary | undefined {
+  const longCandidates = candidates.filter(
+    ({ lengthPx }) => lengthPx >= MIN_CONTINUOUS_SHARE * region.perimeterPx,
+  );
+  if (longCandidates.length === 0) return undefined;
   const contour = traceContour(graph, region);
   const junctions = contour.flatMap((point, index) => {
     const next = contour[(index + 1) % contour.length];
     if (background.has(point.outside) === background.has(next.outside)) return [];
-    return background.has(point.outside) ? next : point;
+    return background.has(point.outside)
+      ? { ...point, outside: next.outside }
+      : { ...next, outside: point.outside };
   });
-  return candidates.find((boundary) => {
+  return longCandidates.find((boundary) => {
     const ends = junctions.filter(({ outside }) => region.boundaries.get(outside) === boundary);
     return (
       ends.length > 0 &&
@@ -66,26 +80,32 @@ function hasSimilarSides({ first, second }: Boundary, background: ReadonlySet<Re
   return getColorDistance(first, second) < MAX_RELATIVE_COLOR_DISTANCE * (min(contrasts) ?? 0);
 }
 
+function isShadowEdge({ first, second }: Boundary, mmPerPx: number): boolean {
+  const meanWidthMm = Math.min(getMeanWidthPx(first), getMeanWidthPx(second)) * mmPerPx;
+  return meanWidthMm >= MIN_SHADOW_MEAN_WIDTH_MM && isSameMaterial(first, second);
+}
+
 /**
  * Merges the foreground regions that belong to one object: its creases, its print, and the two sides
  * of a hard shadow. `weights` stay apart.
  */
 export function assembleObjects(
-  graph: RegionGraph,
+  { graph, mmPerPx }: Partition,
   background: ReadonlySet<Region>,
   weights: ReadonlySet<Region>,
 ): void {
   const isPart = (region: Region): boolean => !background.has(region) && !weights.has(region);
   const findInnerBoundary = (region: Region): Boundary | undefined => {
     const candidates = [...region.boundaries.values()].filter(
-      ({ first, second }) => isPart(first) && isPart(second),
+      (boundary) => isPart(boundary.first) && isPart(boundary.second),
     );
     if (candidates.length === 0) return undefined;
     const isInterior = !getNeighbors(region).some((neighbor) => background.has(neighbor));
     if (isInterior) return greatest(candidates, ({ lengthPx }) => lengthPx);
     return (
-      candidates.find((boundary) => hasSimilarSides(boundary, background)) ??
-      findContinuousBoundary(graph, region, background, candidates)
+      candidates.find(
+        (boundary) => hasSimilarSides(boundary, background) || isShadowEdge(boundary, mmPerPx),
+      ) ?? findContinuousBoundary(graph, region, background, candidates)
     );
   };
 

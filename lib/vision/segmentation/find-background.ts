@@ -2,7 +2,7 @@ import { greatest, sum } from 'd3-array';
 
 import { getArea } from '@/lib/geometry/polygon';
 
-import { getMeanWidthPx, mergeWeakBoundaries } from './merge-regions';
+import { getMeanWidthPx, getTextureContrast, mergeWeakBoundaries } from './merge-regions';
 import { isFragment, mapContourToPlane, type Partition } from './partition-image';
 import { getColorDistance, getLuminance } from './region-color';
 import { getNeighbors, isLyingOn, type Region } from './region-graph';
@@ -20,22 +20,30 @@ const MIN_FAINT_PIECE_MEAN_WIDTH_MM = 25;
 const MAX_REPEAT_COLOR_DISTANCE = 0.2;
 const MAX_REPEAT_AREA_RATIO = 4;
 
+/** Between tiles that only a joint divides. Even a faint piece differs more from its table. */
+const MAX_ADJACENT_REPEAT_COLOR_DISTANCE = 0.08;
+
+/** A shadow or a stain is nearer in colour to its surface than to the much larger piece beside it. */
 const MAX_SHADOW_DISTANCE_RATIO = 0.6;
+const MIN_SHADOW_CASTER_AREA_RATIO = 5;
 
 const MIN_BACKDROP_RECTANGULARITY = 0.93;
 
 /** Pieces cover more of a backdrop than this, and a label covers less of a piece. */
 const MIN_BACKDROP_COVERAGE = 0.12;
 
-/** Merges the patches of a textured surface, and keeps faint regions that have a cut edge. */
-export function mergeTexture({ graph, mmPerPx }: Partition): void {
-  const cutRegions = [...graph.regions].filter(
-    (region) =>
-      region.borderLengthPx === 0 &&
-      getMeanWidthPx(region) * mmPerPx >= MIN_FAINT_PIECE_MEAN_WIDTH_MM &&
-      getRoughness(traceContour(graph, region)) < MAX_FAINT_PIECE_ROUGHNESS,
+function hasCutEdge({ graph, mmPerPx }: Partition, region: Region): boolean {
+  return (
+    region.borderLengthPx === 0 &&
+    getMeanWidthPx(region) * mmPerPx >= MIN_FAINT_PIECE_MEAN_WIDTH_MM &&
+    getRoughness(traceContour(graph, region)) < MAX_FAINT_PIECE_ROUGHNESS
   );
-  mergeWeakBoundaries(graph, MAX_TEXTURE_CONTRAST, new Set(cutRegions));
+}
+
+/** Merges the patches of a textured surface, and keeps faint regions that have a cut edge. */
+export function mergeTexture(partition: Partition): void {
+  const cutRegions = [...partition.graph.regions].filter((region) => hasCutEdge(partition, region));
+  mergeWeakBoundaries(partition.graph, MAX_TEXTURE_CONTRAST, new Set(cutRegions));
 }
 
 /** Whether `region` is a dark board, cloth or table top, wholly in view, with pieces on it. */
@@ -49,17 +57,25 @@ function isBackdrop(partition: Partition, region: Region): boolean {
   );
   if (lighterNeighbors.length === 0) return false;
   const contour = traceContour(partition.graph, region);
+  const outerAreaPx = getArea(contour);
+  const coveredAreaPx = Math.min(
+    outerAreaPx - region.areaPx,
+    sum(lighterNeighbors, ({ areaPx }) => areaPx),
+  );
   return (
-    sum(lighterNeighbors, ({ areaPx }) => areaPx) >= MIN_BACKDROP_COVERAGE * getArea(contour) &&
+    coveredAreaPx >= MIN_BACKDROP_COVERAGE * outerAreaPx &&
     getRectangularity(mapContourToPlane(partition, contour)) >= MIN_BACKDROP_RECTANGULARITY
   );
 }
 
 function isRepeatOf(region: Region, surface: Region): boolean {
+  const distance = getColorDistance(region, surface) - getTextureContrast(region);
+  if (region.areaPx > MAX_REPEAT_AREA_RATIO * surface.areaPx) return false;
   return (
-    !region.boundaries.has(surface) &&
-    region.areaPx < MAX_REPEAT_AREA_RATIO * surface.areaPx &&
-    getColorDistance(region, surface) < MAX_REPEAT_COLOR_DISTANCE
+    distance <
+    (region.boundaries.has(surface)
+      ? MAX_ADJACENT_REPEAT_COLOR_DISTANCE
+      : MAX_REPEAT_COLOR_DISTANCE)
   );
 }
 
@@ -70,7 +86,7 @@ function resemblesBackground(region: Region, background: ReadonlySet<Region>): b
     neighbors.filter((neighbor) => !background.has(neighbor)),
     ({ areaPx }) => areaPx,
   );
-  if (!object || object.areaPx < region.areaPx) return false;
+  if (!object || object.areaPx < MIN_SHADOW_CASTER_AREA_RATIO * region.areaPx) return false;
   const maxDistance = MAX_SHADOW_DISTANCE_RATIO * getColorDistance(region, object);
   return neighbors.some(
     (neighbor) => background.has(neighbor) && getColorDistance(region, neighbor) < maxDistance,
@@ -93,20 +109,18 @@ export function findBackground(
       (!isFragment(partition, region) && isBackdrop(partition, region)),
   );
   const background = new Set(surfaces);
+  const wideSurfaces = surfaces.filter((surface) => !isFragment(partition, surface));
   // Iterating over a set also visits the elements that are added meanwhile.
   for (const surface of background) {
     // What lies on the mat is no part of the table, whatever its colour.
     const separators = getNeighbors(surface).filter((neighbor) => !matRegions.includes(neighbor));
-    for (const region of new Set(separators.flatMap(getNeighbors))) {
+    for (const region of new Set([...separators, ...separators.flatMap(getNeighbors)])) {
       if (background.has(region) || discs.has(region) || !isRepeatOf(region, surface)) continue;
-      if (!surfaces.some((other) => isLyingOn(region, other))) background.add(region);
+      if (!wideSurfaces.some((other) => isLyingOn(region, other))) background.add(region);
     }
   }
   const shadows = [...partition.graph.regions].filter(
-    (region) =>
-      !discs.has(region) &&
-      isFragment(partition, region) &&
-      resemblesBackground(region, background),
+    (region) => !discs.has(region) && resemblesBackground(region, background),
   );
   return new Set([...background, ...shadows]);
 }

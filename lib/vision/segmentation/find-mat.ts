@@ -1,49 +1,101 @@
 import { greatest, rollup } from 'd3-array';
 import { polygonHull } from 'd3-polygon';
 
+import type { PlaneView } from '@/lib/vision/image/plane-view';
 import type { Point } from '@/types/geometry';
 
+
+import { findRuledRegion } from './find-ruled-region';
+import { getTextureContrast } from './merge-regions';
 import { isFragment, type Partition, traceOutline } from './partition-image';
-import { getColorDistance } from './region-color';
-import { findRegionAt, isLyingOn, type Region } from './region-graph';
+import { getColorDistance, getLuminance, isShadowOn } from './region-color';
+import { findRegionAt, getNeighbors, isLyingOn, type Region } from './region-graph';
 import { getRectangularity } from './shape-tests';
 
 /** Between parts of one mat that a piece separates, under uneven light. */
 const MAX_MAT_COLOR_DISTANCE = 0.45;
 
-/** Allows for rounded corners, and for one corner that a piece covers. */
-const MIN_MAT_RECTANGULARITY = 0.85;
+/** A patch that is rich in lines differs from the mat by a few times the contrast of those lines. */
+const RULED_TEXTURE_TOLERANCE = 4;
 
-/** Returns the region that holds most of the outermost crossings: inner ones show through tissue. */
-export function findGridRegion(
+/** Allows for rounded corners, and for one corner that a piece covers. */
+const MIN_MAT_RECTANGULARITY = 0.93;
+
+/** Fewer than this can be print on a piece that happens to line up with the grid. */
+const MIN_CROSSING_COUNT = 3;
+
+function countByRegion(
   { graph, scale }: Partition,
-  crossings: readonly Point[],
-): Region | null {
-  const hull = polygonHull(crossings.map(({ x, y }) => [x * scale, y * scale])) ?? [];
-  const crossingCounts = rollup(
-    hull,
+  imagePoints: readonly Point[],
+): Map<Region | null, number> {
+  return rollup(
+    imagePoints,
     (members) => members.length,
-    ([x, y]) => findRegionAt(graph, { x, y }),
+    ({ x, y }) => findRegionAt(graph, { x: x * scale, y: y * scale }),
   );
-  return greatest(crossingCounts, ([, crossingCount]) => crossingCount)?.[0] ?? null;
 }
 
-/** Returns every part of the mat that `gridRegion` belongs to, or none if it is a piece of squared paper. */
-export function findMatRegions(partition: Partition, gridRegion: Region): Region[] {
-  const similarRegions = [...partition.graph.regions]
-    .filter(
-      (region) =>
-        region !== gridRegion && getColorDistance(region, gridRegion) < MAX_MAT_COLOR_DISTANCE,
-    )
+/** Returns `mainPart`, and the parts of the same mat that pieces and hard shadows separate from it. */
+function collectParts(
+  partition: Partition,
+  mainPart: Region,
+  canBeShadow: (region: Region) => boolean,
+): Region[] {
+  const others = [...partition.graph.regions]
+    .filter((region) => region !== mainPart)
     .sort((first, second) => second.perimeterPx - first.perimeterPx);
-  const parts = [gridRegion];
-  for (const region of similarRegions) {
-    if (!parts.some((part) => isLyingOn(region, part))) parts.push(region);
+  const parts = [mainPart];
+  for (const region of others) {
+    const isOnMat = parts.some((part) => isLyingOn(region, part));
+    const isShaded = isShadowOn(region, mainPart) || (!isOnMat && isShadowOn(mainPart, region));
+    const texture = Math.min(getTextureContrast(region), getTextureContrast(mainPart));
+    const maxDistance = RULED_TEXTURE_TOLERANCE * texture + (isOnMat ? 0 : MAX_MAT_COLOR_DISTANCE);
+    if (getColorDistance(region, mainPart) < maxDistance || (isShaded && canBeShadow(region)))
+      parts.push(region);
   }
+  return parts;
+}
+
+function hasMatShape(partition: Partition, parts: readonly Region[]): boolean {
   const largeParts = parts.filter((part) => !isFragment(partition, part));
-  const isMat =
+  return (
     largeParts.some((part) => part.borderLengthPx > 0) ||
     getRectangularity(largeParts.flatMap((part) => traceOutline(partition, part))) >=
-      MIN_MAT_RECTANGULARITY;
-  return isMat ? parts : [];
+      MIN_MAT_RECTANGULARITY
+  );
+}
+
+function findFittedMat(partition: Partition, crossings: readonly Point[]): Region[] {
+  // Inner crossings may be showing through tissue.
+  const hull = polygonHull(crossings.map(({ x, y }) => [x, y])) ?? [];
+  const hullCounts = countByRegion(
+    partition,
+    hull.map(([x, y]) => ({ x, y })),
+  );
+  const mainPart = greatest(hullCounts, ([, crossingCount]) => crossingCount)?.[0];
+  if (!mainPart) return [];
+  const crossingCounts = countByRegion(partition, crossings);
+  const parts = collectParts(
+    partition,
+    mainPart,
+    (region) => (crossingCounts.get(region) ?? 0) >= MIN_CROSSING_COUNT,
+  );
+  const isLightest = getNeighbors(mainPart).every(
+    (neighbor) =>
+      isFragment(partition, neighbor) || getLuminance(neighbor) < getLuminance(mainPart),
+  );
+  const isSquaredPaper = isLightest && !hasMatShape(partition, parts);
+  return isSquaredPaper ? [] : parts;
+}
+
+/** Returns the regions of the cutting mat, or none. */
+export function findMatRegions(partition: Partition, { image, crossings }: PlaneView): Region[] {
+  if (crossings) return findFittedMat(partition, crossings);
+  const mainPart = findRuledRegion(partition, image.readPixels());
+  if (!mainPart) return [];
+  // A shadow is cast from outside the mat, so it also borders the table.
+  const parts = collectParts(partition, mainPart, (region) =>
+    getNeighbors(region).some((neighbor) => neighbor !== mainPart && neighbor.borderLengthPx > 0),
+  );
+  return hasMatShape(partition, parts) ? parts : [];
 }

@@ -1,29 +1,32 @@
-import { greatest, pairs } from 'd3-array';
+import { greatest, pairs, range, sum } from 'd3-array';
 import simplify from 'simplify-js';
 
 import { getDirectionDeg, getDistance, interpolatePoints, offsetPoint } from '@/lib/geometry/point';
+import type { RgbaImage } from '@/lib/vision/image/rgba-image';
+import { mapImageToPlane, mapPlaneToImage } from '@/lib/vision/mapping/plane-mapping';
 import type { Point } from '@/types/geometry';
-
 
 import type { Partition } from './partition-image';
 import { findRegionAt, type Region } from './region-graph';
 import { traceContour } from './trace-contour';
-import type { RgbaImage } from '../image/rgba-image';
-import { mapImageToPlane, mapPlaneToImage } from '../mapping/plane-mapping';
 
 const MIN_MAT_AREA_MM2 = 100 * 150;
 const MAX_CANDIDATE_COUNT = 4;
 const SIDE_TOLERANCE_PX = 2;
 
-const PROFILE_COUNT = 16;
-const PROFILE_STEP_MM = 1;
-const PROFILE_LENGTH = 110;
+const PROFILE_COUNT = 12;
+const MAX_ATTEMPT_COUNT = 600;
 
-/** In profile steps, from under 5 mm to over 1 in. */
-const MIN_PERIOD = 4;
-const MAX_PERIOD = 28;
+/** A profile has one sample for each millimetre. */
+const PROFILE_LENGTH_MM = 100;
+
+/** From under 5 mm to over 1 in. */
+const PERIODS_MM = range(4, 29);
 
 const MIN_AUTOCORRELATION = 0.25;
+
+/** Thin lines skew the ridge response, whereas checks and ribs leave it symmetric. */
+const MIN_SKEWNESS = 0.5;
 
 /** Returns the plane direction of the longest straight side that is not the image border. */
 function findSideDirectionDeg({ graph, mapping }: Partition, region: Region): number | null {
@@ -39,66 +42,98 @@ function findSideDirectionDeg({ graph, mapping }: Partition, region: Region): nu
   return getDirectionDeg(mapImageToPlane(mapping, side[0]), mapImageToPlane(mapping, side[1]));
 }
 
-/** Returns the green level from `start` to `end`, less the level two samples earlier. */
+/** Returns the response of a ridge filter to the green level from `start` to `end`. */
 function sampleProfile(
   { width, data }: RgbaImage,
   start: Point,
   end: Point,
   scale: number,
 ): Float32Array {
-  const profile = new Float32Array(PROFILE_LENGTH);
+  const profile = new Float32Array(PROFILE_LENGTH_MM);
   // Three pixels to a sample, since a line can be thinner than a step.
-  const pixelCount = 3 * PROFILE_LENGTH;
+  const pixelCount = 3 * PROFILE_LENGTH_MM;
   for (let index = 0; index < pixelCount; index++) {
     const x = (start.x + ((end.x - start.x) * index) / pixelCount) / scale;
     const y = (start.y + ((end.y - start.y) * index) / pixelCount) / scale;
     profile[(index / 3) | 0] += data[((y | 0) * width + (x | 0)) * 4 + 1];
   }
-  return profile.subarray(2).map((level, index) => level - profile[index]);
+  return profile
+    .subarray(2, -2)
+    .map((level, index) => 2 * level - profile[index] - profile[index + 4]);
 }
 
-/** Returns the mean autocorrelation, by lag, of profiles that run through `region` in `directionDeg`. */
-function measureAutocorrelation(
-  partition: Partition,
+/** Returns profiles of unit energy that run through `region` in `directionDeg`. */
+function sampleProfiles(
+  { graph, mapping, scale }: Partition,
   pixels: RgbaImage,
   region: Region,
   directionDeg: number,
-): number[] {
-  const { graph, mapping, scale } = partition;
-  const sums = new Array<number>(MAX_PERIOD + 1).fill(0);
-  const { width, height } = graph;
-  let profileCount = 0;
-  for (let attempt = 0; attempt < 40 * PROFILE_COUNT && profileCount < PROFILE_COUNT; attempt++) {
+): Float32Array[] {
+  const profiles: Float32Array[] = [];
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && profiles.length < PROFILE_COUNT; attempt++) {
     // The R2 low-discrepancy sequence spreads the profiles evenly over the image.
-    const start = { x: ((attempt * 0.754878) % 1) * width, y: ((attempt * 0.56984) % 1) * height };
+    const start = {
+      x: ((attempt * 0.754878) % 1) * graph.width,
+      y: ((attempt * 0.56984) % 1) * graph.height,
+    };
     if (findRegionAt(graph, start) !== region) continue;
-    const lengthMm = PROFILE_LENGTH * PROFILE_STEP_MM;
     const end = mapPlaneToImage(
       mapping,
-      offsetPoint(mapImageToPlane(mapping, start), directionDeg, lengthMm),
+      offsetPoint(mapImageToPlane(mapping, start), directionDeg, PROFILE_LENGTH_MM),
     );
-    if (findRegionAt(graph, end) !== region) continue;
-    if (findRegionAt(graph, interpolatePoints(start, end, 0.5)) !== region) continue;
+    if (
+      [end, interpolatePoints(start, end, 0.5)].some(
+        (point) => findRegionAt(graph, point) !== region,
+      )
+    )
+      continue;
     const profile = sampleProfile(pixels, start, end, scale);
-    const energy = profile.reduce((sum, value) => sum + value * value, 1);
-    for (let lag = MIN_PERIOD; lag <= MAX_PERIOD; lag++) {
-      let sum = 0;
-      for (let index = lag; index < profile.length; index++)
-        sum += profile[index] * profile[index - lag];
-      sums[lag] += sum / energy;
-    }
-    profileCount++;
+    const norm = Math.hypot(1, ...profile);
+    profiles.push(profile.map((value) => value / norm));
   }
-  return sums.map((sum) => sum / (profileCount + 1));
+  return profiles;
+}
+
+function getSkewness(profile: Float32Array): number {
+  return (
+    profile.reduce((total, value) => total + value * value * value, 0) * Math.sqrt(profile.length)
+  );
+}
+
+function getAutocorrelation(profile: Float32Array, lag: number): number {
+  let total = 0;
+  for (let index = profile.length - 1; index >= lag; index--)
+    total += profile[index] * profile[index - lag];
+  return total;
+}
+
+/** Returns those of `periodsMm` at which thin lines repeat in `profiles`. */
+function filterLinePeriods(
+  profiles: readonly Float32Array[],
+  periodsMm: readonly number[],
+): number[] {
+  // One more than the count, so that one or two profiles cannot decide.
+  const weight = profiles.length + 1;
+  if (Math.abs(sum(profiles, getSkewness)) < MIN_SKEWNESS * weight) return [];
+  return periodsMm.filter(
+    (periodMm) =>
+      sum(profiles, (profile) => getAutocorrelation(profile, periodMm)) >=
+      MIN_AUTOCORRELATION * weight,
+  );
 }
 
 function isRuled(partition: Partition, pixels: RgbaImage, region: Region): boolean {
   const directionDeg = findSideDirectionDeg(partition, region);
   if (directionDeg === null) return false;
-  const along = measureAutocorrelation(partition, pixels, region, directionDeg);
-  if (Math.max(...along) < MIN_AUTOCORRELATION) return false;
-  const across = measureAutocorrelation(partition, pixels, region, directionDeg + 90);
-  return along.some((value, lag) => Math.min(value, across[lag]) >= MIN_AUTOCORRELATION);
+  const periodsMm = filterLinePeriods(
+    sampleProfiles(partition, pixels, region, directionDeg),
+    PERIODS_MM,
+  );
+  return (
+    periodsMm.length > 0 &&
+    filterLinePeriods(sampleProfiles(partition, pixels, region, directionDeg + 90), periodsMm)
+      .length > 0
+  );
 }
 
 /**

@@ -2,7 +2,7 @@
 // one constant, so the difference across an edge does not depend on the illumination.
 
 /** Added to each 8-bit level, so that sensor noise in dark areas does not become contrast. */
-const BLACK_LEVEL_OFFSET = 24;
+const BLACK_LEVEL_OFFSET = 32;
 
 /** Materials differ in chroma, whereas grain, creases and shadows differ mostly in luminance. */
 const SQUARED_CHROMA_WEIGHT = 3;
@@ -10,6 +10,15 @@ const SQUARED_CHROMA_WEIGHT = 3;
 export const LOG_LEVELS = Float64Array.from({ length: 256 }, (_, level) =>
   Math.log(level + BLACK_LEVEL_OFFSET),
 );
+
+/** Returns what `logLevel` becomes under `gain` times the light. */
+export function applyGain(logLevel: number, gain: number): number {
+  return Math.log(toLevel(logLevel) * gain + BLACK_LEVEL_OFFSET);
+}
+
+export function toLevel(logLevel: number): number {
+  return Math.exp(logLevel) - BLACK_LEVEL_OFFSET;
+}
 
 /** Returns the size of a difference of log levels, in opponent coordinates. 0.1 is about 10%. */
 export function getColorMagnitude(red: number, green: number, blue: number): number {

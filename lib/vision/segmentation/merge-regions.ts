@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 import FlatQueue from 'flatqueue';
 
 import { getColorMagnitude } from './log-color';
+import { getColorDistance } from './region-color';
 import {
   type Boundary,
   forEachBoundary,
@@ -12,6 +13,12 @@ import {
 
 /** The contrast that texture gives by chance to a boundary one pixel long. */
 const TEXTURE_CONTRAST = 0.25;
+
+/** A larger difference between superpixels counts as a step even if the edge is blurred or frayed. */
+const MAX_RAMP_DIFFERENCE = 0.12;
+
+/** Between two textured regions, a step of this share of the texture's own contrast is chance. */
+const TEXTURE_TOLERANCE = 1;
 
 /**
  * Returns the part of a difference that is a step. Across a ramp, such as a penumbra or glare, the
@@ -28,11 +35,19 @@ export function getBoundaryContrast(boundary: Boundary): number {
   const red = getStepHeight(boundary.wideRed, boundary.narrowRed);
   const green = getStepHeight(boundary.wideGreen, boundary.narrowGreen);
   const blue = getStepHeight(boundary.wideBlue, boundary.narrowBlue);
-  return getColorMagnitude(red, green, blue) / boundary.lengthPx;
+  return Math.max(
+    getColorMagnitude(red, green, blue) / boundary.lengthPx,
+    getWideDifference(boundary) - MAX_RAMP_DIFFERENCE,
+  );
 }
 
 function getWideDifference({ wideRed, wideGreen, wideBlue, lengthPx }: Boundary): number {
   return getColorMagnitude(wideRed, wideGreen, wideBlue) / lengthPx;
+}
+
+/** Returns the mean difference between adjacent superpixels of `region`. */
+export function getTextureContrast({ innerDifference, innerLengthPx }: Region): number {
+  return innerDifference / (innerLengthPx + 1);
 }
 
 /**
@@ -49,7 +64,11 @@ export function mergeWeakBoundaries(
     const { first, second, lengthPx } = boundary;
     if (protectedRegions?.has(first) || protectedRegions?.has(second)) return;
     const contrast = getBoundaryContrast(boundary);
-    if (contrast < minContrast + TEXTURE_CONTRAST / Math.sqrt(lengthPx)) {
+    const texture = Math.min(getTextureContrast(first), getTextureContrast(second));
+    if (
+      contrast <
+      minContrast + TEXTURE_TOLERANCE * texture + TEXTURE_CONTRAST / Math.sqrt(lengthPx)
+    ) {
       queue.push({ boundary, lengthPx }, contrast + getWideDifference(boundary));
     }
   };
@@ -84,8 +103,14 @@ export function mergeFragments(
     const candidates = [...region.boundaries.values()].filter(
       ({ first, second }) => !isOnBorder || (first.borderLengthPx > 0 && second.borderLengthPx > 0),
     );
-    const weakest = least(candidates, getWideDifference);
-    if (weakest && getWideDifference(weakest) < maxDifference)
+    const weakest = least(
+      candidates,
+      (boundary) => getWideDifference(boundary) / Math.sqrt(boundary.lengthPx),
+    );
+    if (!weakest) continue;
+    const neighbor = weakest.first === region ? weakest.second : weakest.first;
+    if (getColorDistance(region, neighbor) < maxDifference + 2 * getTextureContrast(neighbor)) {
       enqueue(removeBoundary(graph, weakest));
+    }
   }
 }

@@ -1,9 +1,10 @@
+import { greatest } from 'd3-array';
+
+import type { RgbaImage } from '@/lib/vision/image/rgba-image';
 import type { Point } from '@/types/geometry';
 
-
-import { LOG_LEVELS } from './log-color';
+import { getColorMagnitude, LOG_LEVELS } from './log-color';
 import { BORDER_LABEL, type Superpixels } from './superpixels';
-import type { RgbaImage } from '../image/rgba-image';
 
 /** A connected set of superpixels. Lengths count pixel sides. */
 export interface Region {
@@ -18,6 +19,9 @@ export interface Region {
   red: number;
   green: number;
   blue: number;
+  /** Sums of `lengthPx` and `difference` over the boundaries that were removed inside it. */
+  innerLengthPx: number;
+  innerDifference: number;
   boundaries: Map<Region, Boundary>;
 }
 
@@ -30,6 +34,8 @@ export interface Boundary {
   wideRed: number;
   wideGreen: number;
   wideBlue: number;
+  /** The magnitudes of those differences, which do not cancel out. */
+  difference: number;
   /** Differences between the pixels 1.5 px from each side. */
   narrowRed: number;
   narrowGreen: number;
@@ -54,6 +60,7 @@ function connectRegions(first: Region, second: Region): Boundary {
     wideRed: 0,
     wideGreen: 0,
     wideBlue: 0,
+    difference: 0,
     narrowRed: 0,
     narrowGreen: 0,
     narrowBlue: 0,
@@ -83,9 +90,13 @@ function addSides(
       continue;
     }
     const boundary = region.boundaries.get(nextRegion) ?? connectRegions(region, nextRegion);
+    // A superpixel that is one pixel thick here is sampled at that pixel.
+    const before = labels[pixel - pixelStep] === label ? pixel - pixelStep : pixel;
+    const after =
+      labels[pixel + 2 * pixelStep] === nextLabel ? pixel + 2 * pixelStep : pixel + pixelStep;
     const isForward = boundary.first === region;
-    const start = (isForward ? pixel - pixelStep : pixel + 2 * pixelStep) * 4;
-    const end = (isForward ? pixel + 2 * pixelStep : pixel - pixelStep) * 4;
+    const start = (isForward ? before : after) * 4;
+    const end = (isForward ? after : before) * 4;
     boundary.lengthPx++;
     boundary.narrowRed += LOG_LEVELS[data[end]] - LOG_LEVELS[data[start]];
     boundary.narrowGreen += LOG_LEVELS[data[end + 1]] - LOG_LEVELS[data[start + 1]];
@@ -98,6 +109,7 @@ function completeBoundary(boundary: Boundary): void {
   boundary.wideRed = (second.red / second.areaPx - first.red / first.areaPx) * lengthPx;
   boundary.wideGreen = (second.green / second.areaPx - first.green / first.areaPx) * lengthPx;
   boundary.wideBlue = (second.blue / second.areaPx - first.blue / first.areaPx) * lengthPx;
+  boundary.difference = getColorMagnitude(boundary.wideRed, boundary.wideGreen, boundary.wideBlue);
   first.perimeterPx += lengthPx;
   second.perimeterPx += lengthPx;
 }
@@ -125,6 +137,8 @@ export function createRegionGraph(
     red: logLevels[label * 3] * areasPx[label],
     green: logLevels[label * 3 + 1] * areasPx[label],
     blue: logLevels[label * 3 + 2] * areasPx[label],
+    innerLengthPx: 0,
+    innerDifference: 0,
     boundaries: new Map(),
   }));
   const graph = {
@@ -147,6 +161,7 @@ function addBoundary(target: Boundary, source: Boundary): void {
   target.wideRed += sign * source.wideRed;
   target.wideGreen += sign * source.wideGreen;
   target.wideBlue += sign * source.wideBlue;
+  target.difference += source.difference;
   target.narrowRed += sign * source.narrowRed;
   target.narrowGreen += sign * source.narrowGreen;
   target.narrowBlue += sign * source.narrowBlue;
@@ -169,6 +184,8 @@ export function removeBoundary(
   target.perimeterPx += source.perimeterPx - 2 * boundary.lengthPx;
   target.borderLengthPx += source.borderLengthPx;
   target.firstPixel = Math.min(target.firstPixel, source.firstPixel);
+  target.innerLengthPx += source.innerLengthPx + boundary.lengthPx;
+  target.innerDifference += source.innerDifference + boundary.difference;
   target.red += source.red;
   target.green += source.green;
   target.blue += source.blue;
@@ -203,6 +220,10 @@ export function getNeighbors(region: Region): Region[] {
 export function findRegionAt(graph: RegionGraph, { x, y }: Point): Region | null {
   const isInside = x >= 1 && y >= 1 && x < graph.width - 1 && y < graph.height - 1;
   return isInside ? graph.regionsByLabel[graph.labels[(y | 0) * graph.width + (x | 0)]] : null;
+}
+
+export function findLongestBoundary(region: Region): Boundary | undefined {
+  return greatest(region.boundaries.values(), ({ lengthPx }) => lengthPx);
 }
 
 /** Whether `surface` borders most of `region`. */

@@ -2,14 +2,16 @@ import { greatest } from 'd3-array';
 
 import { getArea } from '@/lib/geometry/polygon';
 
+import { getEdgeSupport } from './edge-profile';
 import {
   COARSE_SIZE_TOLERANCE,
   isFragment,
   mapContourToPlane,
+  MAX_BORDER_CONTACT_MM,
   type Partition,
   traceOutline,
 } from './partition-image';
-import { getLuminance, isSameMaterial } from './region-color';
+import { isSameMaterial, isShadowOn } from './region-color';
 import { getNeighbors, isLyingOn, type Region } from './region-graph';
 import { getRoughness, isPieceSized, isRound } from './shape-tests';
 import { traceContour } from './trace-contour';
@@ -23,8 +25,14 @@ const MAX_DRILL_HOLE_SHARE = 0.04;
 /** Frayed and deeply notched edges stay under this; a tangle of clutter does not. */
 const MAX_PIECE_ROUGHNESS = 0.12;
 
+/** Glare and neighbouring pieces can hide the rest of an edge. */
+const MIN_EDGE_SUPPORT = 0.6;
+
 /** Weights and print may hide the rest of a piece, but a loop of cord is nearly all hole. */
 const MIN_PIECE_SOLIDITY = 0.4;
+
+/** Of a perimeter. Pieces that touch by accident share less. */
+const MIN_ATTACHED_SHARE = 0.15;
 
 /** A table or floor has at least half of its outline on the image border. */
 const MAX_CUT_OFF_BORDER_SHARE = 0.45;
@@ -54,7 +62,16 @@ function isPieceShaped(partition: Partition, region: Region): boolean {
   return (
     region.areaPx >= MIN_PIECE_SOLIDITY * getArea(contour) &&
     getRoughness(contour) <= MAX_PIECE_ROUGHNESS &&
+    getEdgeSupport(partition.graph, partition.pixels, region) >= MIN_EDGE_SUPPORT &&
     isPieceSized(mapContourToPlane(partition, contour), COARSE_SIZE_TOLERANCE)
+  );
+}
+
+/** Whether `region` is a tool, a label or a shadow, on or against the larger `piece`. */
+function isAttachedTo(region: Region, piece: Region): boolean {
+  const sharedLengthPx = region.boundaries.get(piece)?.lengthPx ?? 0;
+  return (
+    piece.areaPx > 2 * region.areaPx && sharedLengthPx > MIN_ATTACHED_SHARE * region.perimeterPx
   );
 }
 
@@ -81,6 +98,7 @@ export function selectPieces({
   return objects.filter(
     (region) =>
       !isWasher(region) &&
+      !objects.some((other) => isAttachedTo(region, other)) &&
       (certainPieces.length === 0 || certainPieces.some((piece) => isSameMaterial(piece, region))),
   );
 }
@@ -90,9 +108,7 @@ function isShadow(region: Region): boolean {
     getNeighbors(region),
     (neighbor) => region.boundaries.get(neighbor)?.lengthPx,
   );
-  return (
-    !!surface && isSameMaterial(region, surface) && getLuminance(region) < getLuminance(surface)
-  );
+  return !!surface && isShadowOn(region, surface);
 }
 
 /** Returns the regions that look like a piece but cross the image border. */
@@ -110,4 +126,10 @@ export function findCutOffPieces(
         MAX_CUT_OFF_BORDER_SHARE * traceContour(partition.graph, region).length &&
       isPieceShaped(partition, region),
   );
+}
+
+/** Whether only a hard shadow or a fold separates `region` from `other`. */
+export function isPartOf({ mmPerPx }: Partition, region: Region, other: Region): boolean {
+  const sharedLengthMm = (region.boundaries.get(other)?.lengthPx ?? 0) * mmPerPx;
+  return sharedLengthMm > MAX_BORDER_CONTACT_MM && isSameMaterial(region, other);
 }

@@ -15,7 +15,7 @@ export const MIN_PIECE_AREA_MM2 = 50 * 50;
 export const MIN_PIECE_WIDTH_MM = 15;
 
 /** A weight's height and its shadow take its outline this far from a circle. A square has 0.09. */
-const MAX_MEAN_RADIAL_DEVIATION = 0.06;
+const MAX_MEAN_RADIAL_DEVIATION = 0.05;
 
 const STAIRCASE_RADIUS_PX = 3;
 const ROUGHNESS_RADIUS_PX = 10;

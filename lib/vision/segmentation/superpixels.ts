@@ -1,9 +1,16 @@
-import { LOG_LEVELS } from './log-color';
-import type { RgbaImage } from '../image/rgba-image';
+import type { RgbaImage } from '@/lib/vision/image/rgba-image';
 
+import { LOG_LEVELS } from './log-color';
 
 /** The spacing of the seeds. A line that is much thinner than this gets no superpixel of its own. */
 const CELL_SIZE_PX = 6;
+
+/** A cell has one candidate for its seed in each row and column (N-rooks sampling). */
+const CANDIDATE_COLUMNS = [1, 3, 5, 0, 2, 4];
+
+/** A cell's second seed differs from its first by far more than noise or its own gradient. */
+const MIN_SQUARED_SEED_STEP = 20 ** 2;
+const MIN_SQUARED_STEP_TO_GRADIENT = 2;
 
 /** The cost of a unit of squared distance from the seed, in 8-bit levels summed over the channels. */
 const COMPACTNESS = 1;
@@ -29,32 +36,50 @@ export interface Superpixels {
   logLevels: Float64Array;
 }
 
-/** Returns the index of a pixel of low gradient in each cell, so that no seed lies on an edge. */
+/** Spreads whole cells evenly between the border pixels. */
+function listCellStarts(sizePx: number): number[] {
+  const cellCount = Math.floor((sizePx - 2) / CELL_SIZE_PX);
+  const spacingPx = (sizePx - 2 - CELL_SIZE_PX) / Math.max(1, cellCount - 1);
+  return Array.from({ length: cellCount }, (_, index) => 1 + Math.floor(index * spacingPx));
+}
+
+/** Sums the squared differences in green between `pixel` and its four neighbours. */
+function getSquaredGradient(data: Uint8Array, width: number, pixel: number): number {
+  const index = pixel * 4 + 1;
+  const green = data[index];
+  const west = data[index - 4] - green;
+  const east = data[index + 4] - green;
+  const north = data[index - width * 4] - green;
+  const south = data[index + width * 4] - green;
+  return west * west + east * east + north * north + south * south;
+}
+
+/**
+ * Returns the flattest candidate of each cell, so that no seed lies on an edge or a line, and any
+ * one other that is flat but of another shade, so that a narrow gap or dart has seeds too.
+ */
 function findSeeds({ width, height, data }: RgbaImage): number[] {
   const seeds: number[] = [];
-  const rowStride = width * 4;
-  for (let top = 1; top < height - 1; top += CELL_SIZE_PX) {
-    const bottom = Math.min(top + CELL_SIZE_PX, height - 1);
-    for (let left = 1; left < width - 1; left += CELL_SIZE_PX) {
-      const right = Math.min(left + CELL_SIZE_PX, width - 1);
-      let seed = top * width + left;
-      let minGradient = Infinity;
-      for (let y = top; y < bottom; y++) {
-        for (let x = left + (y % 3); x < right; x += 3) {
-          const greenIndex = (y * width + x) * 4 + 1;
-          const green = data[greenIndex];
-          const west = data[greenIndex - 4] - green;
-          const east = data[greenIndex + 4] - green;
-          const north = data[greenIndex - rowStride] - green;
-          const south = data[greenIndex + rowStride] - green;
-          const gradient = west * west + east * east + north * north + south * south;
-          if (gradient < minGradient) {
-            minGradient = gradient;
-            seed = y * width + x;
-          }
+  const offsets = CANDIDATE_COLUMNS.map((column, row) => row * width + column);
+  const gradients = new Int32Array(CELL_SIZE_PX);
+  const lefts = listCellStarts(width);
+  for (const top of listCellStarts(height)) {
+    for (const left of lefts) {
+      const origin = top * width + left;
+      let flattest = 0;
+      for (let index = 0; index < CELL_SIZE_PX; index++) {
+        gradients[index] = getSquaredGradient(data, width, origin + offsets[index]);
+        if (gradients[index] < gradients[flattest]) flattest = index;
+      }
+      const seed = origin + offsets[flattest];
+      seeds.push(seed);
+      for (let index = 0; index < CELL_SIZE_PX; index++) {
+        const step = data[(origin + offsets[index]) * 4 + 1] - data[seed * 4 + 1];
+        if (step * step > MIN_SQUARED_SEED_STEP + MIN_SQUARED_STEP_TO_GRADIENT * gradients[index]) {
+          seeds.push(origin + offsets[index]);
+          break;
         }
       }
-      seeds.push(seed);
     }
   }
   return seeds;
