@@ -67,6 +67,27 @@ test('the flattening of any path is within 0.02 mm of it', () => {
   );
 });
 
+test('the flattening of a nearly straight, unevenly spaced path is within 0.02 mm of it', () => {
+  const steps = fc.array(fc.tuple(fc.integer({ min: -50, max: 400 }), fc.nat(30)), {
+    minLength: 3,
+  });
+  fc.assert(
+    fc.property(steps, (offsets) => {
+      let x = 0;
+      const path = offsets.map(([stepX, y]) => ({
+        x: (x += stepX / 10),
+        y: y / 100,
+        isCurve: true,
+      }));
+      const points = getPathSegments(path, false).flatMap((segment) =>
+        [0.3, 0.5, 0.7].map((t) => getSegmentPoint(segment, t)),
+      );
+      expect(Math.max(...getDistancesToPath(points, path, false))).toBeLessThanOrEqual(0.02);
+    }),
+    { numRuns: 500 },
+  );
+});
+
 test('a flattened segment is traced back to its source segment', () => {
   const points = parsePath('0,0 50,40~ 100,0');
   const flattened = flattenPath(points, true);

@@ -7,7 +7,7 @@ import { getSegmentCount } from './polyline';
 const { ceil, max, sqrt } = Math;
 
 /** Greatest distance between a curve and its flattened polyline. */
-const FLATTENING_TOLERANCE_MM = 0.02;
+export const FLATTENING_TOLERANCE_MM = 0.02;
 
 /** The part of a path between two consecutive points. */
 export interface PathSegment {
@@ -104,18 +104,18 @@ function getSquaredSecondDifference(first: Point, second: Point, third: Point): 
 }
 
 /** Wang's formula: the number of equal parameter steps that meets the flattening tolerance. */
-function getStepCount({ start, end, controls }: PathSegment): number {
+function getStepCount({ start, end, controls }: PathSegment, toleranceMm: number): number {
   if (!controls) return 1;
   const squaredDifference = max(
     getSquaredSecondDifference(start, controls[0], controls[1]),
     getSquaredSecondDifference(controls[0], controls[1], end),
   );
-  return ceil(sqrt((0.75 * sqrt(squaredDifference)) / FLATTENING_TOLERANCE_MM));
+  return ceil(sqrt((0.75 * sqrt(squaredDifference)) / toleranceMm));
 }
 
 /** Appends the start of `segment` and the vertices along it, but not its end. */
-function appendSegment(vertices: PathPoint[], segment: PathSegment): void {
-  const stepCount = getStepCount(segment);
+function appendSegment(vertices: PathPoint[], segment: PathSegment, toleranceMm: number): void {
+  const stepCount = getStepCount(segment, toleranceMm);
   vertices.push(segment.start);
   for (let step = 1; step < stepCount; step++) {
     const { x, y } = getSegmentPoint(segment, step / stepCount);
@@ -125,18 +125,54 @@ function appendSegment(vertices: PathPoint[], segment: PathSegment): void {
 
 export function flattenSegment(segment: PathSegment): PathPoint[] {
   const vertices: PathPoint[] = [];
-  appendSegment(vertices, segment);
+  appendSegment(vertices, segment, FLATTENING_TOLERANCE_MM);
   return [...vertices, segment.end];
 }
 
+/**
+ * Whether the path turns so little at `point` that it bends neither adjacent segment further than
+ * `toleranceMm` from its chord. That distance is at most the cross product of the two chords, over
+ * eight times the length of the shorter.
+ */
+function isFlatAt(previous: Point, point: PathPoint, next: Point, toleranceMm: number): boolean {
+  if (!point.isCurve) return true;
+  const { x, y } = point;
+  const incomingX = x - previous.x;
+  const incomingY = y - previous.y;
+  const outgoingX = next.x - x;
+  const outgoingY = next.y - y;
+  const minLength = (incomingX * outgoingY - incomingY * outgoingX) / (8 * toleranceMm);
+  const minSquaredLength = minLength * minLength;
+  return (
+    incomingX * incomingX + incomingY * incomingY >= minSquaredLength &&
+    outgoingX * outgoingX + outgoingY * outgoingY >= minSquaredLength
+  );
+}
+
 /** Returns the path as a polyline: every element of `points`, with curve points added between. */
-export function flattenPath(points: readonly PathPoint[], closed: boolean): PathPoint[] {
+export function flattenPath(
+  points: readonly PathPoint[],
+  closed: boolean,
+  toleranceMm = FLATTENING_TOLERANCE_MM,
+): PathPoint[] {
+  const pointCount = points.length;
+  if (pointCount < 2) return points.slice();
+
   const vertices: PathPoint[] = [];
   const segmentCount = getSegmentCount(points, closed);
+  let start = points[0];
+  let end = points[1];
+  let isStartFlat = !closed || isFlatAt(points[pointCount - 1], start, end, toleranceMm);
   for (let index = 0; index < segmentCount; index++) {
-    appendSegment(vertices, getPathSegment(points, closed, index));
+    const next = points[(index + 2) % pointCount];
+    const isEndFlat = isFlatAt(start, end, next, toleranceMm);
+    if (isStartFlat && isEndFlat) vertices.push(start);
+    else appendSegment(vertices, getPathSegment(points, closed, index), toleranceMm);
+    start = end;
+    end = next;
+    isStartFlat = isEndFlat;
   }
-  if (!closed && points.length > 0) vertices.push(points[points.length - 1]);
+  if (!closed) vertices.push(start);
   return vertices;
 }
 

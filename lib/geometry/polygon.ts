@@ -28,7 +28,8 @@ export function getCentroid(polygon: readonly Point[]): Point {
   let sumX = 0;
   let sumY = 0;
   let start = polygon[polygon.length - 1];
-  for (const end of polygon) {
+  for (let index = 0; index < polygon.length; index++) {
+    const end = polygon[index];
     const crossProduct = start.x * end.y - end.x * start.y;
     sumX += (start.x + end.x) * crossProduct;
     sumY += (start.y + end.y) * crossProduct;

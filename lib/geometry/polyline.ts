@@ -22,10 +22,14 @@ export function getSegmentCount(points: readonly Point[], closed: boolean): numb
 }
 
 export function getPolylineLength(points: readonly Point[], closed: boolean): number {
-  const segmentCount = getSegmentCount(points, closed);
   let length = 0;
-  for (let index = 0; index < segmentCount; index++) {
-    length += getDistance(points[index], points[(index + 1) % points.length]);
+  let start = points[closed ? points.length - 1 : 0];
+  for (let index = 0; index < points.length; index++) {
+    const end = points[index];
+    const deltaX = end.x - start.x;
+    const deltaY = end.y - start.y;
+    length += Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+    start = end;
   }
   return length;
 }

@@ -13,7 +13,7 @@ const PARALLEL_TOLERANCE = 1e-9;
 /** Lets a crossing that lies exactly on a vertex survive rounding. */
 const FRACTION_TOLERANCE = 1e-9;
 
-/** Consecutive segments that are strictly monotone in x or in y, and so cannot cross each other. */
+/** Consecutive segments that all advance in the direction of the first, and so cannot cross each other. */
 interface MonotoneChain {
   startIndex: number;
   endIndex: number;
@@ -22,22 +22,27 @@ interface MonotoneChain {
 
 /** Returns the vertices without consecutive duplicates, and with the first repeated at the end. */
 function createRing(polygon: readonly Point[]): Point[] {
-  const ring = polygon.filter((vertex, index) => {
-    const next = polygon[(index + 1) % polygon.length];
-    return vertex.x !== next.x || vertex.y !== next.y;
-  });
+  const ring: Point[] = [];
+  let previous = polygon[polygon.length - 1];
+  for (let index = 0; index < polygon.length; index++) {
+    const vertex = polygon[index];
+    if (vertex.x !== previous.x || vertex.y !== previous.y) ring.push(vertex);
+    previous = vertex;
+  }
   return ring.concat(ring.slice(0, 1));
 }
 
 function findChainEnd(ring: readonly Point[], startIndex: number): number {
-  const deltaX = ring[startIndex + 1].x - ring[startIndex].x;
-  const deltaY = ring[startIndex + 1].y - ring[startIndex].y;
-  const axis = Math.abs(deltaX) > Math.abs(deltaY) ? 'x' : 'y';
-  const direction = axis === 'x' ? deltaX : deltaY;
+  let end = ring[startIndex + 1];
+  const directionX = end.x - ring[startIndex].x;
+  const directionY = end.y - ring[startIndex].y;
   const maxIndex = Math.min(startIndex + MAX_CHAIN_SEGMENT_COUNT, ring.length - 1);
-  let index = startIndex + 1;
-  while (index < maxIndex && (ring[index + 1][axis] - ring[index][axis]) * direction > 0) index++;
-  return index;
+  for (let index = startIndex + 1; index < maxIndex; index++) {
+    const next = ring[index + 1];
+    if ((next.x - end.x) * directionX + (next.y - end.y) * directionY <= 0) return index;
+    end = next;
+  }
+  return maxIndex;
 }
 
 function splitIntoChains(ring: readonly Point[]): MonotoneChain[] {

@@ -1,9 +1,8 @@
 import polylabel from 'polylabel';
-import simplify from 'simplify-js';
 
 import { composeAffine, createRotation, createTranslation } from '@/lib/geometry/affine';
 import { normalizeDegrees } from '@/lib/geometry/angle';
-import { getDirectionDeg, getDistance, offsetPoint } from '@/lib/geometry/point';
+import { getDirectionDeg, offsetPoint } from '@/lib/geometry/point';
 import { getArea } from '@/lib/geometry/polygon';
 import { getPolylineLength, projectOntoPolyline } from '@/lib/geometry/polyline';
 import { clamp } from '@/lib/geometry/scalar';
@@ -11,16 +10,9 @@ import { memoizeByIdentity } from '@/lib/memoize';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { Mark, PieceShape } from '@/types/piece';
 
-import { flattenLine } from './flatten-line';
-import { flattenOutline } from './measure';
+import { approximatePath } from './approximate-path';
 import { estimateTextWidthEm, LABEL_FONT_SIZE_MM } from './text-metrics';
 import { transformPath } from './transform';
-
-/** The search cost is proportional to the vertex count, and a name needs no finer geometry. */
-const SIMPLIFICATION_TOLERANCE_MM = 1;
-
-/** The longest chord that replaces a curve, as a fraction of the square root of the area. */
-const RELATIVE_CHORD_LENGTH = 0.1;
 
 /** The search precision, as a fraction of area over perimeter (half the width of a strip). */
 const RELATIVE_PRECISION = 0.1;
@@ -49,21 +41,9 @@ interface NamePosition extends Point {
 type Geometry = Pick<PieceShape, 'outline' | 'lines' | 'marks'>;
 type Polyline = readonly Point[];
 
-/** Thins out dense curve points first, which costs far less per vertex than Douglas-Peucker. */
-function simplifyVertices(
-  vertices: readonly PathPoint[],
-  closed: boolean,
-  maxChordMm: number,
-): Polyline {
-  const path = vertices.concat(closed ? vertices[0] : []);
-  const kept = [path[0]];
-  for (let index = 1; index < path.length; index++) {
-    const isInnerCurvePoint = path[index].isCurve && index + 1 < path.length;
-    if (isInnerCurvePoint && getDistance(kept[kept.length - 1], path[index + 1]) < maxChordMm)
-      continue;
-    kept.push(path[index]);
-  }
-  return simplify(kept, SIMPLIFICATION_TOLERANCE_MM);
+function getPathObstacle(points: readonly PathPoint[], closed: boolean): Polyline {
+  const vertices = approximatePath(points, closed);
+  return closed ? vertices.concat(vertices[0]) : vertices;
 }
 
 function getMarkObstacle(mark: Mark): Polyline {
@@ -144,13 +124,11 @@ function findMidline(
 }
 
 function computeNamePosition({ outline, lines, marks }: Geometry): NamePosition {
-  const polygon = flattenOutline(outline);
-  const maxChordMm = Math.sqrt(getArea(polygon)) * RELATIVE_CHORD_LENGTH;
-  const boundary = simplifyVertices(polygon, true, maxChordMm);
+  const boundary = getPathObstacle(outline, true);
   const innerObstacles = [
     ...lines
       .filter(({ points }) => points.length > 1)
-      .map((line) => simplifyVertices(flattenLine(line), line.closed, maxChordMm)),
+      .map(({ points, closed }) => getPathObstacle(points, closed)),
     ...marks.filter(({ kind }) => kind !== 'notch').map(getMarkObstacle),
   ];
   const obstacles = [boundary, ...innerObstacles];

@@ -16,6 +16,14 @@ test('the layout bounds enclose rotated pieces', () => {
   expect(getLayoutBounds(pieces)).toEqual({ minX: -100, minY: -150, maxX: 650, maxY: 150 });
 });
 
+test('the bounds follow one outline through each rotation and move', () => {
+  const piece = createPiece();
+  const rightEdges = [{ rotationDeg: 90 }, { rotationDeg: 180 }, { rotationDeg: 90, posX: 7 }].map(
+    (placement) => Math.round(getLayoutBounds([{ ...piece, ...placement }]).maxX),
+  );
+  expect(rightEdges).toEqual([150, 100, 157]);
+});
+
 test('recentring puts the local origin on the centroid', () => {
   const piece = createPiece({ outline: parsePath('0,0 200,0 200,300 0,300') });
   expect(recenterPiece(piece).outline).toEqual(createRectangle(200, 300));

@@ -9,8 +9,8 @@ import { memoizeByIdentity } from '@/lib/memoize';
 import type { AffineMatrix, Bounds } from '@/types/geometry';
 import type { PieceShape, Placement } from '@/types/piece';
 
-import { flattenOutline, getOutlineCentroid } from './measure';
-import { transformShape } from './transform';
+import { flattenOutline, getOutlineBounds, getOutlineCentroid } from './measure';
+import { transformPath, transformShape } from './transform';
 
 export type PlacedShape = PieceShape & Placement;
 
@@ -18,10 +18,27 @@ export function getPieceToWorld({ posX, posY, rotationDeg }: Placement): AffineM
   return composeAffine(createRotation(rotationDeg), createTranslation(posX, posY));
 }
 
-export const getWorldBounds = memoizeByIdentity((piece: PlacedShape): Bounds => {
-  const pieceToWorld = getPieceToWorld(piece);
-  return getBounds(flattenOutline(piece.outline).map((point) => applyAffine(pieceToWorld, point)));
-});
+/** Keyed by outline and then by `rotationDeg`, so that a move transforms no vertex. */
+const getRotatedBoundsCache = memoizeByIdentity<PieceShape['outline'], Map<number, Bounds>>(
+  () => new Map(),
+);
+
+function getRotatedBounds({ outline, rotationDeg }: PlacedShape): Bounds {
+  if (rotationDeg === 0) return getOutlineBounds(outline);
+
+  const cache = getRotatedBoundsCache(outline);
+  const bounds =
+    cache.get(rotationDeg) ??
+    getBounds(transformPath(flattenOutline(outline), createRotation(rotationDeg)));
+  cache.set(rotationDeg, bounds);
+  return bounds;
+}
+
+export function getWorldBounds(piece: PlacedShape): Bounds {
+  const { posX, posY } = piece;
+  const { minX, minY, maxX, maxY } = getRotatedBounds(piece);
+  return { minX: minX + posX, minY: minY + posY, maxX: maxX + posX, maxY: maxY + posY };
+}
 
 /** Returns the world bounds of the outlines of `pieces`, which must not be empty. */
 export function getLayoutBounds(pieces: readonly PlacedShape[]): Bounds {

@@ -5,8 +5,11 @@ import type { AffineMatrix, PathPoint } from '@/types/geometry';
 import type { Mark, PieceShape } from '@/types/piece';
 
 export function transformPath(points: readonly PathPoint[], matrix: AffineMatrix): PathPoint[] {
+  // Calling `applyAffine` would allocate every point twice.
+  const [a, b, c, d, e, f] = matrix;
   return points.map((point) => {
-    const { x, y } = applyAffine(matrix, point);
+    const x = a * point.x + c * point.y + e;
+    const y = b * point.x + d * point.y + f;
     return point.isCurve ? { x, y, isCurve: true } : { x, y };
   });
 }

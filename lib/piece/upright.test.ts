@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createRotation } from '@/lib/geometry/affine';
+import { subdividePolyline } from '@/lib/geometry/arc-length';
 import { matchPoint, outlineArbitrary, parsePath } from '@/testing/outlines';
 import { createDraftPiece, createLine, createRectangle } from '@/testing/pieces';
 
@@ -50,3 +51,11 @@ test.each([0, 1, 2, 3])(
     expect(outline.filter(({ x, y }) => Number.isFinite(x + y))).toHaveLength(pointCount);
   },
 );
+
+test('a rectangle of 2,000 points reads 800 × 1200 within half a millimetre', () => {
+  const outline = subdividePolyline(createRectangle(1200, 800), true, 2);
+  expect(measureOutline(orientRotated(outline, 37))).toMatchObject({
+    widthMm: expect.closeTo(800, 0),
+    heightMm: expect.closeTo(1200, 0),
+  });
+});

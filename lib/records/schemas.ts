@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MIN_LINE_POINT_COUNT, MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
 import { getDeterminant } from '@/lib/geometry/affine';
+import { memoizeByIdentity } from '@/lib/memoize';
 import type { PathPoint } from '@/types/geometry';
 
 // Stored records and backup files share these schemas: a change needs a new version of both.
@@ -9,14 +10,19 @@ import type { PathPoint } from '@/types/geometry';
 /** No gesture reaches this far, and world coordinates still resolve far less than a micrometre. */
 const MAX_POSITION_MM = 1e8;
 
-function isPath(value: unknown): value is readonly PathPoint[] {
-  if (!Array.isArray(value)) return false;
-  for (let index = 0; index < value.length; index++) {
-    const point = value[index] as Record<string, unknown> | null;
-    if (!point || !Number.isFinite(point.x) || !Number.isFinite(point.y)) return false;
+/** Cached, because each write of a draft repeats all but one of its paths. */
+const areValidPoints = memoizeByIdentity((values: readonly unknown[]): boolean => {
+  const { isFinite } = Number;
+  for (let index = 0; index < values.length; index++) {
+    const point = values[index] as Record<string, unknown> | null;
+    if (!point || !isFinite(point.x) || !isFinite(point.y)) return false;
     if (point.isCurve !== undefined && typeof point.isCurve !== 'boolean') return false;
   }
   return true;
+});
+
+function isPath(value: unknown): value is readonly PathPoint[] {
+  return Array.isArray(value) && areValidPoints(value);
 }
 
 /** A plain loop, because an object schema per point is too slow without a JIT. */

@@ -1,14 +1,7 @@
-import simplify from 'simplify-js';
-
-import {
-  applyAffine,
-  composeAffine,
-  createScaling,
-  createTranslation,
-} from '@/lib/geometry/affine';
+import { composeAffine, createScaling, createTranslation } from '@/lib/geometry/affine';
 import { getBounds, getBoundsCenter, getBoundsSize } from '@/lib/geometry/bounds';
-import { formatPathData } from '@/lib/geometry/path-data';
-import { flattenOutline, getOutlineBounds } from '@/lib/piece/measure';
+import { formatPolylineData } from '@/lib/geometry/path-data';
+import { approximatePath } from '@/lib/piece/approximate-path';
 import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
 import { transformPath } from '@/lib/piece/transform';
 import { createTimeSlicer } from '@/lib/time-slicer';
@@ -23,11 +16,9 @@ const STROKE_COLOR = '#1C1C1E';
 
 /** The tolerance holds even if the piece fills the thumbnail. */
 function getSimplifiedWorldPolygon(piece: PlacedShape): Point[] {
-  const { width, height } = getBoundsSize(getOutlineBounds(piece.outline));
+  const { width, height } = getBoundsSize(getBounds(piece.outline));
   const toleranceMm = (SIMPLIFICATION_TOLERANCE_PX * Math.max(width, height)) / LONG_SIDE_PX;
-  const pieceToWorld = getPieceToWorld(piece);
-  const polygon = simplify(flattenOutline(piece.outline).slice(), toleranceMm);
-  return polygon.map((point) => applyAffine(pieceToWorld, point));
+  return transformPath(approximatePath(piece.outline, true, toleranceMm), getPieceToWorld(piece));
 }
 
 /**
@@ -55,7 +46,8 @@ export async function createThumbnailSvg(pieces: readonly PlacedShape[]): Promis
   );
 
   const paths = polygons.map(
-    (polygon) => `<path d="${formatPathData(transformPath(polygon, worldToThumbnail), true)}"/>`,
+    (polygon) =>
+      `<path d="${formatPolylineData(transformPath(polygon, worldToThumbnail), true)}"/>`,
   );
 
   return [

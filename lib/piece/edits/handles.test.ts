@@ -1,7 +1,7 @@
 import { parsePath } from '@/testing/outlines';
 import { createDraftPiece, createLine, createMark } from '@/testing/pieces';
 
-import { findHandleAt, getHandlePosition } from './handles';
+import { findHandleAt, getHandlePosition, listHandles } from './handles';
 
 const shape = createDraftPiece({
   lines: [createLine({ id: 'seam', points: parsePath('0,-50 0,50') })],
@@ -42,4 +42,14 @@ test('a notch on a corner takes priority over the corner', () => {
 
 test('nothing is selected beyond the radius', () => {
   expect(findHandleAt(shape, { x: -11, y: 0 }, 10)).toBeNull();
+});
+
+test('each listed handle is paired with its position', () => {
+  const { handles, positions } = listHandles(shape, { kind: 'line', lineId: 'seam' });
+  expect(handles).toHaveLength(8);
+  expect(positions).toMatchObject(handles.map((handle) => getHandlePosition(shape, handle)));
+});
+
+test('a line that is not selected cannot be dragged as a whole', () => {
+  expect(listHandles(shape, null).handles.map(({ kind }) => kind)).not.toContain('line');
 });

@@ -52,13 +52,41 @@ export function getHandlePosition(shape: PieceShape, handle: Handle): Point | nu
   return point ? { x: point.x, y: point.y } : null;
 }
 
+/**
+ * Returns the parts of a shape that can be dragged, and their positions in the same order. A line as
+ * a whole is among them only while it is the `selection`.
+ */
+export function listHandles(
+  { outline, lines, marks }: PieceShape,
+  selection: Handle | null,
+): { handles: Handle[]; positions: Point[] } {
+  const selectedLines = lines.filter(
+    ({ id }) => selection?.kind === 'line' && selection.lineId === id,
+  );
+  return {
+    handles: [
+      ...selectedLines.map(({ id }): Handle => ({ kind: 'line', lineId: id })),
+      ...marks.map(({ id }): Handle => ({ kind: 'mark', markId: id })),
+      ...lines.flatMap(({ id, points }) =>
+        points.map((_, index): Handle => ({ kind: 'line_point', lineId: id, index })),
+      ),
+      ...outline.map((_, index): Handle => ({ kind: 'outline_point', index })),
+    ],
+    positions: selectedLines
+      .map(getLineMidpoint)
+      .concat(marks, ...lines.map(({ points }) => points), outline),
+  };
+}
+
 function findPointHits(shape: PieceShape, target: Point, radiusMm: number): HandleHit[] {
   const hits: HandleHit[] = [];
   const addHits = (points: readonly Point[], createHandle: (index: number) => Handle): void => {
-    points.forEach((point, index) => {
-      const distance = getDistance(point, target);
+    for (let index = 0; index < points.length; index++) {
+      const deltaX = points[index].x - target.x;
+      if (deltaX > radiusMm || deltaX < -radiusMm) continue;
+      const distance = getDistance(points[index], target);
       if (distance <= radiusMm) hits.push({ handle: createHandle(index), distance });
-    });
+    }
   };
   // In the order in which they cover each other on screen, which settles ties.
   addHits(shape.marks, (index) => ({ kind: 'mark', markId: shape.marks[index].id }));

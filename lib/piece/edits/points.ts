@@ -8,7 +8,7 @@ import {
 } from '@/lib/geometry/path';
 import { getDistance } from '@/lib/geometry/point';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
-import { flattenOutline } from '@/lib/piece/measure';
+import { flattenOutline, projectOntoOutline } from '@/lib/piece/measure';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/piece';
 
@@ -41,7 +41,10 @@ function isDuplicate(first: Point, second: Point): boolean {
 function findInsertion(path: EditablePath, target: Point): Insertion {
   const { id, points, closed } = path;
   const polyline = id === null ? flattenOutline(points) : flattenPath(points, closed);
-  const { point, distance, segmentIndex } = projectOntoPolyline(target, polyline, closed);
+  const { point, distance, segmentIndex } =
+    id === null
+      ? projectOntoOutline(target, points)
+      : projectOntoPolyline(target, polyline, closed);
   const startIndex = findSourceSegmentIndex(points, polyline, segmentIndex);
   const { start, end, controls } = getPathSegment(points, closed, startIndex);
   const index = startIndex + 1;
