@@ -33,6 +33,11 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: { '\\.mjs$': 'babel-jest' },
+    moduleNameMapper: {
+      ...commonConfig.moduleNameMapper,
+      // The entry that Metro resolves. The worklets of the CommonJS build capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/device/**/*.test.ts'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup-native-mocks.ts'],
   };
