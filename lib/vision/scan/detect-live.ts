@@ -1,14 +1,11 @@
 import type { Skia } from '@shopify/react-native-skia/lib/commonjs/skia/types';
-import simplify from 'simplify-js';
-
 
 import { decodeImage } from '@/lib/vision/image/source-image';
 import { createPlaneMapping } from '@/lib/vision/mapping/plane-mapping';
 import { LIVE_PIXEL_COUNT, segmentImage } from '@/lib/vision/segmentation/segment-image';
 import type { LiveDetection, PlaneFrame } from '@/types/vision';
 
-/** About the size of a pixel of the reduced frame, so that straight edges show no steps. */
-const OUTLINE_TOLERANCE_MM = 2;
+import { cleanLiveOutline } from './live-outline';
 
 export async function detectLive(
   skia: Skia,
@@ -19,7 +16,7 @@ export async function detectLive(
     const view = { image, mapping: createPlaneMapping(frameToPlane) };
     const { outlines, hasCutOffPiece } = await segmentImage(view, LIVE_PIXEL_COUNT);
     return {
-      outlines: outlines.map((outline) => simplify(outline, OUTLINE_TOLERANCE_MM)),
+      outlines: outlines.map((outline) => cleanLiveOutline(view, outline)),
       hasCutOffPiece,
     };
   } finally {

@@ -30,7 +30,6 @@ import {
 import type { AffineMatrix, Bounds, PathPoint, Point } from '@/types/geometry';
 import type { RectifiedImage, RectifiedPieceImage } from '@/types/vision';
 
-
 /** Room around a piece for the user to move its points outwards. */
 const PIECE_MARGIN_MM = 25;
 

@@ -7,6 +7,7 @@ import { createPlaneMapping } from '@/lib/vision/mapping/plane-mapping';
 import { registerStill } from '@/lib/vision/registration/register-still';
 import {
   CAPTURE_PIXEL_COUNT,
+  LIVE_PIXEL_COUNT,
   type Segmentation,
   segmentImage,
 } from '@/lib/vision/segmentation/segment-image';
@@ -59,6 +60,10 @@ async function segmentBestImage(
     options,
   );
   if (fromStill.outlines.length > 0 && !fromStill.hasCutOffPiece) return fromStill;
+  // A coarse pass is enough to tell whether the frame is worth a full one.
+  const frameView = { image: frame, mapping: createPlaneMapping(frameToPlane) };
+  const coarse = await segmentImage(frameView, LIVE_PIXEL_COUNT, signal);
+  if (coarse.outlines.length <= fromStill.outlines.length) return fromStill;
   const fromFrame = await calibrateAndSegment(frame, frameToPlane, { signal });
   return fromFrame.outlines.length > fromStill.outlines.length ? fromFrame : fromStill;
 }

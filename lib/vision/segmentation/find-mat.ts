@@ -4,7 +4,6 @@ import { polygonHull } from 'd3-polygon';
 import type { PlaneView } from '@/lib/vision/image/plane-view';
 import type { Point } from '@/types/geometry';
 
-
 import { findRuledRegion } from './find-ruled-region';
 import { getTextureContrast } from './merge-regions';
 import { isFragment, type Partition, traceOutline } from './partition-image';
@@ -49,7 +48,10 @@ function collectParts(
     const isOnMat = parts.some((part) => isLyingOn(region, part));
     const isShaded = isShadowOn(region, mainPart) || (!isOnMat && isShadowOn(mainPart, region));
     const texture = Math.min(getTextureContrast(region), getTextureContrast(mainPart));
-    const maxDistance = RULED_TEXTURE_TOLERANCE * texture + (isOnMat ? 0 : MAX_MAT_COLOR_DISTANCE);
+    const maxDistance = Math.max(
+      RULED_TEXTURE_TOLERANCE * texture,
+      isOnMat ? 0 : MAX_MAT_COLOR_DISTANCE + 2 * texture,
+    );
     if (getColorDistance(region, mainPart) < maxDistance || (isShaded && canBeShadow(region)))
       parts.push(region);
   }

@@ -17,9 +17,6 @@ const TEXTURE_CONTRAST = 0.25;
 /** A larger difference between superpixels counts as a step even if the edge is blurred or frayed. */
 const MAX_RAMP_DIFFERENCE = 0.12;
 
-/** Between two textured regions, a step of this share of the texture's own contrast is chance. */
-const TEXTURE_TOLERANCE = 1;
-
 /**
  * Returns the part of a difference that is a step. Across a ramp, such as a penumbra or glare, the
  * narrow difference is half the wide one; beside a thin line the wide difference is 0.
@@ -31,14 +28,11 @@ function getStepHeight(wide: number, narrow: number): number {
 }
 
 /** Returns the mean step across `boundary`. The mean is signed, so texture cancels out. */
-export function getBoundaryContrast(boundary: Boundary): number {
+function getMeanStep(boundary: Boundary): number {
   const red = getStepHeight(boundary.wideRed, boundary.narrowRed);
   const green = getStepHeight(boundary.wideGreen, boundary.narrowGreen);
   const blue = getStepHeight(boundary.wideBlue, boundary.narrowBlue);
-  return Math.max(
-    getColorMagnitude(red, green, blue) / boundary.lengthPx,
-    getWideDifference(boundary) - MAX_RAMP_DIFFERENCE,
-  );
+  return getColorMagnitude(red, green, blue) / boundary.lengthPx;
 }
 
 function getWideDifference({ wideRed, wideGreen, wideBlue, lengthPx }: Boundary): number {
@@ -63,13 +57,12 @@ export function mergeWeakBoundaries(
   const enqueueIfWeak = (boundary: Boundary): void => {
     const { first, second, lengthPx } = boundary;
     if (protectedRegions?.has(first) || protectedRegions?.has(second)) return;
-    const contrast = getBoundaryContrast(boundary);
+    const difference = getWideDifference(boundary);
+    const contrast = Math.max(getMeanStep(boundary), difference - MAX_RAMP_DIFFERENCE);
+    // Between two textured regions, a step as large as their texture's arises by chance.
     const texture = Math.min(getTextureContrast(first), getTextureContrast(second));
-    if (
-      contrast <
-      minContrast + TEXTURE_TOLERANCE * texture + TEXTURE_CONTRAST / Math.sqrt(lengthPx)
-    ) {
-      queue.push({ boundary, lengthPx }, contrast + getWideDifference(boundary));
+    if (contrast < minContrast + texture + TEXTURE_CONTRAST / Math.sqrt(lengthPx)) {
+      queue.push({ boundary, lengthPx }, contrast + difference);
     }
   };
   forEachBoundary(graph, enqueueIfWeak);

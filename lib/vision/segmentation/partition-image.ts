@@ -21,7 +21,6 @@ import { computeSuperpixels } from './superpixels';
 import { suppressLines } from './suppress-lines';
 import { smoothContour, traceContour } from './trace-contour';
 
-
 /** A mat's line is thinner than one such pixel, and a 10 mm gap between pieces is a superpixel wide. */
 const PREFERRED_MM_PER_PX = 1.5;
 

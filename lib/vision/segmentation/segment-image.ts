@@ -20,8 +20,8 @@ import {
 import { isPieceSized } from './shape-tests';
 
 /** Resolves a gap of 10 mm between pieces in a view 1.5 m long. */
-export const CAPTURE_PIXEL_COUNT = 300_000;
-export const LIVE_PIXEL_COUNT = 40_000;
+export const CAPTURE_PIXEL_COUNT = 240_000;
+export const LIVE_PIXEL_COUNT = 36_000;
 
 /** White paper on a pale table has at least this contrast. */
 const MIN_EDGE_CONTRAST = 0.07;
@@ -68,9 +68,7 @@ export async function segmentImage(
     (piece) => !cutOffPieces.some((other) => isPartOf(regions.partition, piece, other)),
   );
   return {
-    outlines: wholePieces.flatMap((piece) =>
-      tracePieceOutlines(regions.partition, piece, regions.background),
-    ),
+    outlines: tracePieceOutlines(regions.partition, wholePieces, regions.background),
     hasCutOffPiece: cutOffPieces.length > 0,
   };
 }
@@ -84,7 +82,7 @@ export async function segmentAtPoint(view: PlaneView, point: Point): Promise<Poi
     });
     const outlines = [...partition.graph.regions]
       .filter((region) => region.borderLengthPx === 0 && !matRegions.includes(region))
-      .flatMap((region) => tracePieceOutlines(partition, region, background))
+      .flatMap((region) => tracePieceOutlines(partition, [region], background))
       .filter(
         (outline) =>
           isPointInPolygon(point, outline) && isPieceSized(outline, TAPPED_SIZE_TOLERANCE),

@@ -1,6 +1,8 @@
 import { greatest } from 'd3-array';
+import { polygonContains, polygonHull } from 'd3-polygon';
+import simplify from 'simplify-js';
 
-import { getArea } from '@/lib/geometry/polygon';
+import { getArea, getCentroid } from '@/lib/geometry/polygon';
 
 import { getEdgeSupport } from './edge-profile';
 import {
@@ -11,7 +13,7 @@ import {
   type Partition,
   traceOutline,
 } from './partition-image';
-import { isSameMaterial, isShadowOn } from './region-color';
+import { getColorDistance, isSameMaterial, isShadowOn } from './region-color';
 import { getNeighbors, isLyingOn, type Region } from './region-graph';
 import { getRoughness, isPieceSized, isRound } from './shape-tests';
 import { traceContour } from './trace-contour';
@@ -33,6 +35,11 @@ const MIN_PIECE_SOLIDITY = 0.4;
 
 /** Of a perimeter. Pieces that touch by accident share less. */
 const MIN_ATTACHED_SHARE = 0.15;
+
+/** Between pieces that are cut from one sheet. */
+const MAX_PIECE_COLOR_DISTANCE = 0.3;
+
+const HULL_TOLERANCE_PX = 4;
 
 /** A table or floor has at least half of its outline on the image border. */
 const MAX_CUT_OFF_BORDER_SHARE = 0.45;
@@ -89,17 +96,24 @@ export function selectPieces({
   const isWasher = (region: Region): boolean =>
     discs.has(region) &&
     region.areaPx < (1 - MAX_DRILL_HOLE_SHARE) * getArea(traceContour(graph, region));
-  const isDoubtful = (region: Region): boolean =>
-    discs.has(region) ||
-    (matRegions.length > 0 && !matRegions.some((mat) => region.boundaries.has(mat)));
+  const matHull = polygonHull(
+    matRegions
+      .flatMap((mat) => simplify(traceContour(graph, mat), HULL_TOLERANCE_PX))
+      .map(({ x, y }) => [x, y]),
+  );
+  const isDoubtful = (region: Region): boolean => {
+    const { x, y } = getCentroid(traceContour(graph, region));
+    return discs.has(region) || (!!matHull && !polygonContains(matHull, [x, y]));
+  };
 
-  // A disc, or an object beside the mat, counts only if it is cut from the same material as a piece.
+  // A disc, or an object beside the mat, counts only if it has the colour of a piece.
   const certainPieces = objects.filter((region) => !isDoubtful(region));
   return objects.filter(
     (region) =>
       !isWasher(region) &&
       !objects.some((other) => isAttachedTo(region, other)) &&
-      (certainPieces.length === 0 || certainPieces.some((piece) => isSameMaterial(piece, region))),
+      (certainPieces.length === 0 ||
+        certainPieces.some((piece) => getColorDistance(piece, region) < MAX_PIECE_COLOR_DISTANCE)),
   );
 }
 

@@ -14,8 +14,9 @@ export const MIN_PIECE_AREA_MM2 = 50 * 50;
 /** A collar stand is wider than this, and a cord or a pen is narrower. */
 export const MIN_PIECE_WIDTH_MM = 15;
 
-/** A weight's height and its shadow take its outline this far from a circle. A square has 0.09. */
-const MAX_MEAN_RADIAL_DEVIATION = 0.05;
+/** A weight's height takes its outline this far from a circle, and its shadow spoils part of it. */
+const MAX_RADIAL_DEVIATION = 0.07;
+const MIN_CIRCULAR_SHARE = 0.62;
 
 const STAIRCASE_RADIUS_PX = 3;
 const ROUGHNESS_RADIUS_PX = 10;
@@ -39,11 +40,10 @@ export function isPieceSized(outlineMm: readonly Point[], scale = 1): boolean {
 export function isRound(outline: readonly Point[]): boolean {
   const center = getCentroid(outline);
   const radius = Math.sqrt(getArea(outline) / Math.PI);
-  const deviationSum = outline.reduce(
-    (sum, point) => sum + Math.abs(getDistance(center, point) / radius - 1),
-    0,
+  const pointsOnCircle = outline.filter(
+    (point) => Math.abs(getDistance(center, point) / radius - 1) < MAX_RADIAL_DEVIATION,
   );
-  return deviationSum / outline.length < MAX_MEAN_RADIAL_DEVIATION;
+  return pointsOnCircle.length >= MIN_CIRCULAR_SHARE * outline.length;
 }
 
 /** Returns the area of the convex hull of `points` over that of their smallest rectangle. */

@@ -1,4 +1,4 @@
-import { least } from 'd3-array';
+import { least, range } from 'd3-array';
 
 import { getBounds } from '@/lib/geometry/bounds';
 import { getDistance } from '@/lib/geometry/point';
@@ -9,46 +9,57 @@ import { findRegionAt, type Region, type RegionGraph } from './region-graph';
 import { BORDER_LABEL } from './superpixels';
 import { traceContour } from './trace-contour';
 
-/** Two objects that touch leave a cusp at each end of the contact. A strap or a tip has none. */
-const MIN_CUSP_TURN_DEG = 55;
+/**
+ * Two objects that touch leave a cusp at each end of the contact, whereas a strap or a tip has none.
+ * This is the tangent of the smallest inward turn at a cusp, 55°.
+ */
+const MIN_CUSP_TANGENT = 1.43;
 const CUSP_POINT_COUNT = 5;
+
+/** A contour with more is too ragged for a piece, and would take quadratic time. */
+const MAX_CUSP_COUNT = 200;
+
+const MIN_HALF_POINT_COUNT = 20;
 
 /** Of a piece's perimeter: how much of the image border the object that touches it may cover. */
 const MAX_BORDER_SHARE = 0.08;
 
-/** Over its length on the border: that object is a glimpse of something, no deeper than it is wide. */
+/** That object's perimeter over its length on the border, so that it is no deeper than it is wide. */
 const MAX_OBJECT_PERIMETER_RATIO = 4;
 
-type Halves<Vertex> = [Vertex[], Vertex[]];
+type Halves<Vertex> = [shorter: Vertex[], longer: Vertex[]];
 
-/**
- * Cuts a clockwise contour, whose points are at most a pixel apart, across its narrowest neck that
- * `isValid` accepts. Returns null if there is none within `maxWidthPx`.
- */
-function cutAtNeck<Vertex extends Point>(
+function findCuspIndices(contour: readonly Point[]): number[] {
+  const { length } = contour;
+  return range(length).filter((index) => {
+    const { x, y } = contour[index];
+    const previous = contour[(index + length - CUSP_POINT_COUNT) % length];
+    const next = contour[(index + CUSP_POINT_COUNT) % length];
+    const inwardCross = (y - previous.y) * (next.x - x) - (x - previous.x) * (next.y - y);
+    const dot = (x - previous.x) * (next.x - x) + (y - previous.y) * (next.y - y);
+    return inwardCross > 0 && inwardCross > MIN_CUSP_TANGENT * dot;
+  });
+}
+
+/** Cuts a clockwise contour between the nearest two cusps whose halves `isValid` accepts. */
+function cutAtContact<Vertex extends Point>(
   contour: readonly Vertex[],
   maxWidthPx: number,
-  minPointCount: number,
   isValid: (halves: Halves<Vertex>) => boolean,
 ): Halves<Vertex> | null {
+  if (contour.length < 2 * MIN_HALF_POINT_COUNT) return null;
+  const cuspIndices = findCuspIndices(contour);
+  if (cuspIndices.length > MAX_CUSP_COUNT) return null;
   let narrowest: Halves<Vertex> | null = null;
   let widthPx = maxWidthPx;
-  for (let start = 0; start < contour.length; start++) {
-    const lastEnd = Math.min(contour.length - 1, contour.length + start - minPointCount);
-    for (let end = start + minPointCount; end <= lastEnd; end++) {
+  for (const start of cuspIndices) {
+    for (const end of cuspIndices) {
       const distancePx = getDistance(contour[start], contour[end]);
-      if (distancePx >= widthPx) {
-        end += (distancePx - widthPx) | 0;
-        continue;
-      }
-      const halves: Halves<Vertex> = [
-        contour.slice(start, end + 1),
-        [...contour.slice(end), ...contour.slice(0, start + 1)],
-      ];
-      if (!halves.every((half) => getSignedArea(half) > 0) || !isValid(halves)) {
-        end += Math.ceil(widthPx);
-        continue;
-      }
+      if (end - start < MIN_HALF_POINT_COUNT || distancePx >= widthPx) continue;
+      const inner = contour.slice(start, end + 1);
+      const outer = contour.slice(end).concat(contour.slice(0, start + 1));
+      const halves: Halves<Vertex> = inner.length < outer.length ? [inner, outer] : [outer, inner];
+      if (!isValid(halves)) continue;
       narrowest = halves;
       widthPx = distancePx;
     }
@@ -56,51 +67,48 @@ function cutAtNeck<Vertex extends Point>(
   return narrowest;
 }
 
-/** Separates pieces of at least `minAreaPx` that touch over at most `maxWidthPx`. */
+/** Separates pieces of at least `minAreaPx` that touch over less than `maxWidthPx`. */
 export function splitTouchingPieces(
   contour: Point[],
   maxWidthPx: number,
   minAreaPx: number,
 ): Point[][] {
-  const minPointCount = Math.ceil(4 * Math.sqrt(minAreaPx));
-  const halves = cutAtNeck(contour, maxWidthPx, minPointCount, (candidates) =>
+  const halves = cutAtContact(contour, maxWidthPx, (candidates) =>
     candidates.every((half) => getSignedArea(half) >= minAreaPx),
   );
   return halves?.flatMap((half) => splitTouchingPieces(half, maxWidthPx, minAreaPx)) ?? [contour];
 }
 
-/** If `region` reaches the image border only through an object that touches it, removes that object. */
-export function detachFromBorder(graph: RegionGraph, region: Region, maxWidthPx: number): void {
-  const { borderLengthPx, perimeterPx } = region;
-  if (borderLengthPx === 0 || borderLengthPx > MAX_BORDER_SHARE * perimeterPx) return;
-  const isInView = (half: { outside: Region }[]): boolean =>
-    half.every(({ outside }) => outside !== graph.regionsByLabel[BORDER_LABEL]);
-  const halves = cutAtNeck(
-    traceContour(graph, region),
-    Math.min(maxWidthPx, borderLengthPx),
-    borderLengthPx,
-    ([first, second]) =>
-      isInView(first.length > second.length ? first : second) &&
-      Math.min(first.length, second.length) < MAX_OBJECT_PERIMETER_RATIO * borderLengthPx,
-  );
-  if (!halves) return;
-
-  const [removed, kept] = halves.sort((first, second) => first.length - second.length);
-  const { minX, minY, maxX, maxY } = getBounds(removed);
+function clearPolygon({ width, labels }: RegionGraph, polygon: readonly Point[]): void {
+  const { minX, minY, maxX, maxY } = getBounds(polygon);
   for (let y = Math.floor(minY); y < maxY; y++) {
     for (let x = Math.floor(minX); x < maxX; x++) {
-      if (isPointInPolygon({ x: x + 0.5, y: y + 0.5 }, removed))
-        graph.labels[y * graph.width + x] = BORDER_LABEL;
+      if (isPointInPolygon({ x: x + 0.5, y: y + 0.5 }, polygon))
+        labels[y * width + x] = BORDER_LABEL;
     }
   }
-  // Tracing starts on the upper side of `firstPixel`, which may just have been removed.
-  const top =
-    least(
-      kept.filter((point) => findRegionAt(graph, point) === region),
-      ({ y }) => y,
-    ) ?? kept[0];
-  region.firstPixel = Math.floor(top.y) * graph.width + Math.floor(top.x);
-  while (graph.regionsByLabel[graph.labels[region.firstPixel - graph.width]] === region)
-    region.firstPixel -= graph.width;
+}
+
+/** If `region` reaches the image border only through an object that touches it, removes that object. */
+export function detachFromBorder(graph: RegionGraph, region: Region, maxWidthPx: number): void {
+  const { width, labels, regionsByLabel } = graph;
+  const { borderLengthPx, perimeterPx } = region;
+  if (borderLengthPx === 0 || borderLengthPx > MAX_BORDER_SHARE * perimeterPx) return;
+  const halves = cutAtContact(
+    traceContour(graph, region),
+    Math.min(maxWidthPx, borderLengthPx),
+    ([shorter, longer]) =>
+      shorter.length < MAX_OBJECT_PERIMETER_RATIO * borderLengthPx &&
+      getSignedArea(shorter) > 0 &&
+      longer.every(({ outside }) => outside !== regionsByLabel[BORDER_LABEL]),
+  );
+  if (!halves) return;
+  clearPolygon(graph, halves[0]);
   region.borderLengthPx = 0;
+
+  // Tracing starts on the upper side of `firstPixel`, which may just have been cleared.
+  const remainingPoints = halves[1].filter((point) => findRegionAt(graph, point) === region);
+  const top = least(remainingPoints, ({ y }) => y) ?? halves[1][0];
+  region.firstPixel = Math.floor(top.y) * width + Math.floor(top.x);
+  while (regionsByLabel[labels[region.firstPixel - width]] === region) region.firstPixel -= width;
 }

@@ -1,5 +1,4 @@
-import { normalizeDegrees } from '@/lib/geometry/angle';
-import { getDirectionDeg, getDistance } from '@/lib/geometry/point';
+import { getDistance } from '@/lib/geometry/point';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import type { Point } from '@/types/geometry';
 
@@ -86,11 +85,4 @@ export function smoothContour(contour: readonly Point[], radius: number): Point[
     sumY += entering.y - leaving.y;
     return mean;
   });
-}
-
-/** Returns the turn at `point`, which on a clockwise contour is negative where it is concave. */
-export function getTurnDeg(previous: Point, point: Point, next: Point): number {
-  return (
-    normalizeDegrees(getDirectionDeg(point, next) - getDirectionDeg(previous, point) + 180) - 180
-  );
 }
