@@ -11,9 +11,7 @@ const STEP_MS = 50;
 const laidOutViews = new WeakSet();
 
 function needsLayout(view) {
-  if (typeof view.type !== 'string' || laidOutViews.has(view)) return false;
-  const { onLayout, onContentSizeChange } = view.props;
-  return Boolean(onLayout ?? onContentSizeChange);
+  return typeof view.type === 'string' && !laidOutViews.has(view);
 }
 
 function layOutView(view) {
