@@ -13,6 +13,8 @@ const COPYRIGHT_LINE = /^\s*(Copyright (?:\(c\) |© )?\d{4}[^\n(<]*)/im;
 const manifestSchema = z.object({ license: z.string() });
 
 function readLicense(name: string): string {
+  // A font package's manifest can give the licence of its wrapper code alone.
+  if (name.startsWith('@expo-google-fonts/')) return 'OFL-1.1';
   const manifest = readFileSync(join('node_modules', name, 'package.json'), 'utf8');
   return manifestSchema.parse(JSON.parse(manifest)).license;
 }

@@ -10,8 +10,8 @@ import { FIXED_COLORS, GRAPHITE_GRADIENT, RADII, SHADOWS } from '@/constants/the
 import { getLayoutBounds } from '@/lib/piece/placement';
 
 const PIECES = [
-  { ...SHIRT_FRONT, posX: -320, posY: 10, rotationDeg: -12 },
-  { ...SLEEVE, posX: 320, posY: 30, rotationDeg: 12 },
+  { ...SHIRT_FRONT, posX: -375, posY: 10, rotationDeg: -12 },
+  { ...SLEEVE, posX: 345, posY: 30, rotationDeg: 12 },
   { ...DARTED_BODICE, posX: -10, posY: -30, rotationDeg: 0 },
 ];
 

@@ -28,9 +28,11 @@ export function useTrace(): TraceSession {
   const [trace, setTrace] = useState(EMPTY_TRACE);
   const [isCurve, setIsCurve] = useState(false);
   const pressInPoint = useRef<Point | null>(null);
+  const latestReticlePoint = useRef<Point | null>(null);
   const isStrokePress = useRef(false);
 
   useSubscription(ar.onCameraPose, ({ reticlePoint }) => {
+    latestReticlePoint.current = reticlePoint;
     if (reticlePoint && trace.strokeStartIndex !== null)
       setTrace((current) => extendStroke(current, reticlePoint));
   });
@@ -63,7 +65,8 @@ export function useTrace(): TraceSession {
       applyPress((point) => extendStroke(beginStroke(trace), point));
     },
     onRelease: () => {
-      const releasePoint = ar.hitTest();
+      // Not hitTest(): its older point can lie behind the stroke's last sample.
+      const releasePoint = latestReticlePoint.current;
       setTrace((current) => endStroke(current, releasePoint));
     },
   });

@@ -42,12 +42,12 @@ const PAGES: readonly IllustratedMessageProps[] = [
 export function CaptureGuide({ onDone }: { onDone: () => void }): ReactNode {
   const { colors } = useTheme();
   const pagerRef = useRef<ScrollView>(null);
-  const [pageWidth, setPageWidth] = useState(0);
+  const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === PAGES.length - 1;
 
   function showNextPage(): void {
-    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * pageWidth });
+    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width });
   }
 
   return (
@@ -63,14 +63,12 @@ export function CaptureGuide({ onDone }: { onDone: () => void }): ReactNode {
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
-        onScroll={(event) =>
-          setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
-        }
+        onLayout={(event) => setPageSize(event.nativeEvent.layout)}
+        onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
         scrollEventThrottle={32}
       >
         {PAGES.map((page) => (
-          <View key={page.title} style={{ width: pageWidth }}>
+          <View key={page.title} style={{ width, height }}>
             <IllustratedMessage {...page} />
           </View>
         ))}

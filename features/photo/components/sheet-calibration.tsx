@@ -83,7 +83,7 @@ export function SheetCalibration({
           onChangeCorners={setCorners}
         />
       }
-      question="Drag a ring onto each corner of the sheet"
+      question="Mark the sheet’s four corners"
       calibration={
         orderedCorners &&
         sizeMm && {
@@ -105,7 +105,9 @@ export function SheetCalibration({
         <Notice tone="error" message="These four points don’t make a rectangle" />
       ) : (
         <AppText variant="detail" color="textSecondary">
-          {sizeMm ? `The sheet is ${formatSize(sizeMm, units)}.` : 'Then choose its size.'}
+          {sizeMm
+            ? `The sheet is ${formatSize(sizeMm, units)}.`
+            : 'Drag a ring onto each, then choose its size.'}
         </AppText>
       )}
       <ChipGroup

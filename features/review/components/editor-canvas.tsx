@@ -58,7 +58,7 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
   const { controller, draft } = editor;
   const { dragTarget, shape, handles, highlightedPoints, magnifiedPoint } = useEditorDrag(
     editor,
-    tool.editableShape,
+    tool,
   );
 
   const isTracing = editor.state.toolName === 'trace';

@@ -75,11 +75,7 @@ export function PieceReview({
   const canSave = !isTracing && violation === null && findNameError(draft.name) === null;
   return (
     <Screen overlay={renderOverlay()}>
-      <ScreenHeader
-        title={isTracing ? 'Trace the outline' : 'Review'}
-        subtitle={subtitle}
-        onBack={handleBack}
-      >
+      <ScreenHeader title={isTracing ? 'Trace' : 'Review'} subtitle={subtitle} onBack={handleBack}>
         <IconButton
           icon="undo-variant"
           label="Undo"
@@ -113,7 +109,7 @@ export function PieceReview({
           )}
         </View>
       </CanvasFrame>
-      <ToolTiles editor={editor} />
+      {!isTracing && <ToolTiles editor={editor} />}
       <KeyboardStickyView
         enabled={sheet === null}
         offset={{ opened: bottomInset }}

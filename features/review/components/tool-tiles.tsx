@@ -16,34 +16,43 @@ const TILES: readonly { toolName: ToolName; icon: IconName; label: string }[] = 
   { toolName: 'measure', icon: 'ruler', label: 'Measure' },
 ];
 
-export function ToolTiles({ editor }: { editor: PieceEditor }): ReactNode {
+interface ToolTileProps {
+  icon: IconName;
+  label: string;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function ToolTile({ isActive, ...buttonProps }: ToolTileProps): ReactNode {
   const { colors } = useTheme();
-  const tileProps = {
-    disabled: editor.state.toolName === 'trace',
-    style: [styles.tile, { backgroundColor: colors.card }],
-  };
+  return (
+    <ToolButton
+      aria-selected={isActive}
+      color={isActive ? 'onPrimary' : 'text'}
+      background={isActive && <GradientFill borderRadius={RADII.card} />}
+      style={[styles.tile, { backgroundColor: colors.card }]}
+      {...buttonProps}
+    />
+  );
+}
+
+export function ToolTiles({ editor }: { editor: PieceEditor }): ReactNode {
+  const activeTool = editor.state.toolName;
   return (
     <View style={styles.row}>
-      {TILES.map(({ toolName, icon, label }) => {
-        const isActive = toolName === editor.state.toolName;
-        return (
-          <ToolButton
-            key={toolName}
-            icon={icon}
-            label={label}
-            aria-selected={isActive}
-            color={isActive ? 'onPrimary' : 'text'}
-            background={isActive && <GradientFill borderRadius={RADII.card} />}
-            onPress={() => editor.selectTool(toolName)}
-            {...tileProps}
-          />
-        );
-      })}
-      <ToolButton
+      {TILES.map(({ toolName, ...tile }) => (
+        <ToolTile
+          key={toolName}
+          {...tile}
+          isActive={toolName === activeTool}
+          onPress={() => editor.selectTool(toolName)}
+        />
+      ))}
+      <ToolTile
         icon="dots-horizontal"
         label="More"
+        isActive={TILES.every(({ toolName }) => toolName !== activeTool)}
         onPress={() => editor.showSheet({ name: 'more' })}
-        {...tileProps}
       />
     </View>
   );

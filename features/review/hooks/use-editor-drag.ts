@@ -9,7 +9,7 @@ import { UserFacingError } from '@/lib/user-facing-error';
 import type { Point } from '@/types/geometry';
 import type { DraftPiece, PieceShape } from '@/types/piece';
 
-import type { PieceEditor } from '../tools/editor-tool';
+import type { EditorTool, PieceEditor } from '../tools/editor-tool';
 
 /** What the canvas shows, with any drag in progress applied. */
 interface EditorDrag {
@@ -46,7 +46,7 @@ function previewMove(draft: DraftPiece, handle: Handle, offset: Point): DraftPie
 /** Makes the picked points and the handles of `editableShape` draggable. */
 export function useEditorDrag(
   { draft, state, commitDraft, updateState }: PieceEditor,
-  editableShape: PieceShape,
+  { editableShape, constrainPoint }: EditorTool,
 ): EditorDrag {
   const { pickedPoints, selection } = state;
   const handles = useMemo(() => listHandles(editableShape, selection), [editableShape, selection]);
@@ -59,24 +59,27 @@ export function useEditorDrag(
     return index < pickedPoints.length ? null : handles[index - pickedPoints.length];
   }
 
+  function movePickedPoints(drag: PointDrag | null): Point[] {
+    const points = applyPointDrag(pickedPoints, drag);
+    return constrainPoint ? points.map(constrainPoint) : points;
+  }
+
   const { dragTarget, activeDrag } = usePointDrag(draggablePoints, (drag) => {
     const handle = findDraggedHandle(drag);
     if (handle) tryAction(() => commitDraft(moveHandle(draft, handle, drag.offset)));
-    else updateState({ pickedPoints: applyPointDrag(pickedPoints, drag) });
+    else updateState({ pickedPoints: movePickedPoints(drag) });
   });
 
   const draggedHandle = activeDrag && findDraggedHandle(activeDrag);
   const shape = draggedHandle ? previewMove(draft, draggedHandle, activeDrag.offset) : draft;
+  const movedPoints = movePickedPoints(activeDrag);
   const activeHandle = draggedHandle ?? selection;
   const handlePosition = activeHandle && getHandlePosition(shape, activeHandle);
   return {
     dragTarget,
     shape,
     handles,
-    highlightedPoints: [
-      ...applyPointDrag(pickedPoints, activeDrag),
-      ...(handlePosition ? [handlePosition] : []),
-    ],
-    magnifiedPoint: draggedHandle ? handlePosition : (activeDrag?.position ?? null),
+    highlightedPoints: [...movedPoints, ...(handlePosition ? [handlePosition] : [])],
+    magnifiedPoint: draggedHandle ? handlePosition : activeDrag && movedPoints[activeDrag.index],
   };
 }

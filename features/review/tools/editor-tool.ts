@@ -50,6 +50,8 @@ export interface EditorTool {
   handleTap: (point: Point) => void;
   /** The parts of the piece that can be selected and dragged. */
   editableShape: PieceShape;
+  /** Returns where a picked point goes when it is dragged to `point`. By default, there. */
+  constrainPoint?: (point: Point) => Point;
   /** Shown below the hint, in place of the name and image rows. */
   controls?: ReactNode;
   /** Returns SVG elements to draw above the piece. */

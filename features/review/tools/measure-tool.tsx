@@ -5,6 +5,7 @@ import { FIXED_COLORS } from '@/constants/theme';
 import { formatPathData } from '@/lib/geometry/path-data';
 import { getDistance } from '@/lib/geometry/point';
 import { measureAlongOutline } from '@/lib/piece/edits/measure-along';
+import { projectOntoOutline } from '@/lib/piece/measure';
 import { snapMeasurePoint } from '@/lib/piece/snap-measure-point';
 import { formatLength } from '@/lib/units/format';
 import type { Point } from '@/types/geometry';
@@ -16,13 +17,17 @@ import { type EditorTool, EMPTY_SHAPE, type PieceEditor } from './editor-tool';
 function createTwoPointTool(
   { draft, state, touchRadiusMm, updateState }: PieceEditor,
   path: readonly Point[],
+  constrainPoint: (point: Point) => Point = (point) => point,
 ): Omit<EditorTool, 'hint'> {
   function handleTap(point: Point): void {
     const keptPoints = state.pickedPoints.length === 1 ? state.pickedPoints : [];
-    updateState({ pickedPoints: [...keptPoints, snapMeasurePoint(draft, point, touchRadiusMm)] });
+    updateState({
+      pickedPoints: [...keptPoints, constrainPoint(snapMeasurePoint(draft, point, touchRadiusMm))],
+    });
   }
   return {
     handleTap,
+    constrainPoint,
     editableShape: EMPTY_SHAPE,
     controls: null,
     renderOverlay: (scale) => (
@@ -38,9 +43,10 @@ function createTwoPointTool(
 
 export function createMeasureTool(editor: PieceEditor): EditorTool {
   const { draft, state, units } = editor;
+  const constrainPoint = (point: Point): Point => projectOntoOutline(point, draft.outline).point;
   if (state.pickedPoints.length < 2) {
     return {
-      ...createTwoPointTool(editor, []),
+      ...createTwoPointTool(editor, [], constrainPoint),
       hint: 'Tap two points on the outline to measure the seam between them. Corners and notches snap.',
     };
   }
@@ -51,7 +57,7 @@ export function createMeasureTool(editor: PieceEditor): EditorTool {
     second,
   );
   return {
-    ...createTwoPointTool(editor, path),
+    ...createTwoPointTool(editor, path, constrainPoint),
     hint: `${formatLength(straightMm, units)} straight · ${formatLength(otherLengthMm, units)} the other way round`,
     controls: <AppText variant="heading">{formatLength(lengthMm, units)} along the edge</AppText>,
   };

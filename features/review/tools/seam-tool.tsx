@@ -2,7 +2,7 @@ import { PointTypeChips } from '@/components/piece/point-type-chips';
 import { Button } from '@/components/ui/button';
 import { ChipGroup, type Option } from '@/components/ui/chip-group';
 import { toPathPoint } from '@/lib/geometry/path';
-import { findHandleAt, findLine } from '@/lib/piece/edits/handles';
+import { findHandleAt, findLine, type Handle } from '@/lib/piece/edits/handles';
 import { addLine, updateLine } from '@/lib/piece/edits/lines';
 import { insertPointAt } from '@/lib/piece/edits/points';
 import type { Point } from '@/types/geometry';
@@ -22,6 +22,10 @@ const LINE_KIND_OPTIONS: readonly Option<ToolState['lineKind']>[] = [
   { value: 'seam', label: 'Seam line' },
   { value: 'mark_line', label: 'Mark line' },
 ];
+
+function getLineId(handle: Handle | null): string | null {
+  return handle && 'lineId' in handle ? handle.lineId : null;
+}
 
 /** The seam tool between a line's first tap and Done. */
 function createLineDrawingTool(editor: PieceEditor, openLine: Line | undefined): EditorTool {
@@ -66,29 +70,32 @@ export function createSeamTool(editor: PieceEditor): EditorTool {
   const openLine = state.openLineId === null ? undefined : findLine(draft, state.openLineId);
   if (openLine || state.pickedPoints.length > 0) return createLineDrawingTool(editor, openLine);
 
-  const editableShape = {
-    ...EMPTY_SHAPE,
-    lines: draft.lines.filter(({ kind }) => kind !== 'grainline'),
-  };
-  const selectedLineId = state.selection?.kind === 'line' ? state.selection.lineId : null;
+  const lines = draft.lines.filter(({ kind }) => kind !== 'grainline');
+  const selectedLine = lines.find(({ id }) => id === getLineId(state.selection));
+  // Only the selected line shows its points, since lines lie close together.
+  const editableShape = { ...EMPTY_SHAPE, lines: selectedLine ? [selectedLine] : [] };
 
   function insertLinePoint(point: Point): void {
-    const insertion = insertPointAt({ ...EMPTY_SHAPE, lines: draft.lines }, point, touchRadiusMm);
+    const insertion = insertPointAt(editableShape, point, touchRadiusMm);
     if (!insertion) return;
-    commitDraft({ ...draft, lines: insertion.shape.lines });
+    const [line] = insertion.shape.lines;
+    commitDraft(updateLine(draft, line.id, () => line));
     updateState({ selection: insertion.handle });
   }
 
   function handleTap(point: Point): void {
     const handle = findHandleAt(editableShape, point, touchRadiusMm);
-    if (handle?.kind === 'line' && handle.lineId === selectedLineId) insertLinePoint(point);
-    else if (handle || state.selection) updateState({ selection: handle });
+    const lineId = getLineId(findHandleAt({ ...EMPTY_SHAPE, lines }, point, touchRadiusMm));
+    if (handle?.kind === 'line' && state.selection?.kind === 'line') insertLinePoint(point);
+    else if (handle) updateState({ selection: handle });
+    else if (lineId !== null) updateState({ selection: { kind: 'line', lineId } });
+    else if (state.selection) updateState(NO_SELECTION);
     else updateState({ pickedPoints: [point] });
   }
 
   return {
     hint:
-      selectedLineId === null
+      state.selection?.kind !== 'line'
         ? 'Tap to start a line, or tap a line to change it.'
         : 'Drag the ring to move the line, or tap the line to add a point.',
     handleTap,

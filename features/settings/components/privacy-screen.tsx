@@ -9,7 +9,7 @@ import { SettingsGroup, SettingsPage } from './settings-page';
 const SECTIONS = [
   {
     title: 'Camera and photos',
-    text: 'Camera images and the photos you choose are measured on your phone. Oaktag keeps only the picture of each piece, and only while Keep image is on.',
+    text: 'Camera images and the photos you choose are measured on your phone. With Keep image on, Oaktag keeps the picture of each piece, or the whole photo for a piece you trace on it.',
   },
   {
     title: 'Your projects',
