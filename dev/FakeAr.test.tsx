@@ -1,7 +1,6 @@
 import { applyHomography } from '@/lib/geometry/homography';
 import { render } from '@testing-library/react-native';
 
-
 import { createFakeAr } from './FakeAr';
 
 beforeEach(() => jest.useFakeTimers());

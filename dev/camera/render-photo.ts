@@ -1,4 +1,3 @@
-
 import { createRotation, createTranslation } from '@/lib/geometry/affine';
 import { composeHomographies, invertHomography, toHomography } from '@/lib/geometry/homography';
 import { getDistance } from '@/lib/geometry/point';

@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { createSkiaContourService } from '@/services/skia-contour-service';
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { Skia } from '@shopify/react-native-skia';
+import type { Skia as SkiaApi } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import { Asset } from 'expo-asset';
 
 import { createFakeAr, type FakeAr } from '@/dev/FakeAr';
@@ -94,7 +95,8 @@ export function createPreviewServices({
     cacheFiles,
     cameraPermission,
     connectivity,
-    contours: createSkiaContourService(Skia),
+    // The package ships its declarations twice, and the enums of the two copies are incompatible.
+    contours: createSkiaContourService(Skia as unknown as SkiaApi),
     documentFiles,
     filePicker: { pickFile },
     haptics: createFakeHaptics(),
