@@ -1,16 +1,16 @@
 import type { Point } from '@/types/geometry';
 
-import { getPathSegment, getSegmentPoint, type PathSegment } from './path';
-import { clamp } from './scalar';
+import { getPathSegment, type PathSegment } from './path';
+import { interpolatePoints } from './point';
 
 /** Samples per segment that suffice to compare knot positions. Acceptance checks every vertex. */
 const COARSE_SAMPLE_COUNT = 6;
 
-/** The parameter step of the finite difference that gives a segment's tangent. */
-const TANGENT_STEP = 1e-3;
-
 /** Trial moves of a knot, as fractions of the distance to its nearer neighbour. */
 const KNOT_MOVE_FRACTIONS = [0.4, 0.15];
+
+/** Moving two knots rarely lowers an error by more than this factor. */
+const MAX_RELAXATION_GAIN = 4;
 
 /** A curve through the vertices of `points` at the ascending indices `knots`. */
 interface Spline {
@@ -33,40 +33,62 @@ function getSplineSegment({ points, closed, knots }: Spline, segmentIndex: numbe
   return getPathSegment(controlPoints, false, 1);
 }
 
-/** Returns the greatest distance from a segment to its vertices, by Gauss-Newton projection. */
+/**
+ * Returns the greatest distance from a segment to its vertices, by Gauss-Newton projection. This is
+ * the inner loop of the fit, so the Bézier curve is expanded into a polynomial.
+ */
 function getSegmentError(spline: Spline, segmentIndex: number, maxSampleCount: number): number {
-  const segment = getSplineSegment(spline, segmentIndex);
+  const { start, end, controls } = getSplineSegment(spline, segmentIndex);
+  const first = controls ? controls[0] : interpolatePoints(start, end, 1 / 3);
+  const second = controls ? controls[1] : interpolatePoints(start, end, 2 / 3);
+  const linearX = 3 * (first.x - start.x);
+  const linearY = 3 * (first.y - start.y);
+  const quadraticX = 3 * (second.x - first.x) - linearX;
+  const quadraticY = 3 * (second.y - first.y) - linearY;
+  const cubicX = end.x - start.x - linearX - quadraticX;
+  const cubicY = end.y - start.y - linearY - quadraticY;
+
+  const { points } = spline;
   const startIndex = spline.knots[segmentIndex];
   const indexSpan = getEndIndex(spline, segmentIndex) - startIndex;
   const stepCount = Math.min(indexSpan, maxSampleCount + 1);
   let maxSquaredError = 0;
   let t = 0;
   for (let step = 1; step < stepCount; step++) {
-    const index = startIndex + Math.round((step * indexSpan) / stepCount);
-    const target = spline.points[index % spline.points.length];
-    const initialT = Math.min(1, t + 1 / stepCount);
-    const point = getSegmentPoint(segment, initialT);
-    const ahead = getSegmentPoint(segment, initialT + TANGENT_STEP);
-    const tangentX = ahead.x - point.x;
-    const tangentY = ahead.y - point.y;
-    const dotProduct = (target.x - point.x) * tangentX + (target.y - point.y) * tangentY;
-    const squaredLength = tangentX * tangentX + tangentY * tangentY || 1;
-    t = clamp(initialT + (TANGENT_STEP * dotProduct) / squaredLength, 0, 1);
-    const nearest = getSegmentPoint(segment, t);
-    const squaredError = (target.x - nearest.x) ** 2 + (target.y - nearest.y) ** 2;
+    const target = points[(startIndex + (((step * indexSpan) / stepCount) | 0)) % points.length];
+    t += 1 / stepCount;
+    const errorX = target.x - start.x - t * (linearX + t * (quadraticX + t * cubicX));
+    const errorY = target.y - start.y - t * (linearY + t * (quadraticY + t * cubicY));
+    const tangentX = linearX + t * (2 * quadraticX + 3 * t * cubicX);
+    const tangentY = linearY + t * (2 * quadraticY + 3 * t * cubicY);
+    t += (errorX * tangentX + errorY * tangentY) / (tangentX * tangentX + tangentY * tangentY || 1);
+    if (t < 0) t = 0;
+    if (t > 1) t = 1;
+    const deltaX = target.x - start.x - t * (linearX + t * (quadraticX + t * cubicX));
+    const deltaY = target.y - start.y - t * (linearY + t * (quadraticY + t * cubicY));
+    const squaredError = deltaX * deltaX + deltaY * deltaY;
     if (squaredError > maxSquaredError) maxSquaredError = squaredError;
   }
   return Math.sqrt(maxSquaredError);
 }
 
-/** Returns the greatest error of the four segments whose shape depends on the knot at `knotIndex`. */
-function getLocalError(spline: Spline, knotIndex: number, maxSampleCount: number): number {
+/**
+ * Returns the greatest error of the four segments whose shape depends on the knot at `knotIndex`, or
+ * the first error that exceeds `limitMm`.
+ */
+function getLocalError(
+  spline: Spline,
+  knotIndex: number,
+  maxSampleCount: number,
+  limitMm = Infinity,
+): number {
   const knotCount = spline.knots.length;
   let maxError = 0;
-  for (let index = knotIndex - 2; index <= knotIndex + 1; index++) {
+  for (const index of [knotIndex - 1, knotIndex, knotIndex - 2, knotIndex + 1]) {
     if (!spline.closed && (index < 0 || index >= knotCount - 1)) continue;
     const segmentIndex = (index + knotCount) % knotCount;
     maxError = Math.max(maxError, getSegmentError(spline, segmentIndex, maxSampleCount));
+    if (maxError > limitMm) break;
   }
   return maxError;
 }
@@ -85,7 +107,7 @@ function relaxKnot(spline: Spline, knotIndex: number): Spline {
       const knots = best.knots.slice();
       knots[knotIndex] = movedKnot;
       const candidate = { ...spline, knots };
-      const error = getLocalError(candidate, knotIndex, COARSE_SAMPLE_COUNT);
+      const error = getLocalError(candidate, knotIndex, COARSE_SAMPLE_COUNT, minError);
       if (error >= minError) continue;
       best = candidate;
       minError = error;
@@ -114,10 +136,14 @@ function removeKnots(spline: Spline, toleranceMm: number): Spline {
   for (let knotIndex = 1; knotIndex < result.knots.length - fixedEndCount; knotIndex++) {
     if (spline.closed && result.knots.length <= 3) break;
     const knots = result.knots.filter((_, index) => index !== knotIndex);
+    const errorMm = getSegmentError({ ...spline, knots }, knotIndex - 1, COARSE_SAMPLE_COUNT);
+    if (errorMm > MAX_RELAXATION_GAIN * toleranceMm) continue;
     const neighbors = [knotIndex - 1, knotIndex];
     const candidate = neighbors.reduce(relaxKnot, { ...spline, knots });
     const isWithinTolerance = [COARSE_SAMPLE_COUNT, Infinity].every((sampleCount) =>
-      neighbors.every((index) => getLocalError(candidate, index, sampleCount) <= toleranceMm),
+      neighbors.every(
+        (index) => getLocalError(candidate, index, sampleCount, toleranceMm) <= toleranceMm,
+      ),
     );
     if (isWithinTolerance) result = candidate;
   }

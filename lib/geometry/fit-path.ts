@@ -25,6 +25,9 @@ const MIN_STRAIGHT_LENGTH_MM = 15;
 /** Bounds the search on input that is jagged throughout. No pattern edge has more straight parts. */
 const MAX_STRAIGHT_RUN_DEPTH = 5;
 
+/** In curve points. A corner inside a smooth edge is a slight kink, so it must save points. */
+const CORNER_COST = 1.6;
+
 export interface FitPathOptions {
   /** The greatest distance between the path and the input. It must exceed the input's noise. */
   toleranceMm: number;
@@ -36,25 +39,32 @@ function getCornerOptions(toleranceMm: number): CornerOptions {
   return { windowMm, minTurnDeg: Math.max(MIN_CORNER_TURN_DEG, noiseTurnDeg) };
 }
 
+function getPathCost(path: readonly PathPoint[]): number {
+  return path.reduce((cost, point) => cost + (point.isCurve ? 1 : CORNER_COST), 0);
+}
+
 /**
  * Fits the polyline between two corners, and omits its last point. The result is one curve, or a
- * straight segment with the rest fitted recursively, whichever has fewer points.
+ * straight segment with the rest fitted recursively, whichever is simpler.
  */
 function fitSpan(points: readonly Point[], toleranceMm: number, depth = 0): PathPoint[] {
   if (points.length < 2) return [];
-  const curve = fitCurve(points, false, toleranceMm)
-    .slice(0, -1)
-    .map((index) => toPathPoint(points[index], index > 0));
+  const knots = fitCurve(points, false, toleranceMm);
+  const curve = knots.slice(0, -1).map((index) => toPathPoint(points[index], index > 0));
   if (curve.length <= 2 || depth >= MAX_STRAIGHT_RUN_DEPTH) return curve;
 
   const [startIndex, endIndex] = findLongestStraightRun(points, toleranceMm);
   if (getDistance(points[startIndex], points[endIndex]) < MIN_STRAIGHT_LENGTH_MM) return curve;
+  // A curve needs several points to pass for a straight line. Where it has fewer, none can be saved.
+  const margin = (endIndex - startIndex) / 5;
+  if (knots.filter((knot) => knot >= startIndex - margin && knot <= endIndex + margin).length < 3)
+    return curve;
   const compound = [
     ...fitSpan(points.slice(0, startIndex + 1), toleranceMm, depth + 1),
     toPathPoint(points[startIndex], false),
     ...fitSpan(points.slice(endIndex), toleranceMm, depth + 1),
   ];
-  return compound.length < curve.length ? compound : curve;
+  return getPathCost(compound) < getPathCost(curve) ? compound : curve;
 }
 
 /** Fits a ring without corners, such as a circle or a rectangle with rounded corners. */

@@ -4,26 +4,25 @@ import { toRadians } from '@/lib/geometry/angle';
 import { getTurnDeg } from '@/lib/geometry/find-corners';
 import { getLinePoint, getLineThrough } from '@/lib/geometry/line';
 import { getDistance } from '@/lib/geometry/point';
-import { getRingItem, type RingRun } from '@/lib/geometry/ring';
 import type { Point } from '@/types/geometry';
+
+/** A deeper cut is a dart, which stays in the outline. */
+export const MAX_NOTCH_DEPTH_MM = 13;
 
 /** An arc turns equally at both ends of its chord. A greater difference hides a corner. */
 const MAX_TURN_DIFFERENCE_DEG = 14;
 const MAX_TOTAL_TURN_DEG = 50;
 
 /**
- * Returns points, 1 mm apart, of the parabola that continues the edge across `run`, or null if its
- * two ends do not lie on one smooth curve. Their directions are taken over `tangentSize` points.
+ * Returns points, 1 mm apart, of the parabola that continues an edge from `start` to `end`, or null if
+ * the four points do not lie on one smooth curve.
  */
 export function createBridge(
-  ring: readonly Point[],
-  { startIndex, endIndex }: RingRun,
-  tangentSize: number,
+  before: Point,
+  start: Point,
+  end: Point,
+  after: Point,
 ): Point[] | null {
-  const before = getRingItem(ring, startIndex - 1 - tangentSize);
-  const start = getRingItem(ring, startIndex - 1);
-  const end = getRingItem(ring, endIndex + 1);
-  const after = getRingItem(ring, endIndex + 1 + tangentSize);
   const startTurnDeg = getTurnDeg(before, start, end);
   const endTurnDeg = getTurnDeg(start, end, after);
   if (Math.abs(startTurnDeg - endTurnDeg) > MAX_TURN_DIFFERENCE_DEG) return null;

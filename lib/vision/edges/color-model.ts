@@ -1,13 +1,13 @@
 import {
   CHANNEL_COUNT,
   type Color,
+  getCosine,
   getCrossProduct,
   getDotProduct,
   getMedianColor,
   scaleColor,
   subtractColors,
 } from './color';
-import { type PlaneImage, type SampleLine, sampleLineColors } from './plane-image';
 
 /** The expected change of the background's brightness in a contact shadow, as a share of it. */
 const SHADOW_DEVIATION = 0.2;
@@ -18,14 +18,21 @@ const NOISE_DEVIATION = 3;
 /** Ridge regularization, as a share of the contrast. JPEG blurs hue, so it must not decide alone. */
 const REGULARIZATION = 0.15;
 
+/** A line whose hue is nearer than this (18°) to the piece's cannot be ignored without losing the edge. */
+const MAX_LINE_COSINE = 0.95;
+
 /** The colours on the two sides of one part of the edge. */
 export interface ColorModel {
   piece: Color;
   background: Color;
+  /** The colour of the mat's lines, or null on a plain background. */
+  lineColor: Color | null;
   /** The distance between the two colours, in levels. */
   contrast: number;
   /** Its dot product with a colour less `background` is the coverage: 0 outside, 1 on the piece. */
   axis: Color;
+  /** Whether `lineColor` has the same coverage as the background. */
+  ignoresLines: boolean;
 }
 
 /** The upper triangle of a symmetric 3×3 matrix, row by row. */
@@ -65,6 +72,7 @@ function solveDirection(covariance: Covariance, vector: Color): Color {
 export function fitColorModel(
   pieceSamples: Float32Array,
   backgroundSamples: Float32Array,
+  lineColor: Color | null,
 ): ColorModel {
   const piece = getMedianColor(pieceSamples);
   const background = getMedianColor(backgroundSamples);
@@ -76,30 +84,12 @@ export function fitColorModel(
   addScatter(covariance, pieceSamples, piece);
   addScatter(covariance, backgroundSamples, background);
   addScatter(covariance, scaleColor(background, 1 - SHADOW_DEVIATION), background);
+  const ignoresLines =
+    lineColor !== null &&
+    getCosine(subtractColors(lineColor, background), difference) < MAX_LINE_COSINE;
+  if (ignoresLines) addScatter(covariance, lineColor, background);
 
   const direction = solveDirection(covariance, difference);
   const axis = scaleColor(direction, 1 / (getDotProduct(direction, difference) || 1));
-  return { piece, background, contrast, axis };
-}
-
-/** Reused between calls, because allocating a typed array costs as much as filling it. */
-let colorBuffer = new Float32Array(0);
-
-/** Returns the coverage at each position of `line`. It is not clamped. */
-export function sampleCoverage(
-  view: PlaneImage,
-  line: SampleLine,
-  { axis, background }: ColorModel,
-): number[] {
-  const length = line.count * CHANNEL_COUNT;
-  if (colorBuffer.length < length) colorBuffer = new Float32Array(length);
-  const colors = sampleLineColors(view, line, colorBuffer);
-  const zero = getDotProduct(axis, background);
-  const coverages: number[] = [];
-  for (let offset = 0; offset < length; offset += 3) {
-    coverages.push(
-      colors[offset] * axis[0] + colors[offset + 1] * axis[1] + colors[offset + 2] * axis[2] - zero,
-    );
-  }
-  return coverages;
+  return { piece, background, lineColor, ignoresLines, contrast, axis };
 }

@@ -11,6 +11,10 @@ export function scaleColor(color: Color, factor: number): Color {
   return [color[0] * factor, color[1] * factor, color[2] * factor];
 }
 
+export function mixColors(first: Color, second: Color, secondShare: number): Color {
+  return subtractColors(first, scaleColor(subtractColors(first, second), secondShare));
+}
+
 export function getDotProduct(first: Color, second: Color): number {
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
 }
@@ -21,6 +25,14 @@ export function getCrossProduct(first: Color, second: Color): Color {
     first[2] * second[0] - first[0] * second[2],
     first[0] * second[1] - first[1] * second[0],
   ];
+}
+
+/** Returns the cosine of the angle between two colour vectors. */
+export function getCosine(first: Color, second: Color): number {
+  return (
+    getDotProduct(first, second) /
+    (Math.sqrt(getDotProduct(first, first) * getDotProduct(second, second)) || 1)
+  );
 }
 
 export function getRgbDistance(first: Color, second: Color): number {

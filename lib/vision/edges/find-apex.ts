@@ -1,40 +1,34 @@
-import { cumsum, minIndex } from 'd3-array';
+import { cumsum, maxIndex } from 'd3-array';
 
-import { toRadians } from '@/lib/geometry/angle';
-import { getTurnDeg } from '@/lib/geometry/find-corners';
-import {
-  getLinePoint,
-  getLineThrough,
-  getPositionAlong,
-  getSignedDistance,
-  type InfiniteLine,
-  intersectLines,
-} from '@/lib/geometry/line';
-import { interpolatePoints } from '@/lib/geometry/point';
+import { getLinePoint } from '@/lib/geometry/line';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import type { Point } from '@/types/geometry';
 
-import { sampleCoverage } from './color-model';
-import { fitSide, getSideTangent } from './fit-side';
-import type { PlaneImage } from './plane-image';
-import { findNearestStation, type Station } from './stations';
+import { sampleCoverage } from './coverage';
+import type { EdgePoint } from './edge-point';
+import type { EdgeContext } from './locate-edge';
+import { findNearestStation } from './stations';
+import { fitWedge, getHalfWidth, getOverhang, type Wedge } from './wedge';
 
-const MIN_TURN_DEG = 9;
+/** Noise and fraying turn the sides of a smooth edge by less than this. */
+const MIN_TURN_DEG = 7;
+const MIN_TURN_DEG_PER_RESIDUAL_MM = 150;
+const CERTAIN_TURN_DEG = 35;
 
-/** Sides that are nearer to parallel than this, or meet further away, give no usable intersection. */
-const MAX_TURN_DEG = 178;
-const MAX_EXTENSION_MM = 120;
-
-/** How far the measured edge may lie outside the two sides before it is a feature of its own. */
-const MAX_OVERHANG_MM = 1.5;
+/** How far an unreliable point may lie outside the two sides before it is a feature of its own. */
+const MAX_OVERHANG_MM = 2;
 
 /** Scissors and wear take this much off a sharp corner, and more where the edge is rough. */
-const MIN_ROUNDING_MM = 0.5;
+const MIN_ROUNDING_MM = 0.6;
 const MAX_ROUNDING_MM = 2;
 const ROUNDING_PER_RESIDUAL = 8;
 
+/** One pass follows a dart this far. The next measures the new sides and goes on. */
+const MAX_EXTENSION_MM = 50;
+const STEP_MM = 0.2;
+
 /** A wedge is present where the image shows this share of what a blurred wedge would show. */
-const MIN_FILL_SHARE = 0.6;
+const MIN_FILL_SHARE = 0.55;
 
 /** The texture of paper and cloth changes the coverage by less than this. */
 const MIN_VISIBLE_FILL = 0.2;
@@ -42,86 +36,42 @@ const MIN_VISIBLE_FILL = 0.2;
 /** A dart or a tip, which is followed as far as it is visible even if that is short of its apex. */
 const MIN_TAPER_TURN_DEG = 125;
 
+/** A taper that fades into the blur is continued this far at most. */
+const MAX_HIDDEN_LENGTH_MM = 3;
+
 /** A taper ends in one corner below the first width, in two up to the second, and else as measured. */
 const MAX_POINTED_END_WIDTH_MM = 1.2;
-const MAX_SQUARE_END_WIDTH_MM = 4;
-const WEDGE_STEP_MM = 0.2;
-
-export interface EdgeContext {
-  view: PlaneImage;
-  stations: readonly Station[];
-  blurMm: number;
-}
-
-interface Wedge {
-  /** Starts at the apex, and is directed between the sides. */
-  bisector: InfiniteLine;
-  incoming: InfiniteLine;
-  outgoing: InfiniteLine;
-  /** Positive at a convex corner. */
-  turnDeg: number;
-  residualMm: number;
-}
-
-function intersectSides(before: readonly Point[], after: readonly Point[]): Wedge | null {
-  const sides = [fitSide(before), fitSide(after)];
-  const estimate = intersectLines(
-    getSideTangent(sides[0], before[0]),
-    getSideTangent(sides[1], after[0]),
-  );
-  if (!estimate) return null;
-  const tangents = sides.map((side) => getSideTangent(side, estimate));
-  const apex = intersectLines(tangents[0], tangents[1]);
-  if (!apex) return null;
-
-  const [incoming, outgoing] = tangents.map(({ direction }) => ({ origin: apex, direction }));
-  if (getPositionAlong(incoming, before[0]) <= 0 || getPositionAlong(outgoing, after[0]) <= 0) {
-    return null;
-  }
-  const [previous, next] = [getLinePoint(incoming, 1), getLinePoint(outgoing, 1)];
-  const turnDeg = getTurnDeg(previous, apex, next);
-  if (Math.abs(turnDeg) < MIN_TURN_DEG || Math.abs(turnDeg) > MAX_TURN_DEG) return null;
-  const bisector = getLineThrough(apex, interpolatePoints(previous, next, 0.5));
-  const residualMm = (sides[0].residualMm + sides[1].residualMm) / 2;
-  return { bisector, incoming, outgoing, turnDeg, residualMm };
-}
-
-function getOverhang({ incoming, outgoing, turnDeg }: Wedge, point: Point): number {
-  const sign = Math.sign(turnDeg);
-  return Math.max(
-    sign * getSignedDistance(incoming, point),
-    -sign * getSignedDistance(outgoing, point),
-  );
-}
-
-function getHalfAngleRad({ turnDeg }: Wedge): number {
-  return toRadians(180 - Math.abs(turnDeg)) / 2;
-}
+const MAX_SQUARE_END_WIDTH_MM = 5;
 
 /**
- * Returns the distance from the apex, up to `lengthMm`, at which the image starts to show the wedge.
- * It is the change point of a cumulative sum, so a grid line that crosses a dart does not end it.
+ * Returns how far from its base, up to `lengthMm`, the image shows `wedge`. It is the change point of
+ * a cumulative sum, so a grid line that crosses a dart does not end it.
  */
-function measureMissingLength(
+function measureVisibleLength(
   { view, stations, blurMm }: EdgeContext,
   wedge: Wedge,
   lengthMm: number,
 ): number {
-  const stepCount = Math.ceil(lengthMm / WEDGE_STEP_MM);
-  const end = getLinePoint(wedge.bisector, stepCount * WEDGE_STEP_MM);
-  const line = { start: wedge.bisector.origin, end, count: stepCount + 1 };
-  const coverages = sampleCoverage(view, line, findNearestStation(stations, end).colors);
+  const { axis, halfAngleRad, isConvex } = wedge;
+  const stepCount = Math.ceil(lengthMm / STEP_MM);
+  const line = {
+    start: axis.origin,
+    end: getLinePoint(axis, stepCount * STEP_MM),
+    count: stepCount + 1,
+  };
+  const coverages = sampleCoverage(view, line, findNearestStation(stations, axis.origin).colors);
 
-  const halfAngleRad = getHalfAngleRad(wedge);
   const apexFill = halfAngleRad / Math.PI;
+  // Grid lines interrupt a cut, but at a round convex corner they imitate its missing tip.
+  const absenceWeight = isConvex && wedge.turnDeg < MIN_TAPER_TURN_DEG ? 3 : 0.7;
   const votes = coverages.map((coverage, step) => {
-    const halfWidthMm = step * WEDGE_STEP_MM * Math.sin(halfAngleRad);
+    const sideDistanceMm = getHalfWidth(wedge, step * STEP_MM) * Math.cos(halfAngleRad);
     // tanh(0.85 x) approximates the share of a Gaussian that lies within x deviations.
-    const expectedFill = apexFill + (1 - apexFill) * Math.tanh((0.85 * halfWidthMm) / blurMm);
-    const fill = wedge.turnDeg > 0 ? coverage : 1 - coverage;
-    return fill >= Math.max(MIN_VISIBLE_FILL, MIN_FILL_SHARE * expectedFill) ? 1 : -1;
+    const expectedFill = apexFill + (1 - apexFill) * Math.tanh((0.85 * sideDistanceMm) / blurMm);
+    const fill = isConvex ? coverage : 1 - coverage;
+    return fill >= Math.max(MIN_VISIBLE_FILL, MIN_FILL_SHARE * expectedFill) ? 1 : -absenceWeight;
   });
-  return minIndex(cumsum([0, ...votes])) * WEDGE_STEP_MM;
+  return maxIndex(cumsum([0, ...votes])) * STEP_MM;
 }
 
 /**
@@ -132,31 +82,46 @@ function measureMissingLength(
 export function findApex(
   context: EdgeContext,
   before: readonly Point[],
-  cornerPoints: readonly Point[],
+  cornerPoints: readonly EdgePoint[],
   after: readonly Point[],
 ): Point[] {
-  const wedge = intersectSides(before, after);
+  const wedge = fitWedge(before, after);
   if (!wedge) return [];
-  const apex = wedge.bisector.origin;
-  const extensionMm = projectOntoPolyline(apex, cornerPoints, false).distance;
-  if (extensionMm > MAX_EXTENSION_MM) return [];
-  if (cornerPoints.some((point) => getOverhang(wedge, point) > MAX_OVERHANG_MM)) return [];
+  const { axis, apexDistanceMm, turnDeg, residualMm } = wedge;
+  const isTaper = turnDeg >= MIN_TAPER_TURN_DEG;
+  const minTurnDeg = Math.min(
+    CERTAIN_TURN_DEG,
+    MIN_TURN_DEG + MIN_TURN_DEG_PER_RESIDUAL_MM * residualMm,
+  );
+  if (turnDeg < minTurnDeg || (!isTaper && apexDistanceMm > MAX_EXTENSION_MM)) return [];
 
   const roundingMm = Math.min(
     MAX_ROUNDING_MM,
-    MIN_ROUNDING_MM + ROUNDING_PER_RESIDUAL * wedge.residualMm,
+    MIN_ROUNDING_MM + ROUNDING_PER_RESIDUAL * residualMm,
   );
-  const missingLengthMm =
-    extensionMm <= roundingMm
-      ? 0
-      : measureMissingLength(context, wedge, extensionMm + MAX_ROUNDING_MM);
-  if (missingLengthMm <= roundingMm) return [apex];
+  const isOutside = (point: EdgePoint): boolean =>
+    getOverhang(wedge, point) > (point.isReliable && !isTaper ? roundingMm : MAX_OVERHANG_MM);
+  if (cornerPoints.some(isOutside)) return [];
 
-  const endWidthMm = 2 * missingLengthMm * Math.tan(getHalfAngleRad(wedge));
-  if (Math.abs(wedge.turnDeg) < MIN_TAPER_TURN_DEG || endWidthMm > MAX_SQUARE_END_WIDTH_MM)
-    return [];
-  const offsets = endWidthMm <= MAX_POINTED_END_WIDTH_MM ? [0] : [0.5, -0.5];
-  return offsets.map((offset) =>
-    getLinePoint(wedge.bisector, missingLengthMm, Math.sign(wedge.turnDeg) * offset * endWidthMm),
-  );
+  const lengthMm = Math.min(apexDistanceMm, MAX_EXTENSION_MM);
+  const apex = getLinePoint(axis, lengthMm);
+  if (!isTaper && projectOntoPolyline(apex, cornerPoints, false).distance <= roundingMm)
+    return [apex];
+  const visibleLengthMm = measureVisibleLength(context, wedge, lengthMm);
+  if (apexDistanceMm - visibleLengthMm <= roundingMm) return [apex];
+
+  const endWidthMm = 2 * getHalfWidth(wedge, visibleLengthMm);
+  if (!isTaper || endWidthMm > MAX_SQUARE_END_WIDTH_MM) return [];
+  if (endWidthMm <= MAX_POINTED_END_WIDTH_MM) {
+    const hasFaded = endWidthMm <= context.blurMm + MIN_ROUNDING_MM / 2;
+    const hiddenLengthMm = hasFaded
+      ? Math.min(apexDistanceMm - visibleLengthMm, MAX_HIDDEN_LENGTH_MM)
+      : 0;
+    return [getLinePoint(axis, visibleLengthMm + hiddenLengthMm)];
+  }
+  const offsetMm = ((wedge.isConvex ? -1 : 1) * endWidthMm) / 2;
+  return [
+    getLinePoint(axis, visibleLengthMm, offsetMm),
+    getLinePoint(axis, visibleLengthMm, -offsetMm),
+  ];
 }

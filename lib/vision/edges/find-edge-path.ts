@@ -1,7 +1,8 @@
 import { maxIndex } from 'd3-array';
 
+import { sampleNearestCoverage } from './coverage';
 import type { PlaneImage } from './plane-image';
-import { sampleProfile, type Station } from './stations';
+import { getProfileLine, type Station } from './stations';
 
 /** The path only has to come within reach of the sub-pixel stage. */
 const MIN_STEP_MM = 0.5;
@@ -9,17 +10,14 @@ const MIN_STEP_MM = 0.5;
 /** Wider than a grid line or a printed line, so that neither looks like a side of the edge. */
 const REGION_WIDTH_MM = 2.5;
 
-/** A perfect edge scores 2 per millimetre, so following a notch costs more than skipping it. */
-const LATERAL_COST_PER_MM = 1.2;
+/** A perfect edge scores 2 at each station, so the path skips a slit rather than follow it. */
+const LATERAL_COST_PER_MM = 0.8;
+
+/** A colour beyond the piece's own is a line, which says nothing about the side that it is on. */
+const MAX_PIECE_COVERAGE = 1.25;
 
 /** Keeps the path on the stations where the image shows no edge. */
-const OFFSET_COST_PER_SQUARE_MM = 0.02;
-
-export interface EdgeSearch {
-  spacingMm: number;
-  /** The greatest distance between a station and the edge. */
-  rangeMm: number;
-}
+const OFFSET_COST_PER_MM = 0.02;
 
 /**
  * Scores each position of `profile`, except `regionSize` at each end, as the edge: by the step
@@ -30,7 +28,7 @@ function scoreProfile(profile: readonly number[], regionSize: number): number[] 
   for (let index = 0; index < profile.length; index++) {
     let coverage = profile[index];
     if (coverage < 0) coverage = 0;
-    else if (coverage > 1) coverage = 1;
+    else if (coverage > 1) coverage = coverage > MAX_PIECE_COVERAGE ? 0.5 : 1;
     sums.push(sums[index] + coverage);
   }
   const scores: number[] = [];
@@ -72,7 +70,7 @@ function propagateTotals(
 export function findEdgePath(
   view: PlaneImage,
   stations: readonly Station[],
-  { spacingMm, rangeMm }: EdgeSearch,
+  rangeMm: number,
 ): number[] {
   const stepMm = Math.max(MIN_STEP_MM, view.mmPerPixel);
   const radius = Math.ceil(rangeMm / stepMm);
@@ -80,16 +78,20 @@ export function findEdgePath(
   const stateCount = 2 * radius + 1;
   const totals = new Float64Array(stateCount);
   const offsetCosts = totals.map(
-    (_, state) => Math.abs(state - radius) * stepMm * OFFSET_COST_PER_SQUARE_MM,
+    (_, state) => Math.abs(state - radius) * stepMm * OFFSET_COST_PER_MM,
   );
   const origins = new Uint16Array(stations.length * stateCount);
 
   stations.forEach((station, index) => {
-    const profile = sampleProfile(view, station, 0, stepMm, radius + regionSize);
+    const profile = sampleNearestCoverage(
+      view,
+      getProfileLine(station, 0, stepMm, radius + regionSize),
+      station.colors,
+    );
     const scores = scoreProfile(profile, regionSize);
     propagateTotals(totals, LATERAL_COST_PER_MM * stepMm, origins, index * stateCount);
     for (let state = 0; state < stateCount; state++) {
-      totals[state] += (scores[state] - offsetCosts[state]) * spacingMm;
+      totals[state] += scores[state] - offsetCosts[state];
     }
   });
 

@@ -8,6 +8,7 @@ import {
   getSignedDistance,
   type InfiniteLine,
 } from '@/lib/geometry/line';
+import { clamp } from '@/lib/geometry/scalar';
 import type { Point } from '@/types/geometry';
 
 /** A side that a parabola fits worse than this is fitted again over its nearer part. */
@@ -24,19 +25,22 @@ const MAX_CURVED_EXTRAPOLATION_MM = 8;
 /** The edge beside a corner: a parabola over `axis`, which is directed away from the corner. */
 export interface Side {
   axis: InfiniteLine;
-  constant: number;
-  quadratic: number;
-  halfLengthMm: number;
+  /** Returns the signed distance from `axis` to the side, at a position along it. */
+  getOffset: (position: number) => number;
+  /** The position of the point that is nearest to the corner. */
+  nearPosition: number;
   /** The root mean square error of the fit. */
   residualMm: number;
 }
 
-/** Fits equally spaced `points`, ordered away from the corner, by orthogonal polynomials. */
+/** Fits `points`, ordered away from the corner, by orthogonal polynomials. */
 export function fitSide(points: readonly Point[]): Side {
   const axis = fitLine(points);
-  const squares = points.map((point) => getPositionAlong(axis, point) ** 2);
+  const positions = points.map((point) => getPositionAlong(axis, point));
+  const squares = positions.map((position) => position ** 2);
   const meanSquare = sum(squares) / points.length;
-  const basis = squares.map((square) => square - meanSquare);
+  const skew = sum(positions, (position) => position ** 3) / (sum(squares) || 1);
+  const basis = squares.map((square, index) => square - skew * positions[index] - meanSquare);
   const distances = points.map((point) => getSignedDistance(axis, point));
   const quadratic =
     sum(basis, (value, index) => value * distances[index]) /
@@ -48,22 +52,22 @@ export function fitSide(points: readonly Point[]): Side {
   if (residualMm > MAX_RESIDUAL_MM && nearCount >= MIN_REFIT_POINT_COUNT) {
     return fitSide(points.slice(0, nearCount));
   }
-  const halfLengthMm = Math.sqrt(squares[0]);
   const sagittaMm = Math.abs(quadratic) * squares[0];
-  return sagittaMm > Math.max(MIN_SAGITTA_MM, MIN_SAGITTA_PER_RESIDUAL * residualMm)
-    ? { axis, constant: -quadratic * meanSquare, quadratic, halfLengthMm, residualMm }
-    : { axis, constant: 0, quadratic: 0, halfLengthMm, residualMm };
+  const isCurved = sagittaMm > Math.max(MIN_SAGITTA_MM, MIN_SAGITTA_PER_RESIDUAL * residualMm);
+  const getOffset = (position: number): number =>
+    isCurved ? quadratic * (position * (position - skew) - meanSquare) : 0;
+  return { axis, getOffset, nearPosition: positions[0], residualMm };
 }
 
 /** Returns the tangent of `side` near `point`, directed away from the corner. */
 export function getSideTangent(
-  { axis, constant, quadratic, halfLengthMm }: Side,
+  { axis, getOffset, nearPosition }: Side,
   point: Point,
 ): InfiniteLine {
-  const minPosition = -halfLengthMm - MAX_CURVED_EXTRAPOLATION_MM;
-  const position = Math.max(minPosition, getPositionAlong(axis, point));
+  const minPosition = nearPosition - MAX_CURVED_EXTRAPOLATION_MM;
+  const position = clamp(getPositionAlong(axis, point), minPosition, nearPosition);
   const [start, end] = [position - 0.5, position + 0.5].map((along) =>
-    getLinePoint(axis, along, constant + quadratic * along * along),
+    getLinePoint(axis, along, getOffset(along)),
   );
   return getLineThrough(start, end);
 }

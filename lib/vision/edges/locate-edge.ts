@@ -1,10 +1,12 @@
 import { median, range } from 'd3-array';
 
 import { getLinePoint } from '@/lib/geometry/line';
-import type { Point } from '@/types/geometry';
 
+import { type BackgroundLine, isOnBackgroundLine } from './background-lines';
+import { sampleCoverage, sampleNearestCoverage } from './coverage';
+import type { EdgePoint } from './edge-point';
 import type { PlaneImage } from './plane-image';
-import { sampleProfile, type Station } from './stations';
+import { getProfileLine, type Station } from './stations';
 
 /** The two sides' levels are read this many profile steps from the edge, where its blur has ended. */
 const LEVEL_RADIUS = 3;
@@ -25,8 +27,16 @@ const MIN_STEP_HEIGHT = 0.5;
 /** A level that is this far from its side's belongs to a line that touches the edge. */
 const MAX_LEVEL_ERROR = 0.35;
 
-export interface EdgePoint extends Point {
-  isReliable: boolean;
+/** Wider than a grid line. */
+const MIN_BODY_WIDTH_MM = 2;
+
+/** What one pass along the edge knows about the image. */
+export interface EdgeContext {
+  view: PlaneImage;
+  stations: readonly Station[];
+  /** The standard deviation of the image's blur at the edge. */
+  blurMm: number;
+  backgroundLines: readonly BackgroundLine[];
 }
 
 interface Transition {
@@ -46,7 +56,11 @@ function measureTransition(
 ): Transition | null {
   const stepMm = STEP_PER_BLUR * blurMm;
   const radius = LEVEL_RADIUS + Math.max(MIN_SEARCH_RADIUS, Math.round(SEARCH_RANGE_MM / stepMm));
-  const profile = sampleProfile(view, station, depthMm, stepMm, radius);
+  const profile = sampleCoverage(
+    view,
+    getProfileLine(station, depthMm, stepMm, radius),
+    station.colors,
+  );
 
   let peak = radius;
   for (let index = LEVEL_RADIUS; index < profile.length - LEVEL_RADIUS; index++) {
@@ -87,21 +101,34 @@ export function estimateBlur(
   return improveEstimate(improveEstimate(INITIAL_BLUR_PX * view.mmPerPixel));
 }
 
+/** Tells whether the material continues behind the edge, as it does not behind a line or a thread. */
+function hasBody(view: PlaneImage, station: Station, depthMm: number): boolean {
+  const start = getLinePoint(station, 0, depthMm + MIN_BODY_WIDTH_MM);
+  const end = getLinePoint(station, 0, depthMm + 1.6 * MIN_BODY_WIDTH_MM);
+  const coverages = sampleNearestCoverage(view, { start, end, count: 2 }, station.colors);
+  return coverages[0] > 0.5 || coverages[1] > 0.5;
+}
+
+function hasExpectedLevels({ outerLevel, innerLevel }: Transition): boolean {
+  return Math.abs(outerLevel) <= MAX_LEVEL_ERROR && Math.abs(innerLevel - 1) <= MAX_LEVEL_ERROR;
+}
+
 /** Returns the sub-pixel edge point of each station, near its entry in `depthsMm`. */
 export function locateEdge(
-  view: PlaneImage,
-  stations: readonly Station[],
+  { view, stations, blurMm, backgroundLines }: EdgeContext,
   depthsMm: readonly number[],
-  blurMm: number,
 ): EdgePoint[] {
   return stations.map((station, index) => {
     const transition = measureTransition(view, station, depthsMm[index], blurMm);
-    const isReliable =
+    const point = getLinePoint(station, 0, transition?.depthMm ?? depthsMm[index]);
+    const hasStep =
       transition !== null &&
       transition.innerLevel - transition.outerLevel >= MIN_STEP_HEIGHT &&
-      Math.abs(transition.outerLevel) <= MAX_LEVEL_ERROR &&
-      Math.abs(transition.innerLevel - 1) <= MAX_LEVEL_ERROR;
-    const { x, y } = getLinePoint(station, 0, transition?.depthMm ?? depthsMm[index]);
-    return { x, y, isReliable };
+      hasBody(view, station, transition.depthMm);
+    const isReliable =
+      hasStep &&
+      hasExpectedLevels(transition) &&
+      (station.colors.ignoresLines || !isOnBackgroundLine(backgroundLines, point, blurMm));
+    return { x: point.x, y: point.y, hasStep, isReliable };
   });
 }

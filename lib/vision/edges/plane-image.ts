@@ -2,7 +2,7 @@ import { type RgbaImage, sampleColor } from '@/lib/vision/image/rgba-image';
 import { mapPlaneToImage, type PlaneMapping } from '@/lib/vision/mapping/plane-mapping';
 import type { Point } from '@/types/geometry';
 
-import { CHANNEL_COUNT } from './color';
+import { CHANNEL_COUNT, type Color, getSampleColor } from './color';
 
 /** An image that is sampled in plane millimetres. */
 export interface PlaneImage {
@@ -37,4 +37,12 @@ export function sampleLineColors(
     sampleColor(image, x + stepX * index, y + stepY * index, output, (outputIndex + index) * 3);
   }
   return output;
+}
+
+const pointSample = new Float32Array(CHANNEL_COUNT);
+
+export function samplePointColor({ image, mapping }: PlaneImage, point: Point): Color {
+  const { x, y } = mapPlaneToImage(mapping, point);
+  sampleColor(image, x, y, pointSample, 0);
+  return getSampleColor(pointSample, 0);
 }

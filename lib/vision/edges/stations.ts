@@ -5,9 +5,9 @@ import { getDistance } from '@/lib/geometry/point';
 import { getRingItem, resampleRing } from '@/lib/geometry/ring';
 import type { Point } from '@/types/geometry';
 
-import { CHANNEL_COUNT } from './color';
-import { type ColorModel, fitColorModel, sampleCoverage } from './color-model';
-import { type PlaneImage, sampleLineColors } from './plane-image';
+import { CHANNEL_COUNT, type Color } from './color';
+import { type ColorModel, fitColorModel } from './color-model';
+import { type PlaneImage, type SampleLine, sampleLineColors } from './plane-image';
 import { containsPoint, createScanlinePolygon } from './scanline-polygon';
 
 /** Colours are sampled on normals this far apart. It divides no common grid pitch. */
@@ -15,14 +15,23 @@ const PROBE_SPACING_MM = 3;
 const SAMPLES_PER_PROBE = 3;
 const BAND_WIDTH_MM = 3.6;
 
-/** A model serves 9 mm of the edge, so it follows the border of a shadow or of the mat. */
-const PROBES_PER_MODEL = 3;
+/** A model serves 12 mm of the edge, so it follows the border of a shadow or of the mat. */
+const PROBES_PER_MODEL = 4;
 
 /** A model is fitted to 27 mm of the edge, so a notch or a grid line cannot move its medians. */
 const WINDOW_RADIUS_PROBES = 4;
 
 /** Below this many levels, both bands lie on the same material. */
 const MIN_CONTRAST = 8;
+
+/** The colour bands start at this share of the search range: medians tolerate a few stray samples. */
+const MARGIN_PER_RANGE = 0.7;
+
+export interface EdgeSearch {
+  spacingMm: number;
+  /** The greatest distance between a station and the edge. */
+  rangeMm: number;
+}
 
 /** A tangent of a clockwise ring, so that a positive signed distance is a depth into the piece. */
 export interface Station extends InfiniteLine {
@@ -75,6 +84,7 @@ function fitColorModels(
   view: PlaneImage,
   ring: readonly Point[],
   marginMm: number,
+  lineColor: Color | null,
 ): { position: number; colors: ColorModel }[] {
   const allProbes = getTangents(ring, PROBE_SPACING_MM);
   const probeIndices = findClearProbes(ring, allProbes, marginMm);
@@ -91,6 +101,7 @@ function fitColorModels(
       colors: fitColorModel(
         pieceSamples.subarray(start, end),
         backgroundSamples.subarray(start, end),
+        lineColor,
       ),
     };
   });
@@ -98,14 +109,14 @@ function fitColorModels(
   return usableModels.length > 0 ? usableModels : models;
 }
 
-/** Places stations on a clockwise `ring` that is at most `marginMm` from the true edge. */
+/** Places stations on a clockwise `ring` that is near the edge. */
 export function createStations(
   view: PlaneImage,
   ring: readonly Point[],
-  spacingMm: number,
-  marginMm: number,
+  { spacingMm, rangeMm }: EdgeSearch,
+  lineColor: Color | null,
 ): Station[] {
-  const models = fitColorModels(view, ring, marginMm);
+  const models = fitColorModels(view, ring, MARGIN_PER_RANGE * rangeMm, lineColor);
   const tangents = getTangents(ring, spacingMm);
   let modelIndex = 0;
   return tangents.map(({ origin, direction }, index) => {
@@ -124,15 +135,13 @@ export function findNearestStation(stations: readonly Station[], point: Point): 
   return least(stations, ({ origin }) => getDistance(origin, point)) ?? stations[0];
 }
 
-/** Returns `2 * radius + 1` coverages along the normal, from outside to inside, around `depthMm`. */
-export function sampleProfile(
-  view: PlaneImage,
+/** Returns `2 * radius + 1` positions along the normal, from outside to inside, around `depthMm`. */
+export function getProfileLine(
   station: Station,
   depthMm: number,
   stepMm: number,
   radius: number,
-): number[] {
+): SampleLine {
   const start = getLinePoint(station, 0, depthMm - radius * stepMm);
-  const end = getLinePoint(station, 0, depthMm + radius * stepMm);
-  return sampleCoverage(view, { start, end, count: 2 * radius + 1 }, station.colors);
+  return { start, end: getLinePoint(station, 0, depthMm + radius * stepMm), count: 2 * radius + 1 };
 }

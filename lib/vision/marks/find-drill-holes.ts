@@ -1,145 +1,90 @@
-import { greatest, groups, mean, median, range, sum } from 'd3-array';
+import { groups, range } from 'd3-array';
 
-import { getDistance, offsetPoint } from '@/lib/geometry/point';
-import { getCentroid } from '@/lib/geometry/polygon';
+import { getDistance } from '@/lib/geometry/point';
+import { type ColorTolerance, isBackgroundColor } from '@/lib/vision/edges/background-color';
 import {
-  type Color,
   getBrightness,
   getMedianColor,
   getRgbDistance,
-  getSampleColor,
   scaleColor,
 } from '@/lib/vision/edges/color';
-import { type PlaneImage, sampleLineColors } from '@/lib/vision/edges/plane-image';
+import type { ColorModel } from '@/lib/vision/edges/color-model';
+import type { Station } from '@/lib/vision/edges/stations';
 import type { TracedEdge } from '@/lib/vision/edges/trace-edge';
 import type { Point } from '@/types/geometry';
 
-import type { MarkSample } from './scan-interior';
+import { getMeanPoint, MAX_HOLE_RADIUS_MM, measureHole } from './measure-hole';
+import type { InteriorSamples, SpotSample } from './scan-interior';
 
-const MIN_RADIUS_MM = 0.9;
-const MAX_RADIUS_MM = 4.2;
-
-/** A letter has neighbours within this distance of it, and a hole has plain material. */
-const CLEARANCE_MM = 1.8;
-
-const CANDIDATE_CELL_MM = 3;
+const CANDIDATE_CELL_MM = 4;
+const MIN_CANDIDATE_AREA_MM2 = 2.2;
 
 /** Bounds the time on a printed fabric, which is spotted all over. */
-const MAX_CANDIDATE_COUNT = 300;
+const MAX_CANDIDATE_COUNT = 60;
 
-const RAY_STEP_MM = 0.25;
-const RAY_SAMPLE_COUNT = Math.ceil((MAX_RADIUS_MM + CLEARANCE_MM) / RAY_STEP_MM) + 1;
-const RAY_COUNT = 16;
+/** Loose, because a sample may lie on the rim of a hole or beside a grid line. */
+const CANDIDATE_TOLERANCE: ColorTolerance = { maxPieceShare: 0.4, maxErrorShare: 0.15 };
 
-/** A grid line under a hole hides its rim on a few rays. */
-const MIN_ROUND_RAY_COUNT = 11;
-const MIN_CLEAR_RAY_COUNT = 14;
-const RADIUS_TOLERANCE_SHARE = 0.15;
+/** The background under a piece is unknown, so a spot is compared with that of several stations. */
+const COMPARED_STATION_COUNT = 12;
+const MIN_MATCHING_STATION_COUNT = 3;
 
-/** The colour in a hole is the background's within this share of the edge's contrast. */
-const MAX_COLOR_ERROR_SHARE = 0.2;
+/** A spot nearer to the edge is the end of a notch. */
+const MIN_EDGE_DISTANCE_MM = 6;
 
-/** The samples along a radius of a spot, from its centre outwards. */
-interface Ray {
-  angleDeg: number;
-  colors: Float32Array;
-}
-
-function sampleRays(view: PlaneImage, center: Point, rayCount: number): Ray[] {
-  return range(0, 360, 360 / rayCount).map((angleDeg) => {
-    const end = offsetPoint(center, angleDeg, (RAY_SAMPLE_COUNT - 1) * RAY_STEP_MM);
-    return {
-      angleDeg,
-      colors: sampleLineColors(view, { start: center, end, count: RAY_SAMPLE_COUNT }),
+/** Returns the colours that a hole at `samples` would have, or null if they show no background. */
+function matchColorModel(
+  stations: readonly Station[],
+  samples: readonly SpotSample[],
+): ColorModel | null {
+  const piece = getMedianColor(Float32Array.from(samples.flatMap(({ material }) => material)));
+  const models = range(COMPARED_STATION_COUNT).flatMap((index) => {
+    const { colors } = stations[Math.floor((index * stations.length) / COMPARED_STATION_COUNT)];
+    const gain = getBrightness(piece) / getBrightness(colors.piece);
+    const model = {
+      ...colors,
+      piece,
+      background: scaleColor(colors.background, gain),
+      contrast: gain * colors.contrast,
     };
+    // The opening of a ring weight has the weight around it, not the piece.
+    const isOnPiece = getRgbDistance(piece, scaleColor(colors.piece, gain)) <= model.contrast / 2;
+    return isOnPiece &&
+      samples.some(({ color }) => isBackgroundColor(model, color, CANDIDATE_TOLERANCE))
+      ? model
+      : [];
   });
+  if (models.length < MIN_MATCHING_STATION_COUNT) return null;
+  const background = getMedianColor(Float32Array.from(models.flatMap((model) => model.background)));
+  return { ...models[0], background, contrast: getRgbDistance(piece, background) };
 }
 
-function getCircleColor(rays: readonly Ray[], radiusMm: number): Color {
-  const index = Math.round(radiusMm / RAY_STEP_MM);
-  return getMedianColor(
-    Float32Array.from(rays.flatMap(({ colors }) => getSampleColor(colors, index))),
-  );
-}
-
-/** Returns the distance at which each ray last passes from the spot to the material. */
-function findRimDistances(rays: readonly Ray[], contrast: number, maxRadiusMm: number): number[] {
-  const materialBrightness = getBrightness(getCircleColor(rays, maxRadiusMm));
-  return rays.map(({ colors }) => {
-    const getFill = (index: number): number =>
-      (getBrightness(getSampleColor(colors, index)) - materialBrightness) / contrast;
-    let index = Math.round(maxRadiusMm / RAY_STEP_MM);
-    if (getFill(index) >= 0.5) return maxRadiusMm;
-    while (index > 0 && getFill(index - 1) < 0.5) index--;
-    if (index === 0) return 0;
-    return RAY_STEP_MM * (index - (0.5 - getFill(index)) / (getFill(index - 1) - getFill(index)));
-  });
-}
-
-/** Returns the centre of the spot around `point`, or null if it is too thin or too large for a hole. */
-function centerSpot(
-  view: PlaneImage,
-  point: Point,
-  contrast: number,
-  rayCount: number,
-): Point | null {
-  const rays = sampleRays(view, point, rayCount);
-  const distancesMm = findRimDistances(rays, contrast, MAX_RADIUS_MM + CLEARANCE_MM);
-  const radiusMm = median(distancesMm) ?? 0;
-  if (radiusMm < MIN_RADIUS_MM / 2 || radiusMm > MAX_RADIUS_MM) return null;
-  const rim = rays.map(({ angleDeg }, index) =>
-    offsetPoint(point, angleDeg, Math.min(distancesMm[index], 2.5 * radiusMm)),
-  );
-  return getCentroid(rim.filter((_, index) => distancesMm[index] > 0));
-}
-
-/** Tells whether `color` is that of a background beside the piece, in the light that `material` has. */
-function isBackgroundColor({ stations }: TracedEdge, color: Color, material: Color): boolean {
-  const models = [...new Set(stations.map(({ colors }) => colors))];
-  const matchCount = sum(models, ({ piece, background, contrast }) => {
-    const gain = getBrightness(piece) / getBrightness(material);
-    return Number(
-      getRgbDistance(scaleColor(color, gain), background) <= MAX_COLOR_ERROR_SHARE * contrast,
-    );
-  });
-  return matchCount >= 0.15 * models.length;
-}
-
-function isDrillHole(edge: TracedEdge, center: Point, contrast: number): boolean {
-  const rays = sampleRays(edge.view, center, RAY_COUNT);
-  const radiusMm = median(findRimDistances(rays, contrast, MAX_RADIUS_MM + CLEARANCE_MM)) ?? 0;
-  if (radiusMm < MIN_RADIUS_MM || radiusMm > MAX_RADIUS_MM) return false;
-
-  const toleranceMm = RADIUS_TOLERANCE_SHARE * radiusMm;
-  const errorsMm = findRimDistances(rays, contrast, radiusMm + CLEARANCE_MM).map(
-    (distanceMm) => distanceMm - radiusMm,
-  );
-  const material = getCircleColor(rays, radiusMm + CLEARANCE_MM);
-  return (
-    errorsMm.filter((errorMm) => Math.abs(errorMm) <= toleranceMm).length >= MIN_ROUND_RAY_COUNT &&
-    errorsMm.filter((errorMm) => errorMm <= toleranceMm).length >= MIN_CLEAR_RAY_COUNT &&
-    isBackgroundColor(edge, getCircleColor(rays, 0.55 * radiusMm), material)
-  );
-}
-
-/** Finds the punched holes: small isolated discs in which the background shows. */
-export function findDrillHoles(edge: TracedEdge, spotSamples: readonly MarkSample[]): Point[] {
-  const candidates = groups(
+/** Finds the punched holes: small discs in which the background shows. */
+export function findDrillHoles(
+  edge: TracedEdge,
+  { spotSamples, stepMm }: InteriorSamples,
+): Point[] {
+  const minSampleCount = Math.floor(MIN_CANDIDATE_AREA_MM2 / stepMm ** 2);
+  const cells = groups(
     spotSamples,
     ({ x, y }) => `${Math.floor(x / CANDIDATE_CELL_MM)},${Math.floor(y / CANDIDATE_CELL_MM)}`,
   )
     .map(([, samples]) => samples)
+    .filter((samples) => samples.length >= minSampleCount)
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_CANDIDATE_COUNT);
 
   const holes: Point[] = [];
-  for (const samples of candidates) {
-    const seed = { x: mean(samples, ({ x }) => x) ?? 0, y: mean(samples, ({ y }) => y) ?? 0 };
-    const { contrast } = greatest(samples, (sample) => Math.abs(sample.contrast)) ?? samples[0];
-    const estimate = centerSpot(edge.view, seed, contrast, RAY_COUNT / 2);
-    const center = estimate && centerSpot(edge.view, estimate, contrast, RAY_COUNT);
-    if (!center || holes.some((hole) => getDistance(hole, center) < MAX_RADIUS_MM)) continue;
-    if (isDrillHole(edge, center, contrast)) holes.push(center);
+  const isKnown = (point: Point): boolean =>
+    holes.some((hole) => getDistance(hole, point) < MAX_HOLE_RADIUS_MM);
+  for (const samples of cells) {
+    const seed = getMeanPoint(samples);
+    if (isKnown(seed)) continue;
+    const model = matchColorModel(edge.stations, samples);
+    const center = model && measureHole(edge, model, seed);
+    if (!center || isKnown(center)) continue;
+    if (edge.ring.every((point) => getDistance(point, center) >= MIN_EDGE_DISTANCE_MM))
+      holes.push(center);
   }
   return holes;
 }

@@ -9,7 +9,7 @@ import type { TracedEdge } from '@/lib/vision/edges/trace-edge';
 import type { Point } from '@/types/geometry';
 
 import { findHoughLines } from './hough-lines';
-import type { MarkSample } from './scan-interior';
+import type { StrokeSample } from './scan-interior';
 import { sampleInk, SECTION_STEP_MM, type Stroke, traceStroke } from './trace-stroke';
 
 /** These bound the time on a piece that is covered in print. */
@@ -96,7 +96,7 @@ function isRival(arrow: Stroke, longest: Stroke): boolean {
 /** Returns the longest arrow that is drawn on the piece, or null if there is none or it is in doubt. */
 export function findGrainline(
   { view, ring }: TracedEdge,
-  strokeSamples: readonly MarkSample[],
+  strokeSamples: readonly StrokeSample[],
 ): [Point, Point] | null {
   const polygon = createScanlinePolygon(ring);
   // Light ink is tried last: on tissue, the light lines are the mat's.

@@ -5,7 +5,7 @@ import { fitLine, getSignedDistance, getLinePoint, type InfiniteLine } from '@/l
 import { offsetPoint } from '@/lib/geometry/point';
 import type { Point } from '@/types/geometry';
 
-const ANGLE_STEP_DEG = 1.5;
+const ANGLE_STEP_DEG = 2;
 const BIN_WIDTH_MM = 1.5;
 const MIN_VOTE_COUNT = 8;
 

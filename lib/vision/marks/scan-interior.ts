@@ -1,37 +1,61 @@
 import { getArea } from '@/lib/geometry/polygon';
+import type { Color } from '@/lib/vision/edges/color';
 import type { PlaneImage } from '@/lib/vision/edges/plane-image';
 import { createScanlinePolygon } from '@/lib/vision/edges/scanline-polygon';
-import { RGBA_CHANNEL_COUNT } from '@/lib/vision/image/rgba-image';
+import { RGBA_CHANNEL_COUNT, type RgbaImage } from '@/lib/vision/image/rgba-image';
 import { mapImageToPlane, mapPlaneToImage } from '@/lib/vision/mapping/plane-mapping';
 import type { Point } from '@/types/geometry';
 
-/** Bounds the time on a large piece. The step stays below 2 mm, a small drill hole, up to 0.6 m². */
-const MAX_SAMPLE_COUNT = 150_000;
-const MIN_STEP_MM = 0.8;
+/** Bounds the time on a large piece. The step stays below 2 mm, a small drill hole, up to 0.5 m². */
+const MAX_SAMPLE_COUNT = 125_000;
+const MIN_STEP_MM = 1;
 
 /** More than half of the width of a drawn line, and of the largest drill hole. */
 const STROKE_CLEARANCE_MM = 1.8;
 const SPOT_CLEARANCE_MM = 5;
 
+/** Wider than a drawn line, and at most half as wide as the smallest drill hole. */
+const MIN_SPOT_WIDTH_MM = 0.9;
+
 /** A mark differs from the material by this share of its brightness plus the noise, in levels. */
 const MIN_CONTRAST_SHARE = 0.1;
 const NOISE_LEVEL = 5;
 
-/** A plane position that is darker or lighter than the material on opposite sides of it. */
-export interface MarkSample extends Point {
+/** The weight of a sample in the moving average that stands for the material's colour. */
+const AVERAGING_WEIGHT = 0.15;
+
+/** A plane position that is darker or lighter than the material close by, on opposite sides. */
+export interface StrokeSample extends Point {
   /** In levels. Negative if the sample is darker. */
   contrast: number;
 }
 
+/** A plane position in a patch of another colour that has the material on all sides. */
+export interface SpotSample extends Point {
+  color: Color;
+  material: Color;
+}
+
 export interface InteriorSamples {
-  /** Unlike the material along both image axes. */
-  spotSamples: MarkSample[];
-  /** Unlike the material close by, along at least one image axis. */
-  strokeSamples: MarkSample[];
+  spotSamples: SpotSample[];
+  strokeSamples: StrokeSample[];
+  stepMm: number;
+}
+
+function getPixelColor(data: Uint8Array, offset: number): Color {
+  return [data[offset], data[offset + 1], data[offset + 2]];
 }
 
 function getPixelBrightness(data: Uint8Array, offset: number): number {
   return (data[offset] + data[offset + 1] + data[offset + 2]) / 3;
+}
+
+/** Returns the squared colour distance between the pixels at two byte offsets. */
+function getSquaredDistance(data: Uint8Array, first: number, second: number): number {
+  const red = data[first] - data[second];
+  const green = data[first + 1] - data[second + 1];
+  const blue = data[first + 2] - data[second + 2];
+  return red * red + green * green + blue * blue;
 }
 
 /** Returns the contrast of the pixel at `offset` against both pixels `delta` bytes away, or 0. */
@@ -39,73 +63,116 @@ function getRidgeContrast(data: Uint8Array, offset: number, delta: number): numb
   const center = getPixelBrightness(data, offset);
   const first = center - getPixelBrightness(data, offset - delta);
   const second = center - getPixelBrightness(data, offset + delta);
-  const contrast = Math.abs(first) < Math.abs(second) ? first : second;
-  const threshold = NOISE_LEVEL + MIN_CONTRAST_SHARE * (center - contrast);
-  return first * second > 0 && Math.abs(contrast) >= threshold ? contrast : 0;
+  if (first * second <= 0) return 0;
+  const contrast = first * first < second * second ? first : second;
+  return Math.abs(contrast) >= NOISE_LEVEL + MIN_CONTRAST_SHARE * (center - contrast)
+    ? contrast
+    : 0;
+}
+
+/** Returns the colour around the pixel at `offset` if that is in a spot. Deltas are bytes in a row. */
+function findSpotSurround(
+  { data, width }: RgbaImage,
+  offset: number,
+  widthDelta: number,
+  clearanceDelta: number,
+): Color | null {
+  const left = offset - clearanceDelta;
+  const right = offset + clearanceDelta;
+  const material =
+    getSquaredDistance(data, offset, left) > getSquaredDistance(data, offset, right) ? left : right;
+  const squaredContrast = getSquaredDistance(data, offset, material);
+  const countMaterialSides = (delta: number): number =>
+    Number(getSquaredDistance(data, offset - delta, material) < squaredContrast / 4) +
+    Number(getSquaredDistance(data, offset + delta, material) < squaredContrast / 4);
+  const isSpot =
+    squaredContrast > (4 * NOISE_LEVEL) ** 2 &&
+    countMaterialSides(widthDelta) < 2 &&
+    countMaterialSides(widthDelta * width) < 2 &&
+    // One of the four may lie on a printed line.
+    countMaterialSides(clearanceDelta) + countMaterialSides(clearanceDelta * width) >= 3;
+  return isSpot ? getPixelColor(data, material) : null;
+}
+
+/** Returns the byte offsets of the samples of one row that differ from their moving average. */
+function findRowOutliers(
+  { data, width }: RgbaImage,
+  rowY: number,
+  startX: number,
+  endX: number,
+  stepPx: number,
+): number[] {
+  const offsets: number[] = [];
+  let [red, green, blue] = getPixelColor(
+    data,
+    (rowY * width + startX + 2 * stepPx) * RGBA_CHANNEL_COUNT,
+  );
+  for (let x = startX, column = 0; x < endX; x += stepPx, column++) {
+    // Staggered rows and columns leave no lane in which a thin line could hide.
+    const offset = ((rowY + (column % stepPx)) * width + x) * 4;
+    const deltaRed = data[offset] - red;
+    const deltaGreen = data[offset + 1] - green;
+    const deltaBlue = data[offset + 2] - blue;
+    const threshold = NOISE_LEVEL + MIN_CONTRAST_SHARE * green;
+    const squaredDistance = deltaRed * deltaRed + deltaGreen * deltaGreen + deltaBlue * deltaBlue;
+    if (squaredDistance > 3 * threshold * threshold) offsets.push(offset);
+    red += AVERAGING_WEIGHT * deltaRed;
+    green += AVERAGING_WEIGHT * deltaGreen;
+    blue += AVERAGING_WEIGHT * deltaBlue;
+  }
+  return offsets;
+}
+
+function findOutliers(image: RgbaImage, polygonPx: readonly Point[], stepPx: number): number[] {
+  const { firstRowY, rows } = createScanlinePolygon(polygonPx);
+  const offsets: number[] = [];
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += stepPx) {
+    const crossings = rows[rowIndex];
+    for (let index = 0; index < crossings.length; index += 2) {
+      const startX = Math.ceil(crossings[index]) + stepPx + ((rowIndex / stepPx) % stepPx);
+      offsets.push(
+        ...findRowOutliers(
+          image,
+          firstRowY + rowIndex,
+          startX,
+          crossings[index + 1] - stepPx,
+          stepPx,
+        ),
+      );
+    }
+  }
+  return offsets;
 }
 
 /** Samples the inside of `ring` sparsely, for the candidates of drill holes and of drawn lines. */
 export function scanInterior(
-  { image: { data, width }, mapping, mmPerPixel }: PlaneImage,
+  { image, mapping, mmPerPixel }: PlaneImage,
   ring: readonly Point[],
 ): InteriorSamples {
   const toPixels = (lengthMm: number): number => Math.max(1, Math.round(lengthMm / mmPerPixel));
   const stepPx = toPixels(Math.max(MIN_STEP_MM, Math.sqrt(getArea(ring) / MAX_SAMPLE_COUNT)));
-  const strokeDelta = toPixels(STROKE_CLEARANCE_MM) * RGBA_CHANNEL_COUNT;
-  const spotDelta = toPixels(SPOT_CLEARANCE_MM) * RGBA_CHANNEL_COUNT;
-  const samples: InteriorSamples = { spotSamples: [], strokeSamples: [] };
+  const [strokeDelta, spotWidthDelta, spotClearanceDelta] = [
+    STROKE_CLEARANCE_MM,
+    MIN_SPOT_WIDTH_MM,
+    SPOT_CLEARANCE_MM,
+  ].map((lengthMm) => toPixels(lengthMm) * RGBA_CHANNEL_COUNT);
 
-  const classifyPixel = (x: number, y: number, offset: number): void => {
-    const addSample = (list: MarkSample[], contrast: number): void => {
-      if (contrast === 0) return;
-      const point = mapImageToPlane(mapping, { x: x + 0.5, y: y + 0.5 });
-      list.push({ x: point.x, y: point.y, contrast });
-    };
-    addSample(
-      samples.strokeSamples,
-      getRidgeContrast(data, offset, strokeDelta) ||
-        getRidgeContrast(data, offset, strokeDelta * width),
-    );
-    addSample(
-      samples.spotSamples,
-      getRidgeContrast(data, offset, spotDelta) &&
-        getRidgeContrast(data, offset, spotDelta * width),
-    );
-  };
-
-  // A cheap test, against one diagonal neighbour on each side, dismisses nearly all plain material.
-  const leftDelta = spotDelta * width - spotDelta;
-  const rightDelta = spotDelta * width + spotDelta;
-  const scanRow = (rowY: number, startX: number, endX: number): void => {
-    for (let x = startX, column = 0; x < endX; x += stepPx, column++) {
-      // Staggered rows and columns leave no lane in which a thin line could hide.
-      const y = rowY + (column % stepPx);
-      const offset = (y * width + x) * 4;
-      const left = offset + leftDelta;
-      const right = offset + rightDelta;
-      const level = data[offset] + data[offset + 1] + data[offset + 2];
-      const neighborSum =
-        data[left] +
-        data[left + 1] +
-        data[left + 2] +
-        data[right] +
-        data[right + 1] +
-        data[right + 2];
-      const difference = 2 * level - neighborSum;
-      const threshold = 3 * NOISE_LEVEL + MIN_CONTRAST_SHARE * level;
-      if (difference > threshold || difference < -threshold) classifyPixel(x, y, offset);
-    }
-  };
-
-  const { firstRowY, rows } = createScanlinePolygon(
-    ring.map((point) => mapPlaneToImage(mapping, point)),
-  );
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += stepPx) {
-    const crossings = rows[rowIndex];
-    for (let index = 0; index < crossings.length; index += 2) {
-      const startX = Math.ceil(crossings[index]) + ((rowIndex / stepPx) % stepPx);
-      scanRow(firstRowY + rowIndex, startX, crossings[index + 1]);
-    }
+  const spotSamples: SpotSample[] = [];
+  const strokeSamples: StrokeSample[] = [];
+  const polygonPx = ring.map((point) => mapPlaneToImage(mapping, point));
+  for (const offset of findOutliers(image, polygonPx, stepPx)) {
+    const contrast =
+      getRidgeContrast(image.data, offset, strokeDelta) ||
+      getRidgeContrast(image.data, offset, strokeDelta * image.width);
+    const material = findSpotSurround(image, offset, spotWidthDelta, spotClearanceDelta);
+    if (contrast === 0 && !material) continue;
+    const pixelIndex = offset / RGBA_CHANNEL_COUNT;
+    const { x, y } = mapImageToPlane(mapping, {
+      x: (pixelIndex % image.width) + 0.5,
+      y: Math.floor(pixelIndex / image.width) + 0.5,
+    });
+    if (contrast !== 0) strokeSamples.push({ x, y, contrast });
+    if (material) spotSamples.push({ x, y, color: getPixelColor(image.data, offset), material });
   }
-  return samples;
+  return { spotSamples, strokeSamples, stepMm: stepPx * mmPerPixel };
 }

@@ -10,7 +10,7 @@ import {
 import { type PlaneImage, sampleLineColors } from '@/lib/vision/edges/plane-image';
 import type { Point } from '@/types/geometry';
 
-import type { MarkSample } from './scan-interior';
+import type { StrokeSample } from './scan-interior';
 
 const SECTION_SPACING_MM = 1.5;
 const SECTION_RADIUS_MM = 2.4;
@@ -86,8 +86,8 @@ function followInk(
 }
 
 /** Returns the largest group of `samples` that follow one another closely along `line`, in order. */
-function findDensestRun(samples: readonly MarkSample[], line: InfiniteLine): MarkSample[] {
-  const runs: MarkSample[][] = [];
+function findDensestRun(samples: readonly StrokeSample[], line: InfiniteLine): StrokeSample[] {
+  const runs: StrokeSample[][] = [];
   let previousPosition = -Infinity;
   const inliers = samples
     .filter((sample) => Math.abs(getSignedDistance(line, sample)) <= MAX_SAMPLE_DISTANCE_MM)
@@ -104,7 +104,7 @@ function findDensestRun(samples: readonly MarkSample[], line: InfiniteLine): Mar
 /** Measures the stroke that `samples` suggest along `line`. Returns null unless it is straight and solid. */
 export function traceStroke(
   view: PlaneImage,
-  samples: readonly MarkSample[],
+  samples: readonly StrokeSample[],
   line: InfiniteLine,
 ): Stroke | null {
   const run = findDensestRun(samples, line);

@@ -12,7 +12,7 @@ const ROUGHNESS_RADIUS_MM = 5;
 
 /** Detail below this size is noise: a multiple of the roughness, and never less than the minimum. */
 const NOISE_PER_ROUGHNESS = 6;
-const MIN_NOISE_MM = 0.1;
+const MIN_NOISE_MM = 0.15;
 
 /** A dense closed edge. */
 export interface Contour {
@@ -21,6 +21,7 @@ export interface Contour {
   cornerIndices: number[];
 }
 
+/** Its ring starts at a corner, if it has one. */
 export interface SmoothContour extends Contour {
   /** The median size of the fine detail that the measured edge had: small on paper, large on felt. */
   roughnessMm: number;

@@ -1,27 +1,69 @@
+import { median, quantile } from 'd3-array';
 import simplify from 'simplify-js';
 
-import { fitRingWithCorners } from '@/lib/geometry/fit-path';
+import { fitCurve } from '@/lib/geometry/fit-curve';
+import { fitPath, fitRingWithCorners } from '@/lib/geometry/fit-path';
+import {
+  getLinePoint,
+  getLineThrough,
+  getPositionAlong,
+  getSignedDistance,
+} from '@/lib/geometry/line';
 import { flattenPath } from '@/lib/geometry/path';
+import { splitRing } from '@/lib/geometry/ring';
 import { clamp } from '@/lib/geometry/scalar';
 import { findSelfIntersection } from '@/lib/geometry/self-intersection';
-import type { PathPoint } from '@/types/geometry';
+import type { PathPoint, Point } from '@/types/geometry';
 
 import { removeLoops } from './remove-loops';
 import type { SmoothContour } from './smooth-contour';
 
 /** The tolerance for a cleanly cut edge. A rough edge gets more, up to the maximum. */
-const MIN_TOLERANCE_MM = 0.2;
+const MIN_TOLERANCE_MM = 0.25;
 const MAX_TOLERANCE_MM = 1;
-const TOLERANCE_PER_ROUGHNESS = 8;
+const TOLERANCE_PER_ROUGHNESS = 6;
 
-/** Returns the editable outline of `contour`. It never crosses itself. */
+/** An edge is straight if this share of it is within the tolerance, and the rest within the maximum. */
+const MIN_STRAIGHT_SHARE = 0.9;
+
+/** A drafted bow needs no more points than this. An edge that does is a straight cut that wavers. */
+const MAX_BOW_POINT_COUNT = 4;
+const MAX_WAVINESS_MM = 0.4;
+
+/** Projects `span` onto its chord if it strays from that only slightly, and locally or irregularly. */
+function straightenSpan(span: Point[], toleranceMm: number): Point[] {
+  const chord = getLineThrough(span[0], span[span.length - 1]);
+  const errorsMm = span.map((point) => Math.abs(getSignedDistance(chord, point)));
+  if (errorsMm.some((errorMm) => errorMm > MAX_TOLERANCE_MM)) return span;
+  const isStraight =
+    (quantile(errorsMm, MIN_STRAIGHT_SHARE) ?? 0) <= toleranceMm ||
+    ((median(errorsMm) ?? 0) <= MAX_WAVINESS_MM &&
+      fitCurve(span, false, toleranceMm).length > MAX_BOW_POINT_COUNT);
+  return isStraight
+    ? span.map((point) => getLinePoint(chord, getPositionAlong(chord, point)))
+    : span;
+}
+
+/** Returns the editable outline of a result of `smoothContour`. It never crosses itself. */
 export function vectorizeContour({ ring, cornerIndices, roughnessMm }: SmoothContour): PathPoint[] {
   const toleranceMm = clamp(
     TOLERANCE_PER_ROUGHNESS * roughnessMm,
     MIN_TOLERANCE_MM,
     MAX_TOLERANCE_MM,
   );
-  const outline = fitRingWithCorners(ring, cornerIndices, { toleranceMm });
-  if (!findSelfIntersection(flattenPath(outline, true))) return outline;
-  return [...removeLoops(simplify(ring, toleranceMm, true))];
+  const straightenedRing =
+    cornerIndices.length > 1
+      ? splitRing(ring, cornerIndices).flatMap((span) =>
+          straightenSpan(span, toleranceMm).slice(0, -1),
+        )
+      : ring;
+  const outline = fitRingWithCorners(straightenedRing, cornerIndices, { toleranceMm });
+  const polygon = flattenPath(outline, true);
+  if (!findSelfIntersection(polygon)) return outline;
+
+  const simplePolygon = [...removeLoops(polygon)];
+  const refittedOutline = fitPath(simplePolygon, true, { toleranceMm });
+  return findSelfIntersection(flattenPath(refittedOutline, true))
+    ? removeLoops(simplify(simplePolygon, toleranceMm, true)).map(({ x, y }) => ({ x, y }))
+    : refittedOutline;
 }

@@ -1,0 +1,141 @@
+import { median, minIndex } from 'd3-array';
+
+import { normalizeDegrees } from '@/lib/geometry/angle';
+import { getLinePoint } from '@/lib/geometry/line';
+import { getDirectionDeg } from '@/lib/geometry/point';
+import { type ColorTolerance, isBackgroundColor } from '@/lib/vision/edges/background-color';
+import { MAX_NOTCH_DEPTH_MM } from '@/lib/vision/edges/bridge';
+import { mixColors } from '@/lib/vision/edges/color';
+import { sampleCoverage } from '@/lib/vision/edges/coverage';
+import { type PlaneImage, samplePointColor } from '@/lib/vision/edges/plane-image';
+import type { Station } from '@/lib/vision/edges/stations';
+import type { DetectedNotch } from '@/types/vision';
+
+
+const FIRST_ROW_DEPTH_MM = 0.9;
+const ROW_STEP_MM = 0.4;
+const COLUMN_STEP_MM = 0.25;
+
+/** Blur closes the last millimetre of a V, so a notch of 3.5 mm is open to the minimum. */
+const MIN_DEPTH_MM = 2.4;
+
+/** A notch has plain material within this width on each side. */
+const FLANK_WIDTH_MM = 1.5;
+const MIN_FLANK_COVERAGE = 0.6;
+
+/** A row of the notch is open where its coverage falls to this share of its flanks'. */
+const MAX_OPEN_COVERAGE = 0.62;
+
+/** A notch has ended where it stays closed for longer than a crossing grid line would close it. */
+const MAX_CLOSED_LENGTH_MM = 2.2;
+
+/** A notch runs straight into the piece: most of its rows are centred this near to one normal. */
+const MAX_CENTER_OFFSET_MM = 0.75;
+const MIN_CENTERED_ROW_COUNT = 4;
+const MIN_CENTERED_SHARE = 0.55;
+
+/** A narrow slit is blurred with the piece, and a grid line can fill it partly or wholly. */
+const COLOR_TOLERANCE: ColorTolerance = { maxPieceShare: 0.5, maxErrorShare: 0.2 };
+const LINE_SHARES = [0, 0.3, 0.65, 1];
+
+/** The cut on one row. Positions are along the edge, from the station. */
+interface Opening {
+  depthMm: number;
+  centerMm: number;
+  /** Where the least of the piece shows. */
+  clearestMm: number;
+}
+
+function measureOpening(
+  view: PlaneImage,
+  station: Station,
+  halfWidthMm: number,
+  depthMm: number,
+): Opening | null {
+  const radius = Math.ceil((halfWidthMm + FLANK_WIDTH_MM) / COLUMN_STEP_MM);
+  const start = getLinePoint(station, -radius * COLUMN_STEP_MM, depthMm);
+  const end = getLinePoint(station, radius * COLUMN_STEP_MM, depthMm);
+  const row = sampleCoverage(view, { start, end, count: 2 * radius + 1 }, station.colors);
+
+  const flankSize = FLANK_WIDTH_MM / COLUMN_STEP_MM;
+  const flankCoverage = Math.min(
+    1,
+    Math.max(...row.slice(0, flankSize)),
+    Math.max(...row.slice(-flankSize)),
+  );
+  if (flankCoverage < MIN_FLANK_COVERAGE) return null;
+  const isOpen = row.map((coverage) => coverage <= MAX_OPEN_COVERAGE * flankCoverage);
+  // The ends of the row may be in the other half of a double notch.
+  const firstIndex = isOpen.indexOf(true, isOpen.indexOf(false));
+  const lastIndex = isOpen.lastIndexOf(true, isOpen.lastIndexOf(false));
+  if (firstIndex < 0 || lastIndex < firstIndex) return null;
+  return {
+    depthMm,
+    centerMm: ((firstIndex + lastIndex) / 2 - radius) * COLUMN_STEP_MM,
+    clearestMm:
+      (firstIndex + minIndex(row.slice(firstIndex, lastIndex + 1)) - radius) * COLUMN_STEP_MM,
+  };
+}
+
+/** Follows a cut into the piece. Returns nothing if it does not end, as a printed line does not. */
+function findOpenings(view: PlaneImage, station: Station, halfWidthMm: number): Opening[] {
+  const openings: Opening[] = [];
+  let endDepthMm = FIRST_ROW_DEPTH_MM;
+  for (
+    let depthMm = endDepthMm;
+    depthMm <= endDepthMm + MAX_CLOSED_LENGTH_MM;
+    depthMm += ROW_STEP_MM
+  ) {
+    const opening = measureOpening(view, station, halfWidthMm, depthMm);
+    if (!opening) continue;
+    if (depthMm > MAX_NOTCH_DEPTH_MM) return [];
+    openings.push(opening);
+    endDepthMm = depthMm;
+  }
+  return openings;
+}
+
+function showsBackground(
+  view: PlaneImage,
+  station: Station,
+  { clearestMm, depthMm }: Opening,
+): boolean {
+  const color = samplePointColor(view, getLinePoint(station, clearestMm, depthMm));
+  const { background, lineColor } = station.colors;
+  return LINE_SHARES.some((lineShare) =>
+    isBackgroundColor(
+      { ...station.colors, background: mixColors(background, lineColor ?? background, lineShare) },
+      color,
+      COLOR_TOLERANCE,
+    ),
+  );
+}
+
+/** Returns the notch within `halfWidthMm` of `station`, or null if what is there is not one. */
+export function measureNotch(
+  view: PlaneImage,
+  station: Station,
+  halfWidthMm: number,
+): DetectedNotch | null {
+  const openings = findOpenings(view, station, halfWidthMm);
+  const centerMm = median(openings, (opening) => opening.centerMm) ?? 0;
+  const centered = openings.filter(
+    (opening) => Math.abs(opening.centerMm - centerMm) <= MAX_CENTER_OFFSET_MM,
+  );
+  if (centered.length < MIN_CENTERED_ROW_COUNT) return null;
+
+  const { depthMm } = centered[centered.length - 1];
+  const rowCount = (depthMm - FIRST_ROW_DEPTH_MM) / ROW_STEP_MM + 1;
+  if (depthMm < MIN_DEPTH_MM || centered.length < MIN_CENTERED_SHARE * rowCount) return null;
+  if (
+    centered.filter((opening) => showsBackground(view, station, opening)).length <
+    centered.length / 3
+  )
+    return null;
+
+  const mouth = getLinePoint(station, centerMm);
+  return {
+    ...mouth,
+    angleDeg: normalizeDegrees(getDirectionDeg(mouth, getLinePoint(station, centerMm, 1))),
+  };
+}
