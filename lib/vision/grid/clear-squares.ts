@@ -2,8 +2,6 @@ import { max, sort } from 'd3-array';
 
 import { getBoundsCorners } from '@/lib/geometry/bounds';
 import { getDistance } from '@/lib/geometry/point';
-import { sampleColor } from '@/lib/vision/image/rgba-image';
-import { mapPlaneToImage } from '@/lib/vision/mapping/plane-mapping';
 import type { Point, Quadrilateral } from '@/types/geometry';
 
 import { sampleEvenly } from './fit-lattice';
@@ -15,17 +13,8 @@ const TESTED_SQUARE_COUNT = 48;
 /** Of the clearest square's contrast. Tissue paper and glare leave less than half. */
 const MIN_CONTRAST_RATIO = 0.6;
 
-const color = new Float32Array(3);
-
 export function getSquareCorners({ x, y }: Point): Quadrilateral {
   return getBoundsCorners({ minX: x, minY: y, maxX: x + 1, maxY: y + 1 });
-}
-
-/** Returns the grey level at `planePoint`, negated if the lines are dark. */
-export function sampleLineLevel({ pixels, mapping, polarity }: Lattice, planePoint: Point): number {
-  const { x, y } = mapPlaneToImage(mapping, planePoint);
-  sampleColor(pixels, x, y, color, 0);
-  return (polarity * (color[0] + color[1])) / 2;
 }
 
 /** Returns the top-left sites of some uncovered squares, the nearest to the image's centre first. */

@@ -24,7 +24,11 @@ const MIN_DEVIATION = 1.5;
 /** In samples. Peaks that are closer are texture. */
 const MIN_GAP = 5;
 
-/** A place where a scanline crosses several thin lines on a plain ground. */
+/** Evenly spread lines span two gaps or more, and leave at most one at each end of a window. */
+const MIN_EXTENT_GAPS = 1.8;
+const MAX_MARGIN_GAPS = 2.2;
+
+/** A position where a scanline crosses several thin lines on a plain ground. */
 export interface GridCandidate {
   center: Point;
   /** The widest gap between the lines, which is within a factor of 1.5 of a square's side. */
@@ -129,7 +133,8 @@ function measureLines(
   if (lineStarts.length < MIN_LINE_COUNT) return null;
   const gap = Math.max(...pairs(lineStarts, (first, second) => second - first));
   const extent = lineStarts[lineStarts.length - 1] - lineStarts[0];
-  const isSpreadEvenly = extent >= 1.8 * gap && extent + 2.2 * gap >= end - start;
+  const isSpreadEvenly =
+    extent >= MIN_EXTENT_GAPS * gap && end - start - extent <= MAX_MARGIN_GAPS * gap;
   if (gap < MIN_GAP || !isSpreadEvenly) return null;
   const groundVariance = groundSquareSum / groundCount - (groundSum / groundCount) ** 2;
   const score = deviation / Math.sqrt(groundVariance + 1);

@@ -6,13 +6,12 @@ import { type MappingConstraint, refineMapping } from '@/lib/vision/mapping/refi
 
 import type { Crossing, Lattice } from './mat-grid';
 
-/** Multiples of the median residual: where a crossing's weight falls off, and where it is dropped. */
-const OUTLIER_SCALE_FACTOR = 4;
-const OUTLIER_LIMIT_FACTOR = 6;
+/** Of the median residual: where a crossing's weight falls off. */
+const OUTLIER_SCALE_FACTOR = 6;
 const MIN_OUTLIER_SCALE_PX = 0.5;
 
-/** In squares. A crossing this near to the fit is kept, because a real mat is not quite flat. */
-const MIN_OUTLIER_LIMIT = 0.04;
+/** In squares. A crossing this near to the fit is kept, because a real mat can bulge. */
+const MAX_INLIER_RESIDUAL = 0.3;
 
 /** In squares. The first step must not discount new crossings that were predicted badly. */
 const FIRST_OUTLIER_SCALE = 0.2;
@@ -59,13 +58,17 @@ export function fitLattice(lattice: Lattice, maxCrossingCount: number): Lattice 
   const constraints = sample.flatMap(toConstraints);
   let { mapping } = lattice;
   let outlierScalePx = FIRST_OUTLIER_SCALE * squareSidePx;
-  let residualPx = 0;
+
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    mapping = refineMapping(mapping, constraints, { outlierScalePx, isDistortionFitted: true });
-    residualPx = getMedianResidualPx({ mapping, crossings: sample });
+    // At the first step's scale, the prior would outweigh the crossings and reset the distortion.
+    mapping = refineMapping(mapping, constraints, {
+      outlierScalePx,
+      isDistortionFitted: iteration > 0,
+    });
+    const residualPx = getMedianResidualPx({ mapping, crossings: sample });
     outlierScalePx = Math.max(MIN_OUTLIER_SCALE_PX, OUTLIER_SCALE_FACTOR * residualPx);
   }
-  const limitPx = Math.max(MIN_OUTLIER_LIMIT * squareSidePx, OUTLIER_LIMIT_FACTOR * residualPx);
+  const limitPx = MAX_INLIER_RESIDUAL * squareSidePx;
   const residualsPx = getResidualsPx({ mapping, crossings: lattice.crossings });
   const crossings = lattice.crossings.filter((_, index) => residualsPx[index] <= limitPx);
   return { ...lattice, mapping, crossings };

@@ -18,11 +18,11 @@ const FINAL_SAMPLE_SIZE = 600;
 
 /** Fewer do not determine a homography. */
 const MIN_CROSSING_COUNT = 4;
-const MAX_ROUND_COUNT = 14;
+const MAX_ROUND_COUNT = 18;
 
 /** How far a round extrapolates, as a fraction of the lattice's extent. */
 const MIN_REACH = 0.5;
-const MAX_REACH = 2;
+const MAX_REACH = 4;
 
 /** A round that adds less than this fraction of crossings has met the mat's edge or a piece. */
 const STALLED_GROWTH_RATIO = 0.1;

@@ -8,11 +8,14 @@ export interface MatGrid {
   mapping: PlaneMapping;
   /** One uncovered square near the centre of the image, in pixels. */
   square: Quadrilateral;
-  /** An even sample of the visible crossings inside the mat's border, in pixels. */
+  /** A sample of the visible crossings inside the mat's border, in pixels. */
   crossings: Point[];
 }
 
-/** 1 where the lines are lighter than the mat, and -1 where they are darker. */
+/**
+ * 1 where the lines are lighter than the mat, and -1 where they are darker. Grey is the mean of red
+ * and green throughout, because blue would cancel the contrast of yellow lines on a blue mat.
+ */
 export type LinePolarity = 1 | -1;
 
 export interface Crossing {

@@ -1,7 +1,7 @@
 import { applyAffine } from '@/lib/geometry/affine';
 import type { AffineMatrix, Point } from '@/types/geometry';
 
-import { type Patch, subtractMean, sumProducts } from './patch';
+import type { Patch } from './patch';
 import type { ChannelImage } from './pyramid-level';
 
 const MAX_ITERATION_COUNT = 4;
@@ -16,7 +16,7 @@ export interface PatchMatch {
   patch: Patch;
   /** Where the patch's centre lies in the full-size still. */
   stillPoint: Point;
-  /** The still's counterpart of `patch.values`. */
+  /** The still's pixels at the positions of `patch.values`. */
   stillValues: number[];
   correlation: number;
 }
@@ -51,8 +51,27 @@ function sampleStill(
       values[sample] = top + (bottom - top) * (y - (y | 0));
     }
   }
-  subtractMean(values);
+
   return values;
+}
+
+/** Returns the dot products of the patch's arrays with `samples` at the patch's exposure. */
+function projectSamples(
+  { values, gradientsX, gradientsY, norm }: Patch,
+  samples: readonly number[],
+): Point & { correlation: number } {
+  const count = samples.length;
+  let [sum, squareSum, productSum, sumX, sumY] = [0, 0, 0, 0, 0];
+  for (let index = 0; index < count; index++) {
+    const sample = samples[index];
+    sum += sample;
+    squareSum += sample * sample;
+    productSum += sample * values[index];
+    sumX += sample * gradientsX[index];
+    sumY += sample * gradientsY[index];
+  }
+  const gain = norm / Math.sqrt(squareSum - (sum * sum) / count + 1);
+  return { x: gain * sumX, y: gain * sumY, correlation: (gain * productSum) / (norm * norm) };
 }
 
 /**
@@ -65,26 +84,24 @@ export function alignPatch(
   still: ChannelImage,
   patchToStill: AffineMatrix,
 ): PatchMatch | null {
-  const { values, gradientsX, gradientsY, xy } = patch;
+  const { xy } = patch;
   const damping = DAMPING_RATIO * (patch.xx + patch.yy);
   const xx = patch.xx + damping;
   const yy = patch.yy + damping;
   const determinant = xx * yy - xy * xy;
-  const frameMomentX = sumProducts(gradientsX, values);
-  const frameMomentY = sumProducts(gradientsY, values);
+  const expected = projectSamples(patch, patch.values);
   const shift = { x: 0, y: 0 };
   let match: PatchMatch | null = null;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const stillValues = sampleStill(still, patchToStill, shift, patch.radiusPx);
     if (!stillValues) break;
-    const gain = patch.norm / Math.sqrt(sumProducts(stillValues, stillValues) + 1);
-    const errorX = frameMomentX - gain * sumProducts(gradientsX, stillValues);
-    const errorY = frameMomentY - gain * sumProducts(gradientsY, stillValues);
+    const { x, y, correlation } = projectSamples(patch, stillValues);
+    const errorX = expected.x - x;
+    const errorY = expected.y - y;
     const stepX = (yy * errorX - xy * errorY) / determinant;
     const stepY = (xx * errorY - xy * errorX) / determinant;
     shift.x += stepX;
     shift.y += stepY;
-    const correlation = (gain * sumProducts(values, stillValues)) / patch.norm ** 2;
     match = { patch, stillPoint: applyAffine(patchToStill, shift), stillValues, correlation };
     if (Math.hypot(stepX, stepY) < CONVERGED_STEP_PX) break;
   }

@@ -56,7 +56,7 @@ export function selectPatchCenters(
   return centers;
 }
 
-export function subtractMean(values: number[]): void {
+function subtractMean(values: number[]): void {
   const count = values.length;
   let sum = 0;
   for (let index = 0; index < count; index++) sum += values[index];
@@ -64,7 +64,7 @@ export function subtractMean(values: number[]): void {
   for (let index = 0; index < count; index++) values[index] -= mean;
 }
 
-export function sumProducts(first: readonly number[], second: readonly number[]): number {
+function sumProducts(first: readonly number[], second: readonly number[]): number {
   let sum = 0;
   for (let index = first.length - 1; index >= 0; index--) sum += first[index] * second[index];
   return sum;

@@ -31,25 +31,31 @@ export interface Registration {
   /** Its image is the frame and its plane is the still, both in full-size pixels. */
   mapping: PlaneMapping;
   inliers: PatchMatch[];
-  /** The share of the frame's edge strength that is found where `mapping` predicts it. */
+  /** The share of the frame's edge energy that is found where `mapping` predicts it. */
   agreement: number;
+  /** From 0 to 1, how much the aligned patches still differ, faint ones included. */
+  mismatch: number;
+}
+
+export function createUnmatchedRegistration(mapping: PlaneMapping): Registration {
+  return { mapping, inliers: [], agreement: 0, mismatch: 1 };
 }
 
 /**
  * Favours the pieces' outlines: strong edges in the middle of the view. Its margins may show the
  * floor, which is another plane.
  */
-function getStrength({ center, xx, yy }: Patch, mapping: PlaneMapping): number {
+function getEdgeStrength({ center, xx, yy }: Patch, mapping: PlaneMapping): number {
   const frameCenter = mapping.distortion.center;
   const squaredRadius = (center.x / frameCenter.x - 1) ** 2 + (center.y / frameCenter.y - 1) ** 2;
-  return (xx + yy) * Math.exp(-squaredRadius);
+  return Math.sqrt(xx + yy) * Math.exp(-squaredRadius / 2);
 }
 
 /** Returns constraints whose mean weight is about 1. */
 function toConstraints(matches: readonly PatchMatch[], mapping: PlaneMapping): MappingConstraint[] {
   const weights = matches.map(
     ({ patch, correlation }) =>
-      correlation ** CORRELATION_EXPONENT * Math.sqrt(getStrength(patch, mapping)),
+      correlation ** CORRELATION_EXPONENT * getEdgeStrength(patch, mapping),
   );
   const meanWeight = sum(weights) / weights.length;
   return matches.flatMap(({ patch, stillPoint }, index) =>
@@ -79,7 +85,7 @@ function getPatchToStill({ center }: Patch, mapping: PlaneMapping, scale: number
 }
 
 /** Aligns the frame's `patches` from where `initialMapping` puts them, and refits the mapping. */
-function alignAndFit(
+export function alignAndFit(
   initialMapping: PlaneMapping,
   patches: readonly Patch[],
   { frame, still }: PyramidLevel,
@@ -97,10 +103,16 @@ function alignAndFit(
   const inliers = goodMatches.filter(
     (match) => getResidualPx(match, mapping) * frame.scale <= MAX_INLIER_RESIDUAL_PX,
   );
-  const sumStrengths = (list: PatchMatch[]): number =>
-    sum(list, ({ patch }) => getStrength(patch, mapping));
-  const agreement = inliers.length > 0 ? sumStrengths(inliers) / sumStrengths(matches) : 0;
-  return { mapping, inliers, agreement };
+  if (inliers.length === 0) return createUnmatchedRegistration(mapping);
+  const getWeight = ({ patch }: PatchMatch): number => getEdgeStrength(patch, mapping);
+  const getEnergy = (match: PatchMatch): number => getWeight(match) ** 2;
+  return {
+    mapping,
+    inliers,
+    agreement: sum(inliers, getEnergy) / sum(matches, getEnergy),
+    mismatch:
+      1 - sum(inliers, (match) => getWeight(match) * match.correlation) / sum(matches, getWeight),
+  };
 }
 
 /** Aligns and refits for as long as that brings more of the frame into agreement. */

@@ -1,15 +1,20 @@
-import { sum } from 'd3-array';
+import { deviation, sum } from 'd3-array';
 
 import { yieldToEventLoop } from '@/lib/async';
 import { toHomography } from '@/lib/geometry/homography';
 import type { SourceImage } from '@/lib/vision/image/source-image';
 import { createInitialMapping } from '@/lib/vision/mapping/refine-mapping';
-import type { Homography, Point } from '@/types/geometry';
+import type { Homography, Point, Size } from '@/types/geometry';
 
 import type { PatchMatch } from './align-patch';
-import { extractPatch, type Patch, selectPatchCenters, sumProducts } from './patch';
+import { extractPatch, type Patch, selectPatchCenters } from './patch';
 import { type PyramidLevel, readChannel, selectChannel } from './pyramid-level';
-import { refineRegistration, type Registration } from './refine-registration';
+import {
+  alignAndFit,
+  createUnmatchedRegistration,
+  refineRegistration,
+  type Registration,
+} from './refine-registration';
 import { searchSimilarities, THUMBNAIL_SIDE_PX } from './search-similarity';
 
 /**
@@ -28,8 +33,9 @@ const FULL_SIZE_PATCH_RADIUS_PX = 7;
 const MAX_CORRELATION_DEFICIT = 0.25;
 const MAX_AGREEMENT_DEFICIT = 0.25;
 
-/** A second pose with this share of the best one's inliers makes the registration ambiguous. */
-const MAX_RIVAL_INLIER_RATIO = 0.9;
+/** Unless every other pose differs this much more than the best, the scene is symmetric. */
+const MIN_RIVAL_MISMATCH_RATIO = 1.5;
+const MISMATCH_NOISE = 0.005;
 
 /** Half as many again as a homography needs if every patch is an edge. */
 const MIN_INLIER_COUNT = 12;
@@ -37,7 +43,7 @@ const MIN_INLIER_COUNT = 12;
 /** Of the frame's sharpness. A still that is softer gives worse outlines than the frame does. */
 const MIN_RELATIVE_SHARPNESS = 0.9;
 
-/** Returns the norm of a square patch's gradient over the norm of its values. */
+/** Returns the norm of a square patch's gradient over the deviation of its values. */
 function getSharpness(values: readonly number[]): number {
   const side = Math.sqrt(values.length);
   let energy = 0;
@@ -46,7 +52,7 @@ function getSharpness(values: readonly number[]): number {
     energy +=
       (values[index] - values[index - 1]) ** 2 + (values[index] - values[index - side]) ** 2;
   }
-  return Math.sqrt(energy / sumProducts(values, values));
+  return Math.sqrt(energy) / (deviation(values) ?? 1);
 }
 
 /** Compares the strongest edges only, where noise does not pass for detail. */
@@ -64,6 +70,31 @@ function extractPatches({ frame }: PyramidLevel, centers: Point[], radiusPx: num
   return centers.flatMap((center) => extractPatch(frame, center, radiusPx) ?? []);
 }
 
+/** Returns the quarter turns of the still that could be the right one, each roughly aligned. */
+function findInitialRegistrations(thumbnails: PyramidLevel, frameSize: Size): Registration[] {
+  const similarities = searchSimilarities(thumbnails);
+  const bestCorrelation = Math.max(...similarities.map(({ correlation }) => correlation));
+  return similarities
+    .filter(({ correlation }) => correlation >= bestCorrelation - MAX_CORRELATION_DEFICIT)
+    .map(({ stillToFrame }) =>
+      createUnmatchedRegistration(createInitialMapping(toHomography(stillToFrame), frameSize)),
+    );
+}
+
+function keepPlausible(registrations: Registration[], minAgreement: number): Registration[] {
+  const bestAgreement = Math.max(...registrations.map(({ agreement }) => agreement));
+  const threshold = Math.max(minAgreement, bestAgreement - MAX_AGREEMENT_DEFICIT);
+  return registrations.filter(({ agreement }) => agreement >= threshold);
+}
+
+function selectUnambiguous(registrations: Registration[]): Registration | null {
+  const bestMismatch = Math.min(...registrations.map(({ mismatch }) => mismatch));
+  const contenders = registrations.filter(
+    ({ mismatch }) => mismatch <= MIN_RIVAL_MISMATCH_RATIO * bestMismatch + MISMATCH_NOISE,
+  );
+  return contenders.length === 1 ? contenders[0] : null;
+}
+
 /**
  * Returns the homography from the still's pixels to the frame's, found from coarse to fine. Returns
  * null unless the still shows the same, unmoved scene in exactly one pose, and about as sharply.
@@ -78,38 +109,23 @@ export async function registerStill(
     frame: readChannel(frame, longSidePx, channel),
     still: readChannel(still, longSidePx, channel),
   });
-  const similarities = searchSimilarities(readLevel(THUMBNAIL_SIDE_PX));
-  const bestCorrelation = Math.max(...similarities.map(({ correlation }) => correlation));
-  let registrations: Registration[] = similarities
-    .filter(({ correlation }) => correlation >= bestCorrelation - MAX_CORRELATION_DEFICIT)
-    .map(({ stillToFrame }) => ({
-      mapping: createInitialMapping(toHomography(stillToFrame), frame),
-      inliers: [],
-      agreement: 0,
-    }));
-
+  let registrations = findInitialRegistrations(readLevel(THUMBNAIL_SIDE_PX), frame);
   let centers: Point[] = [];
   for (const { longSidePx, cellsPerSide, minAgreement } of LEVELS) {
     await yieldToEventLoop(signal);
     const level = readLevel(longSidePx);
     centers = selectPatchCenters(level.frame, cellsPerSide, PATCH_RADIUS_PX + 1);
     const patches = extractPatches(level, centers, PATCH_RADIUS_PX);
-    registrations = registrations.map(({ mapping }) => refineRegistration(mapping, patches, level));
-    const bestAgreement = Math.max(...registrations.map(({ agreement }) => agreement));
-    registrations = registrations.filter(
-      ({ agreement }) => agreement >= Math.max(minAgreement, bestAgreement - MAX_AGREEMENT_DEFICIT),
-    );
-    if (registrations.length === 0) return null;
+    const refined = registrations.map(({ mapping }) => refineRegistration(mapping, patches, level));
+    registrations = keepPlausible(refined, minAgreement);
   }
-  const [best, ...rivals] = registrations.sort((a, b) => b.inliers.length - a.inliers.length);
-  if (rivals.some(({ inliers }) => inliers.length > MAX_RIVAL_INLIER_RATIO * best.inliers.length)) {
-    return null;
-  }
+  const best = selectUnambiguous(registrations);
+  if (!best) return null;
 
   await yieldToEventLoop(signal);
   const fullSize = readLevel(Math.max(frame.width, frame.height));
   const patches = extractPatches(fullSize, centers, FULL_SIZE_PATCH_RADIUS_PX);
-  const { mapping, inliers } = refineRegistration(best.mapping, patches, fullSize);
+  const { mapping, inliers } = alignAndFit(best.mapping, patches, fullSize);
   const isUsable =
     inliers.length >= MIN_INLIER_COUNT && getRelativeSharpness(inliers) >= MIN_RELATIVE_SHARPNESS;
   return isUsable ? mapping.planeToImage : null;
