@@ -98,7 +98,7 @@ function PiecesScene({ scale }: SceneProps): ReactNode {
     <>
       <G transform="translate(200 90) rotate(10)">
         <Stroke
-          pathData={getOutlineData(SLEEVE.outline)}
+          pathData={getOutlineData(SLEEVE.outline, scale)}
           scale={scale}
           color={colors.textSecondary}
           fill={colors.card}

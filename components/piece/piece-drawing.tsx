@@ -5,6 +5,7 @@ import { Stroke } from '@/components/canvas/stroke';
 import { formatSvgTransform } from '@/components/canvas/svg-transform';
 import { FIXED_COLORS } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
+import { MIN_NAME_SCALE } from '@/lib/piece/display-detail';
 import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
 import { layOutLabel, layOutName } from '@/lib/piece/text-layout';
 import type { PieceImage, PieceShape } from '@/types/piece';
@@ -63,16 +64,23 @@ export function PieceLines({
   isOverPhoto,
 }: PieceLinesProps): ReactNode {
   const { ink, seam, markLine, white } = FIXED_COLORS;
-  const lineData = getLineData(shape.lines);
+  const lineData = getLineData(shape.lines, scale);
   const nameLayout =
-    name === undefined ? null : layOutName(name, shape, NAME_FONT_SIZE / scale, rotationDeg);
+    name === undefined || scale < MIN_NAME_SCALE
+      ? null
+      : layOutName(name, shape, NAME_FONT_SIZE / scale, rotationDeg);
   const commonProps = { scale, haloColor: isOverPhoto ? white : undefined };
   return (
     <>
       <Stroke {...commonProps} pathData={lineData.seam} color={seam} width={1} isDashed />
       <Stroke {...commonProps} pathData={lineData.mark_line} color={markLine} width={1} />
       <Stroke {...commonProps} pathData={lineData.grainline} color={ink} width={1} />
-      <Stroke {...commonProps} pathData={getOutlineData(shape.outline)} color={ink} width={1.4} />
+      <Stroke
+        {...commonProps}
+        pathData={getOutlineData(shape.outline, scale)}
+        color={ink}
+        width={1.4}
+      />
       <Stroke {...commonProps} pathData={getMarkData(shape.marks)} color={ink} width={1.4} />
       {shape.marks.map(
         (mark) =>
@@ -99,7 +107,7 @@ export function PieceDrawing({
   isSelected,
   ...linesProps
 }: PieceDrawingProps): ReactNode {
-  const outlineData = getOutlineData(shape.outline);
+  const outlineData = getOutlineData(shape.outline, linesProps.scale);
   const image = showImage ? shape.image : null;
   return (
     <>

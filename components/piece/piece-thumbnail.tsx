@@ -21,7 +21,7 @@ export function PieceThumbnail({ outline }: { outline: readonly PathPoint[] }): 
         <FittedSvg bounds={getOutlineBounds(outline)} padding={7} style={StyleSheet.absoluteFill}>
           {(scale) => (
             <Stroke
-              pathData={getOutlineData(outline)}
+              pathData={getOutlineData(outline, scale)}
               scale={scale}
               color={colors.ink}
               fill={colors.piece}

@@ -73,8 +73,10 @@ export function SheetFrame({ title, onClose, isProtected, children }: SheetProps
 
   const closeSheet = useCallback(() => {
     Keyboard.dismiss();
-    sheetRef.current?.forceClose();
-  }, []);
+    // Closing a sheet that has not started to open would leave it mounted and invisible.
+    if (animatedIndex.get() <= CLOSED_INDEX) handleClosed();
+    else sheetRef.current?.forceClose();
+  }, [animatedIndex, handleClosed]);
 
   const renderHeader = useCallback(
     () => (

@@ -1,9 +1,9 @@
 import { FIXED_COLORS } from '@/constants/theme';
 import { formatPathData } from '@/lib/geometry/path-data';
-import { memoizeByIdentity } from '@/lib/memoize';
 import { getGrainlineArrowheads } from '@/lib/piece/symbols';
 import { findTraceViolation, getActivePath } from '@/lib/trace/selectors';
-import type { Trace, TracePath } from '@/lib/trace/trace';
+import type { Trace } from '@/lib/trace/trace';
+import { getTracePathData } from '@/lib/trace/trace-path-data';
 import { formatGridData } from '@/lib/viewport/grid-data';
 import type { Point } from '@/types/geometry';
 
@@ -32,10 +32,6 @@ export function getContourFigures(outlines: readonly Point[][]): PlaneFigure[] {
   });
 }
 
-const getPathData = memoizeByIdentity(({ points, closed }: TracePath) =>
-  formatPathData(points, closed),
-);
-
 export function getTraceFigures(trace: Trace): PlaneFigure[] {
   const { outline, seam, finishedSeams, grainline, marks, strokeStartIndex } = trace;
   const arrowheadData = getGrainlineArrowheads(grainline.points).map((points) =>
@@ -45,9 +41,13 @@ export function getTraceFigures(trace: Trace): PlaneFigure[] {
   const vertices = getActivePath(trace)?.points.slice(0, strokeStartIndex ?? undefined) ?? [];
   const crossing = findTraceViolation(trace)?.point;
   return [
-    { geometry: [...finishedSeams, seam].map(getPathData).join(''), color: highlight, width: 2 },
-    { geometry: getPathData(grainline) + arrowheadData.join(''), color: white, width: 2 },
-    { geometry: getPathData(outline), color: white, width: 3 },
+    {
+      geometry: [...finishedSeams, seam].map(getTracePathData).join(''),
+      color: highlight,
+      width: 2,
+    },
+    { geometry: getTracePathData(grainline) + arrowheadData.join(''), color: white, width: 2 },
+    { geometry: getTracePathData(outline), color: white, width: 3 },
     { geometry: vertices, color: white, width: 10 },
     { geometry: marks.map(({ x, y }) => ({ x, y })), color: highlight, width: 12 },
     { geometry: crossing ? [crossing] : [], color: alert, width: 18 },

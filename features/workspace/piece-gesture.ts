@@ -20,8 +20,8 @@ export const ROTATE_HANDLE_OFFSET = 38;
 
 const ROTATE_HANDLE_TOUCH_RADIUS = 24;
 
-/** A touch this close to a piece hits it, so that a narrow piece can be picked when zoomed out. */
-const HIT_TOLERANCE = 10;
+// A touch that misses every piece probes around itself, so that a narrow piece can be picked.
+const HIT_PROBE_RADII = [2.5, 5, 7.5, 10];
 const HIT_PROBE_DIRECTIONS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
 /** As much of a piece as a gesture needs. Its points are in the piece's local frame. */
@@ -55,8 +55,10 @@ export function findShapeAt(
   viewport: Viewport,
 ): HitShape | undefined {
   'worklet';
-  const probes = HIT_PROBE_DIRECTIONS_DEG.map((directionDeg) =>
-    offsetPoint(worldPoint, directionDeg, HIT_TOLERANCE / viewport.scale),
+  const probes = HIT_PROBE_RADII.flatMap((radius) =>
+    HIT_PROBE_DIRECTIONS_DEG.map((directionDeg) =>
+      offsetPoint(worldPoint, directionDeg, radius / viewport.scale),
+    ),
   );
   return (
     shapes.findLast((shape) => containsWorldPoint(shape, worldPoint)) ??

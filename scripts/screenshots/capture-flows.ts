@@ -18,8 +18,8 @@ export const CAPTURE_FLOWS: Record<string, Flow> = {
     await app.tapButton('Close guide');
     await app.getButton('Try again').waitFor();
     await saveScreenshot('setup-ar-failed');
-    await app.setOptions({ arMode: 'no_plane' });
     await app.tapButton('Try again');
+    await app.setOptions({ arMode: 'no_plane' });
     await saveScreenshot('setup-searching');
   },
 

@@ -15,7 +15,7 @@ const START_TIMEOUT_MS = 12_000;
 export const MAX_TILT_DEG = 35;
 
 const TRACKING_HINTS: Record<Exclude<TrackingState, 'normal'>, string> = {
-  unavailable: 'Point the phone back at the table.',
+  unavailable: 'Point the phone at the table.',
   excessive_motion: 'The phone is moving too fast.',
   few_features: 'Too dark or too plain. Add light, or step back a little.',
   low_light: 'It’s too dark. Turn on a light.',

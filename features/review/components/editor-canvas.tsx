@@ -16,7 +16,8 @@ import { useTheme } from '@/context/theme-context';
 import { tryAction } from '@/hooks/toasts';
 import { getBoundsCorners } from '@/lib/geometry/bounds';
 import { formatPathData } from '@/lib/geometry/path-data';
-import { findHandlePoint, type Handle } from '@/lib/piece/edits/handles';
+import { selectMarkerPoints } from '@/lib/piece/display-detail';
+import type { Handle } from '@/lib/piece/edits/handles';
 import { moveHandle } from '@/lib/piece/edits/move-handle';
 import type { Point } from '@/types/geometry';
 
@@ -56,10 +57,8 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
   const { colors } = useTheme();
   const { documentFiles } = useServices();
   const { controller, draft } = editor;
-  const { dragTarget, shape, handles, highlightedPoints, magnifiedPoint } = useEditorDrag(
-    editor,
-    tool,
-  );
+  const { dragTarget, shape, handles, editablePaths, highlightedPoints, magnifiedPoint } =
+    useEditorDrag(editor, tool);
 
   const isTracing = editor.state.toolName === 'trace';
   const image = draft.keepImage || isTracing ? draft.image : null;
@@ -81,10 +80,7 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
   const { scale } = controller.viewport;
   const outsideData =
     formatPathData(getBoundsCorners(controller.visibleBounds), true) +
-    getOutlineData(shape.outline);
-  const pointHandles = handles.filter(
-    ({ kind }) => kind === 'outline_point' || kind === 'line_point',
-  );
+    getOutlineData(shape.outline, scale);
   return (
     <CanvasSurface
       label="Piece"
@@ -106,7 +102,9 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
         {renderPiece(scale)}
         {tool.renderOverlay?.(scale)}
         <PointMarkers
-          points={pointHandles.flatMap((handle) => findHandlePoint(shape, handle) ?? [])}
+          points={editablePaths.flatMap((points) =>
+            selectMarkerPoints(points, controller.visibleBounds, scale),
+          )}
           scale={scale}
         />
         <RingMarkers points={highlightedPoints} scale={scale} />

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
-import { useProject } from '@/context/project-context';
+import { useProjectStore } from '@/context/project-context';
 import { tryAction } from '@/hooks/toasts';
 import type { DraftPiece } from '@/types/piece';
+
+import { shareGridPitch } from '../share-grid-pitch';
 
 export type DraftDetails = Partial<Pick<DraftPiece, 'name' | 'keepImage'>>;
 
@@ -17,14 +19,17 @@ export interface DraftHistory {
 
 /** Holds the draft that is being edited, and stores every change so that it survives a kill. */
 export function useDraftHistory(initialDraft: DraftPiece): DraftHistory {
-  const putDraft = useProject((state) => state.putDraft);
+  const projectStore = useProjectStore();
   const [draft, setDraft] = useState(initialDraft);
   const [undoStack, setUndoStack] = useState<DraftPiece[]>([]);
 
   function replaceDraft(nextDraft: DraftPiece): void {
     setDraft(nextDraft);
     // On a full disk the edit stays on screen, and can be saved once there is room.
-    tryAction(() => putDraft(nextDraft));
+    tryAction(() => {
+      projectStore.getState().putDraft(nextDraft);
+      shareGridPitch(projectStore.getState(), draft, nextDraft);
+    });
   }
 
   function commitDraft(nextDraft: DraftPiece): void {

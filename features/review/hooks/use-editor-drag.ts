@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import type { DragTarget } from '@/components/canvas/drag-target';
 import { applyPointDrag, type PointDrag, usePointDrag } from '@/components/canvas/use-point-drag';
 import { tryAction } from '@/hooks/toasts';
-import { findHandlePoint, getHandlePosition, type Handle } from '@/lib/piece/edits/handles';
+import { findLine, getHandlePosition, type Handle, listHandles } from '@/lib/piece/edits/handles';
 import { moveHandle } from '@/lib/piece/edits/move-handle';
 import { UserFacingError } from '@/lib/user-facing-error';
-import type { Point } from '@/types/geometry';
+import type { PathPoint, Point } from '@/types/geometry';
 import type { DraftPiece, PieceShape } from '@/types/piece';
 
 import type { EditorTool, PieceEditor } from '../tools/editor-tool';
@@ -16,20 +16,17 @@ interface EditorDrag {
   dragTarget: DragTarget;
   shape: DraftPiece;
   handles: Handle[];
+  editablePaths: (readonly PathPoint[])[];
   /** The picked points, and the selected or dragged handle. */
   highlightedPoints: Point[];
   magnifiedPoint: Point | null;
 }
 
-/** A line as a whole can be dragged only while it is selected. */
-function listHandles({ outline, lines, marks }: PieceShape, selection: Handle | null): Handle[] {
+/** Returns the paths of `shape` that are also in `editableShape`, which lacks the drag. */
+function listEditablePaths(shape: PieceShape, editableShape: PieceShape): (readonly PathPoint[])[] {
   return [
-    ...(selection?.kind === 'line' ? [selection] : []),
-    ...marks.map(({ id }): Handle => ({ kind: 'mark', markId: id })),
-    ...lines.flatMap(({ id, points }) =>
-      points.map((_, index): Handle => ({ kind: 'line_point', lineId: id, index })),
-    ),
-    ...outline.map((_, index): Handle => ({ kind: 'outline_point', index })),
+    ...shape.lines.filter(({ id }) => findLine(editableShape, id)).map(({ points }) => points),
+    editableShape.outline.length > 0 ? shape.outline : [],
   ];
 }
 
@@ -49,11 +46,11 @@ export function useEditorDrag(
   { editableShape, constrainPoint }: EditorTool,
 ): EditorDrag {
   const { pickedPoints, selection } = state;
-  const handles = useMemo(() => listHandles(editableShape, selection), [editableShape, selection]);
-  const draggablePoints = useMemo(
-    () => [...pickedPoints, ...handles.flatMap((handle) => findHandlePoint(draft, handle) ?? [])],
-    [pickedPoints, handles, draft],
+  const { handles, positions } = useMemo(
+    () => listHandles(editableShape, selection),
+    [editableShape, selection],
   );
+  const draggablePoints = useMemo(() => pickedPoints.concat(positions), [pickedPoints, positions]);
 
   function findDraggedHandle({ index }: PointDrag): Handle | null {
     return index < pickedPoints.length ? null : handles[index - pickedPoints.length];
@@ -79,6 +76,7 @@ export function useEditorDrag(
     dragTarget,
     shape,
     handles,
+    editablePaths: listEditablePaths(shape, editableShape),
     highlightedPoints: [...movedPoints, ...(handlePosition ? [handlePosition] : [])],
     magnifiedPoint: draggedHandle ? handlePosition : activeDrag && movedPoints[activeDrag.index],
   };

@@ -74,7 +74,7 @@ export function usePieceEditor(initialDraft: DraftPiece, initialTool: ToolName):
 
   function undo(): void {
     history.undo();
-    updateState(NO_SELECTION);
+    updateState({ ...NO_SELECTION, openLineId: state.openLineId });
   }
 
   return {

@@ -54,7 +54,7 @@ export function ScanCanvas({ scan, overview, candidates, onTap }: ScanCanvasProp
           <Fragment key={index}>
             {isSelected ? (
               <Stroke
-                pathData={getOutlineData(outline)}
+                pathData={getOutlineData(outline, scale)}
                 scale={scale}
                 color={white}
                 haloColor={ink}
@@ -62,7 +62,7 @@ export function ScanCanvas({ scan, overview, candidates, onTap }: ScanCanvasProp
               />
             ) : (
               <Stroke
-                pathData={getOutlineData(outline)}
+                pathData={getOutlineData(outline, scale)}
                 scale={scale}
                 color={white}
                 fill={ink}

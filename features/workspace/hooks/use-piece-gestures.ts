@@ -1,7 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import simplify from 'simplify-js';
 
 import type { DragTarget } from '@/components/canvas/drag-target';
 import type { CanvasHandlers } from '@/components/canvas/use-canvas-gesture';
@@ -9,9 +8,7 @@ import { useProject } from '@/context/project-context';
 import { useSettings } from '@/context/stores-context';
 import { tryAction } from '@/hooks/toasts';
 import { useHaptics } from '@/hooks/use-haptics';
-import { getBoundsCenter } from '@/lib/geometry/bounds';
-import { memoizeByIdentity } from '@/lib/memoize';
-import { flattenOutline, getOutlineBounds } from '@/lib/piece/measure';
+import { getHitGeometry } from '@/lib/piece/hit-geometry';
 import type { Viewport } from '@/lib/viewport/viewport';
 import type { Point } from '@/types/geometry';
 import type { Piece, Placement } from '@/types/piece';
@@ -24,9 +21,6 @@ import {
   type PieceDrag,
 } from '../piece-gesture';
 
-/** A finger cannot tell the difference, and fewer points are copied to the UI thread. */
-const HIT_POLYGON_TOLERANCE_MM = 2;
-
 /** Where a gesture has taken a piece, until the store has that placement. */
 export interface LivePlacement extends Placement {
   pieceId: string;
@@ -35,14 +29,6 @@ export interface LivePlacement extends Placement {
 interface PieceGestures extends CanvasHandlers {
   livePlacement: SharedValue<LivePlacement | null>;
 }
-
-const getHitGeometry = memoizeByIdentity((outline: Piece['outline']) => {
-  const bounds = getOutlineBounds(outline);
-  return {
-    polygon: simplify([...flattenOutline(outline)], HIT_POLYGON_TOLERANCE_MM),
-    topCenter: { x: getBoundsCenter(bounds).x, y: bounds.minY },
-  };
-});
 
 export function createHitShape({ id, outline, posX, posY, rotationDeg }: Piece): HitShape {
   return { pieceId: id, placement: { posX, posY, rotationDeg }, ...getHitGeometry(outline) };
