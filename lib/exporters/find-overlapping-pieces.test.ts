@@ -1,4 +1,4 @@
-import { parsePath } from '@/testing/outlines';
+import { parsePath , createCircle } from '@/testing/outlines';
 import { createPiece, createRectangle } from '@/testing/pieces';
 
 import { findOverlappingPieces } from './find-overlapping-pieces';
@@ -23,4 +23,16 @@ test('ignores pieces that only share an edge', () => {
 test('ignores a piece that is nested in the hollow of another', () => {
   const outline = parsePath('-200,-200 200,-200 200,-160 -110,-160 -110,200 -200,200');
   expect(findOverlappingPieces([createPiece({ outline }), createPiece()])).toEqual([]);
+});
+
+test.each([
+  ['clockwise', createCircle(100, 300)],
+  ['anticlockwise', createCircle(100, 300).reverse()],
+])('%s curves that overlap by 0.3 mm are found at any rotation', (_direction, outline) => {
+  const overlapCounts = [0, 3, 7, 11, 15].map(
+    (rotationDeg) =>
+      findOverlappingPieces([0, 199.7].map((posX) => createPiece({ outline, posX, rotationDeg })))
+        .length,
+  );
+  expect(overlapCounts).toEqual([2, 2, 2, 2, 2]);
 });
