@@ -6,7 +6,7 @@ import { isPointInPolygon } from '@/lib/geometry/polygon';
 import { refinePiece } from '@/lib/vision/edges/refine-piece';
 import type { PlaneView } from '@/lib/vision/image/plane-view';
 import { type Segmentation, segmentAtPoint } from '@/lib/vision/segmentation/segment-image';
-import { isPieceSized } from '@/lib/vision/segmentation/shape-tests';
+import { isPieceSized } from '@/lib/vision/segmentation/shape-measures';
 import type { Point } from '@/types/geometry';
 import type { DetectedPiece, Scan, ScanOptions, ScanStage } from '@/types/vision';
 

@@ -26,15 +26,15 @@ const JUNCTION_RADIUS_PX = 7;
 /** A region that shares less of its perimeter with another only touches it. */
 const MIN_CONTINUOUS_SHARE = 0.2;
 
-/** Two regions cover half of the area around a straight edge, and 0.75 around a right-angled nook. */
-const MAX_CONTINUOUS_COVERAGE = 0.6;
+/** Objects cover half of the area around a straight edge, and 0.75 around a concave right angle. */
+const MAX_CONTINUOUS_COVERAGE = 0.62;
 
-function getCoverage(graph: RegionGraph, center: Point, { first, second }: Boundary): number {
+function getCoverage(graph: RegionGraph, center: Point, background: ReadonlySet<Region>): number {
   let coveredCount = 0;
   for (let y = 0.5 - JUNCTION_RADIUS_PX; y < JUNCTION_RADIUS_PX; y++) {
     for (let x = 0.5 - JUNCTION_RADIUS_PX; x < JUNCTION_RADIUS_PX; x++) {
       const region = findRegionAt(graph, { x: center.x + x, y: center.y + y });
-      if (region === first || region === second) coveredCount++;
+      if (region && !background.has(region)) coveredCount++;
     }
   }
   return coveredCount / (2 * JUNCTION_RADIUS_PX) ** 2;
@@ -66,7 +66,7 @@ function findContinuousBoundary(
     const ends = junctions.filter(({ outside }) => region.boundaries.get(outside) === boundary);
     return (
       ends.length > 0 &&
-      ends.every((end) => getCoverage(graph, end, boundary) < MAX_CONTINUOUS_COVERAGE)
+      ends.every((end) => getCoverage(graph, end, background) < MAX_CONTINUOUS_COVERAGE)
     );
   });
 }

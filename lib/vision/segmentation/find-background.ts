@@ -6,7 +6,7 @@ import { getMeanWidthPx, getTextureContrast, mergeWeakBoundaries } from './merge
 import { isFragment, mapContourToPlane, type Partition } from './partition-image';
 import { getColorDistance, getLuminance } from './region-color';
 import { getNeighbors, isLyingOn, type Region } from './region-graph';
-import { getRectangularity, getRoughness } from './shape-tests';
+import { getRectangularity, getRoughness } from './shape-measures';
 import { traceContour } from './trace-contour';
 
 /** Wood grain, carpet pile and creases reach this contrast, but their outlines are ragged. */
@@ -19,6 +19,10 @@ const MIN_FAINT_PIECE_MEAN_WIDTH_MM = 25;
 /** Between nearby patches of one colour, such as the squares of a checked cloth. */
 const MAX_REPEAT_COLOR_DISTANCE = 0.2;
 const MAX_REPEAT_AREA_RATIO = 4;
+
+/** Adjacent squares differ this much in perspective, and a piece may cover one of the four. */
+const MAX_CHECK_AREA_DIFFERENCE = 0.2;
+const MIN_CONGRUENT_NEIGHBOR_COUNT = 3;
 
 /** Between tiles that only a joint divides. Even a faint piece differs more from its table. */
 const MAX_ADJACENT_REPEAT_COLOR_DISTANCE = 0.08;
@@ -79,7 +83,18 @@ function isRepeatOf(region: Region, surface: Region): boolean {
   );
 }
 
-/** Whether `region`, such as the shadow beside a piece, is far more like the surface than the piece. */
+/** Whether `region` is a square of a checked cloth: most of its neighbours are background of its size. */
+function isCheck(region: Region, background: ReadonlySet<Region>): boolean {
+  const congruentNeighbors = getNeighbors(region).filter(
+    (neighbor) =>
+      background.has(neighbor) &&
+      Math.abs(neighbor.areaPx / region.areaPx - 1) < MAX_CHECK_AREA_DIFFERENCE,
+  );
+  return (
+    congruentNeighbors.length >= Math.max(MIN_CONGRUENT_NEIGHBOR_COUNT, region.boundaries.size / 2)
+  );
+}
+
 function resemblesBackground(region: Region, background: ReadonlySet<Region>): boolean {
   const neighbors = getNeighbors(region);
   const object = greatest(
@@ -115,12 +130,23 @@ export function findBackground(
     // What lies on the mat is no part of the table, whatever its colour.
     const separators = getNeighbors(surface).filter((neighbor) => !matRegions.includes(neighbor));
     for (const region of new Set([...separators, ...separators.flatMap(getNeighbors)])) {
-      if (background.has(region) || discs.has(region) || !isRepeatOf(region, surface)) continue;
+      if (background.has(region) || discs.has(region)) continue;
+      if (!isRepeatOf(region, surface) && !isCheck(region, background)) continue;
       if (!wideSurfaces.some((other) => isLyingOn(region, other))) background.add(region);
     }
   }
-  const shadows = [...partition.graph.regions].filter(
-    (region) => !discs.has(region) && resemblesBackground(region, background),
+  return background;
+}
+
+/** Returns the regions beside an object that are far more like the surface than like that object. */
+export function findShadows(
+  { graph }: Partition,
+  surfaces: ReadonlySet<Region>,
+  discs: ReadonlySet<Region>,
+): Set<Region> {
+  const shadows = [...graph.regions].filter(
+    (region) =>
+      !surfaces.has(region) && !discs.has(region) && resemblesBackground(region, surfaces),
   );
-  return new Set([...background, ...shadows]);
+  return new Set(shadows);
 }

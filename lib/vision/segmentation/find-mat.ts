@@ -9,7 +9,7 @@ import { getTextureContrast } from './merge-regions';
 import { isFragment, type Partition, traceOutline } from './partition-image';
 import { getColorDistance, getLuminance, isShadowOn } from './region-color';
 import { findRegionAt, getNeighbors, isLyingOn, type Region } from './region-graph';
-import { getRectangularity } from './shape-tests';
+import { getRectangularity } from './shape-measures';
 
 /** Between parts of one mat that a piece separates, under uneven light. */
 const MAX_MAT_COLOR_DISTANCE = 0.45;

@@ -4,6 +4,7 @@ import { getDistance } from '@/lib/geometry/point';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import type { Point } from '@/types/geometry';
 
+import type { ClassifiedRegions } from './classify-regions';
 import { getMeanWidthPx } from './merge-regions';
 import type { Partition } from './partition-image';
 import { getColorDistance } from './region-color';
@@ -24,19 +25,25 @@ const MAX_DIVIDED_COLOR_DISTANCE = 0.3;
 /** Chord length for each contour point, which is 0.71 on a straight diagonal and less around a slot. */
 const MIN_STRAIGHT_RUN_RATIO = 0.6;
 
-/** A stretch of a contour that has one region outside it. */
 type Run = ContourPoint[];
 
-function splitIntoRuns(contour: readonly ContourPoint[]): Run[] {
+/** Splits a closed contour wherever the result of `classify` for the region outside it changes. */
+function splitIntoRuns(
+  contour: readonly ContourPoint[],
+  classify: (outside: Region) => unknown = (outside) => outside,
+): Run[] {
+  const firstClass = classify(contour[0].outside);
   const startIndex = Math.max(
     0,
-    contour.findIndex(({ outside }) => outside !== contour[0].outside),
+    contour.findIndex(({ outside }) => classify(outside) !== firstClass),
   );
   const runs: Run[] = [];
+  let runClass: unknown;
   for (const point of contour.slice(startIndex).concat(contour.slice(0, startIndex))) {
-    const run = runs.at(-1);
-    if (run?.[0].outside === point.outside) run.push(point);
-    else runs.push([point]);
+    const pointClass = classify(point.outside);
+    if (pointClass !== runClass) runs.push([]);
+    runClass = pointClass;
+    runs[runs.length - 1].push(point);
   }
   return runs;
 }
@@ -78,22 +85,24 @@ function findContinuation(
 
 /** Replaces each run that an object takes out of an otherwise continuous edge by its chord. */
 function bridgeOcclusions(
-  runs: readonly Run[],
-  background: ReadonlySet<Region>,
-  mmPerPx: number,
+  contour: readonly ContourPoint[],
+  { partition, background, shadows }: ClassifiedRegions,
 ): Point[] {
-  const contour = runs.flat();
+  // An object's shadow is background, but hides the edge just as the object does.
+  const isSurface = (outside: Region): boolean => background.has(outside) && !shadows.has(outside);
+  const runs = splitIntoRuns(contour, isSurface);
+  const points = runs.flat();
   const getPoint = (index: number): Point =>
-    contour[Math.abs(index + contour.length) % contour.length];
+    points[Math.abs(index + points.length) % points.length];
   let endIndex = -1;
   return runs.flatMap((run) => {
     const previous = getPoint(endIndex - TANGENT_POINT_COUNT);
     endIndex += run.length;
-    const [start, end] = [run[0], contour[endIndex]];
+    const [start, end] = [run[0], points[endIndex]];
     const isOcclusion =
-      !background.has(start.outside) &&
+      run.filter(({ outside }) => !background.has(outside)).length > run.length / 2 &&
       getSignedArea(run) < 0 &&
-      getChordLength(run) * mmPerPx < MAX_OCCLUSION_LENGTH_MM &&
+      getChordLength(run) * partition.mmPerPx < MAX_OCCLUSION_LENGTH_MM &&
       Math.abs(getTurnDeg(previous, start, end)) < MAX_TURN_DEG &&
       Math.abs(getTurnDeg(start, end, getPoint(endIndex + TANGENT_POINT_COUNT))) < MAX_TURN_DEG;
     return isOcclusion ? [start, end] : run;
@@ -105,10 +114,10 @@ function bridgeOcclusions(
  * regions that it encloses.
  */
 export function traceUnoccludedContour(
-  partition: Partition,
+  regions: ClassifiedRegions,
   region: Region,
-  background: ReadonlySet<Region>,
 ): { contour: Point[]; parts: Region[] } {
+  const { partition, background } = regions;
   const parts = [region];
   const runs = splitIntoRuns(traceContour(partition.graph, region)).flatMap((run) => {
     const continuation = findContinuation(partition, region, run, background);
@@ -117,7 +126,7 @@ export function traceUnoccludedContour(
     return continuation.runs;
   });
   return {
-    contour: subdividePolyline(bridgeOcclusions(runs, background, partition.mmPerPx), true, 1),
+    contour: subdividePolyline(bridgeOcclusions(runs.flat(), regions), true, 1),
     parts,
   };
 }

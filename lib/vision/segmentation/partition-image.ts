@@ -15,7 +15,7 @@ import type { Point } from '@/types/geometry';
 import { mergeSoftEdges } from './edge-profile';
 import { getMeanWidthPx, mergeFragments, mergeWeakBoundaries } from './merge-regions';
 import { createRegionGraph, type Region, type RegionGraph } from './region-graph';
-import { getEquivalentWidth, MIN_PIECE_AREA_MM2, MIN_PIECE_WIDTH_MM } from './shape-tests';
+import { getEquivalentWidth, MIN_PIECE_AREA_MM2, MIN_PIECE_WIDTH_MM } from './shape-measures';
 import { detachFromBorder } from './split-contacts';
 import { computeSuperpixels } from './superpixels';
 import { suppressLines } from './suppress-lines';
@@ -52,7 +52,7 @@ export interface Partition {
 }
 
 export interface PartitionOptions {
-  /** The size of the reduced copy, to which the running time is proportional. */
+  /** The greatest size of the reduced copy, to which the running time is proportional. */
   pixelCount: number;
   /** The faintest step that separates two regions. */
   minContrast: number;

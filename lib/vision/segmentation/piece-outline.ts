@@ -1,28 +1,29 @@
 import type { Point } from '@/types/geometry';
 
+import type { ClassifiedRegions } from './classify-regions';
 import { traceUnoccludedContour } from './occlusions';
-import { mapContourToPlane, type Partition } from './partition-image';
+import { mapContourToPlane } from './partition-image';
 import type { Region } from './region-graph';
-import { MIN_PIECE_AREA_MM2 } from './shape-tests';
+import { MIN_PIECE_AREA_MM2 } from './shape-measures';
 import { splitTouchingPieces } from './split-contacts';
 
 /** A neck narrower than either of these joins two pieces, since one piece would tear there. */
 const MAX_CONTACT_WIDTH_MM = 4;
 const MAX_CONTACT_WIDTH_PX = 1.5;
 
-/** Returns the outlines in plane millimetres of the pieces that `regions`, the largest first, make up. */
+/** Returns the outlines in plane millimetres of `pieces`, which are sorted with the largest first. */
 export function tracePieceOutlines(
-  partition: Partition,
-  regions: readonly Region[],
-  background: ReadonlySet<Region>,
+  regions: ClassifiedRegions,
+  pieces: readonly Region[],
 ): Point[][] {
+  const { partition } = regions;
   const { mmPerPx } = partition;
   const maxContactWidthPx = Math.max(MAX_CONTACT_WIDTH_MM / mmPerPx, MAX_CONTACT_WIDTH_PX);
   const tracedRegions: Region[] = [];
   const contours: Point[][] = [];
-  for (const region of regions) {
+  for (const region of pieces) {
     if (tracedRegions.includes(region)) continue;
-    const { contour, parts } = traceUnoccludedContour(partition, region, background);
+    const { contour, parts } = traceUnoccludedContour(regions, region);
     tracedRegions.push(...parts);
     contours.push(
       ...splitTouchingPieces(contour, maxContactWidthPx, MIN_PIECE_AREA_MM2 / mmPerPx ** 2),

@@ -1,5 +1,3 @@
-import { greatest } from 'd3-array';
-
 import type { RgbaImage } from '@/lib/vision/image/rgba-image';
 import type { Point } from '@/types/geometry';
 
@@ -220,10 +218,6 @@ export function getNeighbors(region: Region): Region[] {
 export function findRegionAt(graph: RegionGraph, { x, y }: Point): Region | null {
   const isInside = x >= 1 && y >= 1 && x < graph.width - 1 && y < graph.height - 1;
   return isInside ? graph.regionsByLabel[graph.labels[(y | 0) * graph.width + (x | 0)]] : null;
-}
-
-export function findLongestBoundary(region: Region): Boundary | undefined {
-  return greatest(region.boundaries.values(), ({ lengthPx }) => lengthPx);
 }
 
 /** Whether `surface` borders most of `region`. */

@@ -1,26 +1,20 @@
 import { least } from 'd3-array';
 
-import { yieldToEventLoop } from '@/lib/async';
 import { getArea, isPointInPolygon } from '@/lib/geometry/polygon';
 import type { PlaneView } from '@/lib/vision/image/plane-view';
+import { mapPlaneToImage } from '@/lib/vision/mapping/plane-mapping';
 import type { Point } from '@/types/geometry';
 
-import { assembleObjects } from './assemble-objects';
-import { findBackground, mergeTexture } from './find-background';
-import { findMatRegions } from './find-mat';
-import { partitionImage, type PartitionOptions } from './partition-image';
+import { classifyRegions } from './classify-regions';
 import { tracePieceOutlines } from './piece-outline';
-import {
-  type ClassifiedRegions,
-  findCutOffPieces,
-  findDiscs,
-  isPartOf,
-  selectPieces,
-} from './select-pieces';
-import { isPieceSized } from './shape-tests';
+import { findCutOffPieces, isPartOf, selectPieces } from './select-pieces';
+import { isPieceSized } from './shape-measures';
+import { traceContour } from './trace-contour';
 
 /** Resolves a gap of 10 mm between pieces in a view 1.5 m long. */
 export const CAPTURE_PIXEL_COUNT = 240_000;
+
+/** Fits the live contour's time limit on an engine without a JIT. */
 export const LIVE_PIXEL_COUNT = 36_000;
 
 /** White paper on a pale table has at least this contrast. */
@@ -36,21 +30,7 @@ export interface Segmentation {
   hasCutOffPiece: boolean;
 }
 
-async function classifyRegions(
-  view: PlaneView,
-  options: PartitionOptions,
-): Promise<ClassifiedRegions> {
-  const partition = await partitionImage(view, options);
-  await yieldToEventLoop(options.signal);
-  mergeTexture(partition);
-  const matRegions = findMatRegions(partition, view);
-  const discs = findDiscs(partition);
-  const background = findBackground(partition, matRegions, discs);
-  assembleObjects(partition, background, discs);
-  return { partition, background, matRegions, discs };
-}
-
-/** Finds the pieces in `view`, in a time that is proportional to `pixelCount`. */
+/** Finds the pieces in `view`, on a copy of at most `pixelCount` pixels. */
 export async function segmentImage(
   view: PlaneView,
   pixelCount: number,
@@ -64,11 +44,15 @@ export async function segmentImage(
   const pieces = selectPieces(regions);
   const cutOffPieces = findCutOffPieces(regions, pieces);
 
+  // Near a cut-off piece, a disc is one of its weights.
   const wholePieces = pieces.filter(
-    (piece) => !cutOffPieces.some((other) => isPartOf(regions.partition, piece, other)),
+    (piece) =>
+      !cutOffPieces.some(
+        (other) => regions.discs.has(piece) || isPartOf(regions.partition, piece, other),
+      ),
   );
   return {
-    outlines: tracePieceOutlines(regions.partition, wholePieces, regions.background),
+    outlines: tracePieceOutlines(regions, wholePieces),
     hasCutOffPiece: cutOffPieces.length > 0,
   };
 }
@@ -76,18 +60,30 @@ export async function segmentImage(
 /** Returns the coarse outline of the object around the plane point `point`, if there is one. */
 export async function segmentAtPoint(view: PlaneView, point: Point): Promise<Point[] | null> {
   for (const minContrast of TAPPED_EDGE_CONTRASTS) {
-    const { partition, background, matRegions } = await classifyRegions(view, {
+    const regions = await classifyRegions(view, {
       pixelCount: CAPTURE_PIXEL_COUNT,
       minContrast,
     });
-    const outlines = [...partition.graph.regions]
+    const { partition, matRegions, discs } = regions;
+    const candidates = [...partition.graph.regions]
       .filter((region) => region.borderLengthPx === 0 && !matRegions.includes(region))
-      .flatMap((region) => tracePieceOutlines(partition, [region], background))
+      .filter((region) =>
+        isPointInPolygon(
+          mapPlaneToImage(partition.mapping, point),
+          traceContour(partition.graph, region),
+        ),
+      )
+      .flatMap((region) =>
+        tracePieceOutlines(regions, [region]).map((outline) => ({ region, outline })),
+      )
       .filter(
-        (outline) =>
+        ({ outline }) =>
           isPointInPolygon(point, outline) && isPieceSized(outline, TAPPED_SIZE_TOLERANCE),
       );
-    const outline = least(outlines, getArea);
+    // The innermost object, unless that is a weight.
+    const outline = least(candidates, (candidate) =>
+      discs.has(candidate.region) ? Infinity : getArea(candidate.outline),
+    )?.outline;
     if (outline) return outline;
   }
   return null;

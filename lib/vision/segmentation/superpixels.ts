@@ -15,8 +15,11 @@ const MIN_SQUARED_STEP_TO_GRADIENT = 2;
 /** The cost of a unit of squared distance from the seed, in 8-bit levels summed over the channels. */
 const COMPACTNESS = 1;
 
-/** Bounds how far a pale piece reaches along a pale line of the mat that meets its edge. */
-const MAX_COLOR_COST = 64;
+/**
+ * Above this, a colour difference adds only an eighth of itself. That bounds how far a pale piece
+ * reaches along a pale line of the mat.
+ */
+const COLOR_COST_KNEE = 64;
 
 const COST_QUANTUM_BITS = 2;
 const BUCKET_COUNT = 256;
@@ -127,7 +130,7 @@ export function computeSuperpixels(image: RgbaImage): Superpixels {
         const difference =
           (red < 0 ? -red : red) + (green < 0 ? -green : green) + (blue < 0 ? -blue : blue);
         const colorCost =
-          difference < MAX_COLOR_COST ? difference : MAX_COLOR_COST + (difference >> 3);
+          difference < COLOR_COST_KNEE ? difference : COLOR_COST_KNEE + (difference >> 3);
         const distancePx = distancesPx[pixel] + 1;
         let neighborCost = (colorCost + distancePx * distancePx * COMPACTNESS) >> COST_QUANTUM_BITS;
         if (neighborCost < cost) neighborCost = cost;

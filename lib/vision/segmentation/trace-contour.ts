@@ -39,7 +39,7 @@ function removeSpurs(contour: ContourPoint[]): ContourPoint[] {
 }
 
 /** Follows the outer contour of `region` clockwise, by crack following with 4-connectivity. */
-export function traceContour(
+function followCracks(
   { width, labels, regionsByLabel }: RegionGraph,
   region: Region,
 ): ContourPoint[] {
@@ -66,6 +66,20 @@ export function traceContour(
     }
   } while (pixel !== region.firstPixel || direction !== 0);
   return removeSpurs(contour);
+}
+
+const cachedContours = new WeakMap<Region, { key: string; contour: ContourPoint[] }>();
+
+/** Returns the clockwise outer contour of `region`, without spurs. It must not be modified. */
+export function traceContour(graph: RegionGraph, region: Region): ContourPoint[] {
+  // A contour changes only when regions merge, or when its region is detached from the border.
+  const key = `${graph.regions.size} ${region.borderLengthPx}`;
+  let entry = cachedContours.get(region);
+  if (entry?.key !== key) {
+    entry = { key, contour: followCracks(graph, region) };
+    cachedContours.set(region, entry);
+  }
+  return entry.contour;
 }
 
 /** A moving average over `radius` points on either side. */

@@ -1,0 +1,55 @@
+import { polygonContains, polygonHull } from 'd3-polygon';
+import simplify from 'simplify-js';
+
+import { yieldToEventLoop } from '@/lib/async';
+import { getCentroid } from '@/lib/geometry/polygon';
+import type { PlaneView } from '@/lib/vision/image/plane-view';
+
+import { assembleObjects } from './assemble-objects';
+import { findBackground, findShadows, mergeTexture } from './find-background';
+import { findMatRegions } from './find-mat';
+import { findDiscs } from './find-weights';
+import { type Partition, partitionImage, type PartitionOptions } from './partition-image';
+import type { Region } from './region-graph';
+import { traceContour } from './trace-contour';
+
+const HULL_TOLERANCE_PX = 4;
+
+/** A partition in which each region outside `background` is one object. */
+export interface ClassifiedRegions {
+  partition: Partition;
+  /** Includes `matRegions` and `shadows`. */
+  background: ReadonlySet<Region>;
+  matRegions: readonly Region[];
+  shadows: ReadonlySet<Region>;
+  discs: ReadonlySet<Region>;
+  /** False for every region if there is no mat. */
+  isBesideMat: (region: Region) => boolean;
+}
+
+export async function classifyRegions(
+  view: PlaneView,
+  options: PartitionOptions,
+): Promise<ClassifiedRegions> {
+  const partition = await partitionImage(view, options);
+  const { graph } = partition;
+  await yieldToEventLoop(options.signal);
+  mergeTexture(partition);
+  const matRegions = findMatRegions(partition, view);
+  const discs = findDiscs(partition);
+  const surfaces = findBackground(partition, matRegions, discs);
+  const shadows = findShadows(partition, surfaces, discs);
+  const background = new Set([...surfaces, ...shadows]);
+  assembleObjects(partition, background, discs);
+
+  const matCorners = matRegions.flatMap((region) =>
+    simplify(traceContour(graph, region), HULL_TOLERANCE_PX),
+  );
+  const matHull = polygonHull(matCorners.map(({ x, y }) => [x, y]));
+  const isBesideMat = (region: Region): boolean => {
+    if (!matHull) return false;
+    const { x, y } = getCentroid(traceContour(graph, region));
+    return !polygonContains(matHull, [x, y]);
+  };
+  return { partition, background, matRegions, shadows, discs, isBesideMat };
+}
