@@ -13,7 +13,7 @@ function expectRectangleSize({ width, height }) {
 }
 
 test('a captured piece reaches the share sheet at true scale in every format', async ({ app }) => {
-  await app.setOptions({ scene: 'rectangle' });
+  await app.setOptions({ scene: 'rectangle', scaleError: 0 });
   await app.createProject('Bodice');
   await app.openCamera('Auto-detect');
   await app.captureDetectedPieces();
@@ -27,7 +27,9 @@ test('a captured piece reaches the share sheet at true scale in every format', a
     expectRectangleSize(getBoundsSize(getBounds(outline.vertices)));
   });
   await test.step('SVG', async () => {
-    expectRectangleSize(new Resvg(await app.exportFile('SVG'), { dpi: 25.4 }).getBBox());
+    // At 254 dpi a millimetre is 10 px, and the file is cropped to its geometry.
+    const { width, height } = new Resvg(await app.exportFile('SVG'), { dpi: 254 });
+    expectRectangleSize({ width: width / 10, height: height / 10 });
   });
   await test.step('PDF', async () => {
     const document = await PDFDocument.load(await app.exportFile('PDF'));

@@ -120,6 +120,17 @@ describe('Seam', () => {
     expect(readDraft(fixture).lines).toMatchObject([{ points: { length: 3 }, closed: true }]);
   });
 
+  test('a line continues after its last point is undone', async () => {
+    const fixture = await openTool('Seam');
+    await reviewCanvas.tapAt(...parsePath('-50,-50 50,-50 80,0'));
+
+    await pressButton('Undo');
+    await reviewCanvas.tapAt({ x: 50, y: 50 });
+
+    const points = [matchPoint(-50, -50), matchPoint(50, -50), matchPoint(50, 50)];
+    expect(readDraft(fixture).lines).toMatchObject([{ points }]);
+  });
+
   test('a single tap stores no line', async () => {
     const fixture = await openTool('Seam');
 

@@ -75,6 +75,17 @@ describe('the scale', () => {
     expect(getDisplayedSize()).toBe('25.4 cm × 38.1 cm');
     expect(screen.getByText('Sized from your mat’s ½ in grid')).toBeOnTheScreen();
   });
+
+  test('another grid size also rescales the other unsaved pieces from that mat', async () => {
+    const matScale = { scaleSource: 'mat_grid', gridPitchMm: 10 };
+    await openReview(matScale, { ...matScale, name: 'Sleeve' });
+
+    await pressButton('Change');
+    await selectRadio('½ in');
+    await selectRadio('Sleeve');
+
+    expect(getDisplayedSize()).toBe('25.4 cm × 38.1 cm');
+  });
 });
 
 describe('seam allowance', () => {
