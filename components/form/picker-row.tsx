@@ -29,7 +29,7 @@ export function PickerRow<Value extends string | number>({
   const row = (
     <Row {...rowProps}>
       <View style={styles.value}>
-        <AppText color="textSecondary">
+        <AppText color="textSecondary" isCompact>
           {options.find((option) => option.value === value)?.label}
         </AppText>
         <Icon name="unfold-more-horizontal" size={18} color="textSecondary" />

@@ -19,5 +19,5 @@ export function createPointsTool({
     updateState({ selection: insertion?.handle ?? handle });
   }
 
-  return { hint: 'Drag a point, or tap the edge to add one', handleTap, editableShape };
+  return { hint: 'Drag points, or tap the edge to add', handleTap, editableShape };
 }
