@@ -66,14 +66,18 @@ export function drawTileFrame(font: EmbeddedFont, plan: PagePlan): string {
   );
 }
 
+function findTile(plan: PagePlan, row: number, column: number): Tile | null {
+  const { rowCount, columnCount, tiles } = plan;
+  const isInGrid = row >= 0 && row < rowCount && column >= 0 && column < columnCount;
+  return isInGrid ? tiles[row * columnCount + column] : null;
+}
+
 /** Names, beside each side's mark, the page that joins there. */
 export function drawNeighborLabels(font: EmbeddedFont, plan: PagePlan, tile: Tile): string {
   const midpoints = getSideMidpoints(getJoinFrame(plan));
   const labels = SIDES.map(({ rowOffset, columnOffset, inwardDeg }, index) => {
-    const row = tile.row + rowOffset;
-    const column = tile.column + columnOffset;
-    const neighbor = plan.tiles.at(row * plan.columnCount + column);
-    if (neighbor?.row !== row || !neighbor.isPrinted) return '';
+    const neighbor = findTile(plan, tile.row + rowOffset, tile.column + columnOffset);
+    if (!neighbor?.isPrinted) return '';
     const center = offsetPoint(midpoints[index], inwardDeg, NEIGHBOR_LABEL_OFFSET_MM);
     const style = { fontSizeMm: CAPTION_FONT_SIZE_MM, color: MUTED_COLOR };
     return drawCenteredText(font, neighbor.label, center, style);

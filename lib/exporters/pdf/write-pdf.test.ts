@@ -74,15 +74,18 @@ test('neighbouring pages have three alignment marks at the same positions', asyn
   expect(below.filter(isOnFirstPage)).toHaveLength(3);
 });
 
-test('a tile names the pages that join it, and no others', async () => {
-  const tiles = assemblePages((await exportPdf([FOUR_TILE_PIECE])).pages);
+test.each([
+  ['two rows', FOUR_TILE_PIECE, ['A2,B1', 'B2,A1', 'A1,B2', 'A2,B1']],
+  ['one row', createPiece({ outline: createRectangle(750, 100) }), ['A2', 'A3,A1', 'A2']],
+])('in %s, a tile names the pages that join it, and no others', async (_title, piece, expected) => {
+  const tiles = assemblePages((await exportPdf([piece])).pages);
   const neighbors = tiles.map(({ text, label }) =>
     text
       .match(/[A-Z]\d/g)
       .filter((other) => other !== label)
       .join(),
   );
-  expect(neighbors).toEqual(['A2,B1', 'B2,A1', 'A1,B2', 'A2,B1']);
+  expect(neighbors).toEqual(expected);
 });
 
 test('asks the print dialog not to scale', async () => {
