@@ -1,6 +1,7 @@
+import { MAX_MARK_DISTANCE_MM } from '@/constants/limits';
 import { getDistance } from '@/lib/geometry/point';
 import { getSignedArea } from '@/lib/geometry/polygon';
-import { projectOntoPolyline } from '@/lib/geometry/polyline';
+import { type Projection, projectOntoPolyline } from '@/lib/geometry/polyline';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { Mark } from '@/types/piece';
 
@@ -17,11 +18,12 @@ interface AamaBoundary {
   vertices: PathPoint[];
   /** Each lies on one of `vertices`. */
   notches: Mark[];
+  /** The notches that belong to no edge, such as those on the fold of an unfolded piece. */
+  internalNotches: Mark[];
 }
 
-/** Returns the vertex at the projection of `notch`, inserting it into `vertices` if there is none. */
-function insertNotchVertex(vertices: PathPoint[], notch: Point): Point {
-  const { point, segmentIndex } = projectOntoPolyline(notch, vertices, true);
+/** Returns the vertex at `point`, inserting it into `vertices` if there is none. */
+function insertVertex(vertices: PathPoint[], { point, segmentIndex }: Projection): Point {
   const ends = [vertices[segmentIndex], vertices[(segmentIndex + 1) % vertices.length]];
   const existingVertex = ends.find((end) => getDistance(end, point) < MIN_EDGE_LENGTH_MM);
   if (existingVertex) return existingVertex;
@@ -46,9 +48,16 @@ export function createAamaBoundary({ outline, notches }: ScenePiece): AamaBounda
       getDistance(vertex, ring[(index + 1) % ring.length]) >= MIN_EDGE_LENGTH_MM,
   );
   if (getSignedArea(vertices) < 0) vertices.reverse();
-  const projectedNotches = notches.map((notch) => {
-    const { x, y } = insertNotchVertex(vertices, notch);
-    return { ...notch, x, y };
-  });
-  return { vertices: markStraightEdgeEnds(vertices), notches: projectedNotches };
+  const boundaryNotches: Mark[] = [];
+  const internalNotches: Mark[] = [];
+  for (const notch of notches) {
+    const projection = projectOntoPolyline(notch, vertices, true);
+    if (projection.distance > MAX_MARK_DISTANCE_MM) {
+      internalNotches.push(notch);
+    } else {
+      const { x, y } = insertVertex(vertices, projection);
+      boundaryNotches.push({ ...notch, x, y });
+    }
+  }
+  return { vertices: markStraightEdgeEnds(vertices), notches: boundaryNotches, internalNotches };
 }

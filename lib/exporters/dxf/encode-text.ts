@@ -34,7 +34,7 @@ export function encodeUnicodeText(text: string): string[] {
 /** Returns `text` in printable ASCII, without the backslash that starts an escape. */
 export function transliterateText(text: string): string {
   // Without the space, "1⅝" would become "15/8".
-  const spacedText = text.replace(/(\d)([¼-¾⅐-⅞])/g, '$1 $2');
+  const spacedText = text.replace(/(\d)([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+⁄)/g, '$1 $2');
   return anyAscii(spacedText).replace(/\\/g, '/').trim();
 }
 

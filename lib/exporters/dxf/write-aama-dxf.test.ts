@@ -45,8 +45,8 @@ test('writes the style text', async () => {
   ]);
 });
 
-test('writes the piece text in ASCII, without changing a mixed number', async () => {
-  const [block] = await exportBlocks(createPiece({ name: 'Rękaw 1⅝' }));
+test.each(['1⅝', '1⁵⁄₈'])('writes the piece text in ASCII, with %s as 1 5/8', async (length) => {
+  const [block] = await exportBlocks(createPiece({ name: `Rękaw ${length}` }));
   expect(getTexts(block, '1')).toEqual(['Piece Name: Rekaw 1 5/8', 'Size: BASE', 'Quantity: 1']);
 });
 
@@ -96,6 +96,17 @@ test('moves a notch onto a boundary vertex', async () => {
   );
   expect(getPoints(block, '4')).toEqual([matchPoint(100, 40)]);
   expect(getBoundary(block)).toContainEqual(matchPoint(100, 40));
+});
+
+test('keeps a notch far from the boundary in position, as an internal line', async () => {
+  const [block] = await exportBlocks(
+    createPiece({ marks: [createMark({ kind: 'notch', x: 0, y: 20 })] }),
+  );
+  const lines = getEntities(block, 'POLYLINE', '8').map(({ vertices }) =>
+    vertices.map(toWorldPoint),
+  );
+  expect(getPoints(block, '4')).toEqual([]);
+  expect(lines).toEqual([[matchPoint(0, 20), matchPoint(6, 20)]]);
 });
 
 test('adds no vertex for a notch that is on one', async () => {

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { NOTCH_DEPTH_MM } from '@/lib/piece/symbols';
+import { getNotchSegment, NOTCH_DEPTH_MM } from '@/lib/piece/symbols';
 import type { Point } from '@/types/geometry';
 import type { Mark } from '@/types/piece';
 
@@ -53,15 +53,20 @@ function formatNotch(notch: Mark): string {
   return formatEntity('POINT', LAYERS.notch, notch) + size + formatAngle(notch.angleDeg);
 }
 
-function formatBoundary(piece: ScenePiece): string {
-  const { vertices, notches } = createAamaBoundary(piece);
+function formatInternalNotch(notch: Mark): string {
+  return formatPolyline(LAYERS.internalLine, getNotchSegment(notch), false);
+}
+
+function formatBoundaryAndNotches(piece: ScenePiece): string {
+  const { vertices, notches, internalNotches } = createAamaBoundary(piece);
   const points = vertices.map((vertex) =>
     formatEntity('POINT', vertex.isCurve ? LAYERS.curvePoint : LAYERS.turnPoint, vertex),
   );
   return (
     formatPolyline(LAYERS.boundary, [...vertices, vertices[0]], true) +
     points.join('') +
-    notches.map(formatNotch).join('')
+    notches.map(formatNotch).join('') +
+    internalNotches.map(formatInternalNotch).join('')
   );
 }
 
@@ -80,7 +85,7 @@ function formatBlock(piece: ScenePiece, { pieceName, blockName }: AamaNames): st
   const fields = { 'Piece Name': pieceName, Size: SAMPLE_SIZE, Quantity: '1' };
   return [
     `0\nBLOCK\n8\n${LAYERS.boundary}\n2\n${blockName}\n70\n64\n${formatCoordinates(ORIGIN)}`,
-    formatBoundary(piece),
+    formatBoundaryAndNotches(piece),
     formatLines(piece.lines),
     ...piece.drillHoles.map((center) => formatEntity('POINT', LAYERS.drillHole, center)),
     formatSystemText(fields, piece.name.anchor, piece.name.angleDeg),
