@@ -74,6 +74,33 @@ describe('duplicateProject', () => {
   });
 });
 
+describe.each(['duplicateProject', 'writeBackup'])('the omissions of %s', (action) => {
+  const runAction = ({ stores, projectId }) => stores.library.getState()[action](projectId);
+
+  test('an intact project has none', async () => {
+    const context = openNewProject();
+    await savePieceWithImage(context.getState, 'Front');
+    context.getState().saveDraft(createDraftPiece());
+    expect(await runAction(context)).toMatchObject({ omittedPieceCount: 0, omittedImageCount: 0 });
+  });
+
+  test('an unreadable piece is counted', async () => {
+    const context = openNewProject();
+    await savePieceWithImage(context.getState, 'Front');
+    const { listKeys, setString } = context.services.keyValueStorage;
+    const pieceKey = (await listKeys()).find((key) => key.includes('/pieces/'));
+    setString(pieceKey, 'corrupt');
+    expect(await runAction(context)).toMatchObject({ omittedPieceCount: 1, omittedImageCount: 0 });
+  });
+
+  test('a missing image is counted', async () => {
+    const context = openNewProject();
+    const { image } = await savePieceWithImage(context.getState, 'Front');
+    await context.services.documentFiles.deleteFile(image.path);
+    expect(await runAction(context)).toMatchObject({ omittedPieceCount: 0, omittedImageCount: 1 });
+  });
+});
+
 describe('deleteProject', () => {
   test('every record and file of the project is removed, and no other', async () => {
     const { services, stores, getState: getKeptState } = openNewProject();
@@ -148,6 +175,13 @@ describe('backups', () => {
     expect(context.stores.openProject(id).getState().pieces).toMatchObject([
       { name: 'Front', image: null },
     ]);
+  });
+
+  test('an image file that is not a JPEG is counted as omitted', async () => {
+    const { services, stores, getState, projectId } = openNewProject();
+    const { image } = await savePieceWithImage(getState, 'Front');
+    await services.documentFiles.writeFile(image.path, 'corrupt');
+    expect((await stores.library.getState().writeBackup(projectId)).omittedImageCount).toBe(1);
   });
 
   test('a backup with a damaged last image is refused without changing anything', async () => {

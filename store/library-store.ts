@@ -11,10 +11,10 @@ import {
   restoreProjectBackup,
   writeProjectBackup,
 } from './library-actions/project-backup';
+import { type Omissions, readIntactPieces } from './library-actions/read-intact-pieces';
 import { purgeProject } from './maintenance/orphans';
 import { awaitBestEffort } from './persistence/best-effort';
 import type { Persistence } from './persistence/persistence';
-import { readPieces } from './persistence/piece-repository';
 import { type ProjectRepository, toProject } from './persistence/project-repository';
 
 type ProjectDetails = Pick<Project, 'name' | 'units'>;
@@ -30,7 +30,7 @@ export interface LibraryState extends ProjectList {
   createProject: (details: ProjectDetails) => Project;
   updateProject: (projectId: string, details: ProjectDetails) => void;
   /** Copies the saved pieces and their image files, but no drafts or exports. */
-  duplicateProject: (projectId: string) => Promise<Project>;
+  duplicateProject: (projectId: string) => Promise<Project & Omissions>;
   deleteProject: (projectId: string) => Promise<void>;
   /** Writes a file to the cache directory, where it stays until the next launch. */
   writeBackup: (projectId: string) => Promise<BackupFile>;
@@ -49,7 +49,7 @@ function getProjectList(repository: ProjectRepository): ProjectList {
 }
 
 export function createLibraryStore(persistence: Persistence): LibraryStore {
-  const { storage, projects, lockProject } = persistence;
+  const { projects, lockProject } = persistence;
   const store = createStore<LibraryState>(() => ({
     ...getProjectList(projects),
     createProject: ({ name, units }) =>
@@ -57,15 +57,17 @@ export function createLibraryStore(persistence: Persistence): LibraryStore {
     updateProject: (projectId, { name, units }) =>
       projects.updateRecord(projectId, { name: parseName(name), units }),
     duplicateProject: (projectId) =>
-      lockProject(projectId, () => {
+      lockProject(projectId, async () => {
         const record = projects.getRecord(projectId);
+        const { pieces, omissions } = readIntactPieces(persistence, record);
         const existingNames = projects.listRecords().map(({ name }) => name);
-        return copyProject(persistence, {
+        const copy = await copyProject(persistence, {
           name: getCopyName(record.name, existingNames),
           units: record.units,
-          pieces: readPieces(storage, record),
+          pieces,
           drafts: [],
         });
+        return { ...copy, ...omissions };
       }),
     deleteProject: (projectId) =>
       lockProject(projectId, () => {

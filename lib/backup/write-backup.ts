@@ -19,13 +19,13 @@ function toImageReference(
 
 /**
  * Holds one image in memory at a time, and writes an image that pieces share once. A corrupt image
- * is left out, because it would make the whole backup invalid.
+ * is omitted, because it would make the whole backup invalid, and counted once for each piece.
  */
 export async function writeBackup(
   { name, units, pieces }: BackupContent,
   readFile: (path: string) => Promise<Uint8Array>,
   appendOutput: (bytes: Uint8Array) => Promise<void>,
-): Promise<void> {
+): Promise<{ corruptImageCount: number }> {
   const writer = await createContainerWriter(appendOutput);
   const appendJson = (value: object): Promise<void> =>
     writer.appendSection(new TextEncoder().encode(JSON.stringify(value)));
@@ -46,4 +46,7 @@ export async function writeBackup(
     await appendJson(pieceSectionSchema.parse({ ...piece, image }));
   }
   await writer.finish();
+
+  const affectedPieces = pieces.filter(({ image }) => image && !writtenPaths.includes(image.path));
+  return { corruptImageCount: affectedPieces.length };
 }

@@ -5,15 +5,15 @@ import { createId } from '@/lib/create-id';
 import { createFileName } from '@/lib/exporters/file-name';
 import { getCopyName } from '@/lib/name';
 import type { PickedFile } from '@/services/file-picker';
-import { discardFiles, dropMissingImage } from '@/store/persistence/image-files';
+import { discardFiles } from '@/store/persistence/image-files';
 import { createImagePath } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
-import { readPieces } from '@/store/persistence/piece-repository';
 import type { Project } from '@/types/project';
 
 import { importProject } from './import-project';
+import { type Omissions, readIntactPieces } from './read-intact-pieces';
 
-export interface BackupFile {
+export interface BackupFile extends Omissions {
   /** Relative to the cache directory. Its last segment is `fileName`. */
   filePath: string;
   fileName: string;
@@ -23,25 +23,24 @@ export function writeProjectBackup(
   persistence: Persistence,
   projectId: string,
 ): Promise<BackupFile> {
-  const { storage, documentFiles, cacheFiles, projects, backupDirectory } = persistence;
+  const { documentFiles, cacheFiles, projects, backupDirectory } = persistence;
   return persistence.lockProject(projectId, async () => {
     const record = projects.getRecord(projectId);
-    const pieces = readPieces(storage, record).map((piece) =>
-      dropMissingImage(documentFiles, piece),
-    );
+    const { pieces, omissions } = readIntactPieces(persistence, record);
     const fileName = createFileName(record.name, BACKUP_EXTENSION);
     const filePath = `${backupDirectory}/${createId()}/${fileName}`;
     try {
-      await writeBackup(
+      const { corruptImageCount } = await writeBackup(
         { name: record.name, units: record.units, pieces },
         documentFiles.readBytes,
         (bytes) => cacheFiles.appendFile(filePath, bytes),
       );
+      const omittedImageCount = omissions.omittedImageCount + corruptImageCount;
+      return { filePath, fileName, ...omissions, omittedImageCount };
     } catch (error) {
       await discardFiles(cacheFiles, [filePath]);
       throw error;
     }
-    return { filePath, fileName };
   });
 }
 
