@@ -2,7 +2,7 @@ import { createEmitter } from '@/lib/emitter';
 import { applyAffine, createScaling } from '@/lib/geometry/affine';
 import { composeHomographies, invertHomography, toHomography } from '@/lib/geometry/homography';
 import { getDistance } from '@/lib/geometry/point';
-import { createTaskQueue } from '@/lib/task-queue';
+import { createMutex } from '@/lib/mutex';
 import type {
   ArFrame,
   ArSession,
@@ -118,7 +118,7 @@ export function createFakeAr(source = BLANK_SOURCE): FakeAr {
   const planes = createEmitter<LockedPlane>();
   const trackingStates = createEmitter<TrackingState>();
   const poses = createEmitter<CameraPose>();
-  const runTask = createTaskQueue();
+  const runTask = createMutex();
   let phaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleNextPhase(state: FakeArState, previous: FakeArState): void {

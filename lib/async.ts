@@ -10,6 +10,11 @@ export function waitMs(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
+/** Runs `operation` at once, and turns an exception into a rejection. */
+export function runAsPromise<Result>(operation: () => Result): Promise<Result> {
+  return new Promise((resolve) => resolve(operation()));
+}
+
 /** Rejects with `TimeoutError` unless `promise` settles within `timeoutMs`. */
 export function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
   let timer: ReturnType<typeof setTimeout>;

@@ -1,3 +1,5 @@
+import { runAsPromise } from '@/lib/async';
+import { concatBytes, countBytes, toBytes } from '@/lib/bytes';
 import type { FileStore } from '@/services/file-store';
 import { StorageFullError } from '@/services/storage-full-error';
 import { fromByteArray } from 'base64-js';
@@ -7,27 +9,9 @@ export interface MemoryFileStore extends FileStore {
   setFull: (isFull: boolean) => void;
 }
 
-function toBytes(content: Uint8Array | string): Uint8Array {
-  return typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content);
-}
-
-function concatChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(getTotalSize(chunks));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
-function getTotalSize(chunks: readonly Uint8Array[]): number {
-  return chunks.reduce((sizeBytes, chunk) => sizeBytes + chunk.length, 0);
-}
-
-/** Runs `operation` at once, and turns an exception into a rejection. */
-function runAsPromise<Result>(operation: () => Result): Promise<Result> {
-  return new Promise((resolve) => resolve(operation()));
+/** As on a disk, a later change to the caller's buffer does not change the file. */
+function copyContent(content: Uint8Array | string): Uint8Array {
+  return new Uint8Array(toBytes(content));
 }
 
 export function createMemoryFileStore(): MemoryFileStore {
@@ -46,18 +30,18 @@ export function createMemoryFileStore(): MemoryFileStore {
   }
 
   return {
-    writeFile: (path, content) => runAsPromise(() => setChunks(path, [toBytes(content)])),
+    writeFile: (path, content) => runAsPromise(() => setChunks(path, [copyContent(content)])),
     appendFile: (path, content) =>
-      runAsPromise(() => setChunks(path, [...(files.get(path) ?? []), toBytes(content)])),
+      runAsPromise(() => setChunks(path, [...(files.get(path) ?? []), copyContent(content)])),
     copyFile: (sourcePath, targetPath) =>
       runAsPromise(() => setChunks(targetPath, getChunks(sourcePath))),
     deleteFile: (path) =>
       runAsPromise(() => {
         files.delete(path);
       }),
-    readBytes: (path) => runAsPromise(() => concatChunks(getChunks(path))),
-    readBase64: (path) => runAsPromise(() => fromByteArray(concatChunks(getChunks(path)))),
-    getFileSize: (path) => (files.has(path) ? getTotalSize(getChunks(path)) : null),
+    readBytes: (path) => runAsPromise(() => concatBytes(getChunks(path))),
+    readBase64: (path) => runAsPromise(() => fromByteArray(concatBytes(getChunks(path)))),
+    getFileSize: (path) => (files.has(path) ? countBytes(getChunks(path)) : null),
     listFiles: (directory) =>
       Promise.resolve([...files.keys()].filter((path) => path.startsWith(`${directory}/`))),
     getUri: (path) => `memory:///${path}`,

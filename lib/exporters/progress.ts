@@ -1,7 +1,7 @@
-import { yieldToEventLoop } from '@/lib/async';
+import { createTimeSlicer } from '@/lib/time-slicer';
 
 /** Short enough for Cancel to respond at once; a yield can cost a whole frame. */
-const YIELD_INTERVAL_MS = 50;
+const TIME_SLICE_MS = 50;
 
 /** Runs `processItem` on each item in turn, advancing the progress to `endFraction`. */
 export type RunStage = <Item>(
@@ -16,17 +16,14 @@ export function createStageRunner(
   onProgress?: (fraction: number) => void,
 ): RunStage {
   let fraction = 0;
-  let lastYieldTimeMs = Date.now();
+  const yieldIfDue = createTimeSlicer(signal, TIME_SLICE_MS);
   return async (items, endFraction, processItem) => {
     const startFraction = fraction;
     for (const [index, item] of items.entries()) {
       await processItem(item, index);
       fraction = endFraction - (endFraction - startFraction) * (1 - (index + 1) / items.length);
       onProgress?.(fraction);
-      if (signal?.aborted || Date.now() - lastYieldTimeMs >= YIELD_INTERVAL_MS) {
-        await yieldToEventLoop(signal);
-        lastYieldTimeMs = Date.now();
-      }
+      await yieldIfDue();
     }
   };
 }

@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { runAsPromise } from '@/lib/async';
+import { toBytes } from '@/lib/bytes';
 import type { FileStore } from '@/services/file-store';
 import { StorageFullError } from '@/services/storage-full-error';
 
@@ -42,7 +44,7 @@ async function runWrite(
  * Objective-C exception when appending on iOS, and ignores a short write on Android.
  */
 function writeContent(file: File, content: Uint8Array | string, mode: FileMode): Promise<void> {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  const bytes = toBytes(content);
   return runWrite(file, bytes.length, () => {
     const handle = file.open(mode);
     try {
@@ -62,11 +64,6 @@ function listFilePaths(directory: Directory, segments: readonly string[]): strin
       ? listFilePaths(entry, entrySegments)
       : entrySegments.join('/');
   });
-}
-
-/** Runs a synchronous native call, so that its exception becomes a rejection. */
-function toPromise<Result>(call: () => Result): Promise<Result> {
-  return new Promise((resolve) => resolve(call()));
 }
 
 export function createFileStore(root: Directory): FileStore {
@@ -91,7 +88,7 @@ export function createFileStore(root: Directory): FileStore {
       await runWrite(target, source.size, () => source.copy(target, { overwrite: true }));
     },
     deleteFile: (path) =>
-      toPromise(() => {
+      runAsPromise(() => {
         deleteIfExists(getFile(path));
         deleteEmptyParents(path);
       }),
@@ -102,7 +99,7 @@ export function createFileStore(root: Directory): FileStore {
       return file.exists ? file.size : null;
     },
     listFiles: (directory) =>
-      toPromise(() =>
+      runAsPromise(() =>
         listFilePaths(new Directory(getUri(directory)), directory.split('/').filter(Boolean)),
       ),
     getUri,

@@ -1,5 +1,5 @@
 import { createId } from '@/lib/create-id';
-import { createKeyedMutex, type RunExclusive } from '@/lib/keyed-mutex';
+import { createKeyedMutex, type RunExclusiveByKey } from '@/lib/mutex';
 import type { FileStore } from '@/services/file-store';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Services } from '@/services/services';
@@ -17,7 +17,7 @@ export interface Persistence {
   cacheFiles: FileStore;
   projects: ProjectRepository;
   /** Serializes a project's file operations, so that cleanup never sees one half done. */
-  lockProject: RunExclusive;
+  lockProject: RunExclusiveByKey;
   /** The cache directory for this launch's backups, which another app may still be reading. */
   backupDirectory: string;
 }

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { MAX_IMAGE_BYTES, MAX_PROJECT_IMAGE_BYTES } from '@/lib/records/limits';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { FileStore } from '@/services/file-store';
@@ -9,7 +11,7 @@ import type { RectifiedPieceImage } from '@/types/vision';
 
 async function getDirectorySize(files: FileStore, directory: string): Promise<number> {
   const paths = await files.listFiles(directory);
-  return paths.reduce((sizeBytes, path) => sizeBytes + (files.getFileSize(path) ?? 0), 0);
+  return sum(paths, (path) => files.getFileSize(path));
 }
 
 export function writePieceImage(

@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import {
   PDFCrossRefSection,
   PDFRawStream,
@@ -9,6 +8,8 @@ import {
   type PDFRef,
 } from 'pdf-lib/cjs';
 
+import { concatBytes, countBytes, toBytes } from '@/lib/bytes';
+
 import type { ExportIo } from '../export-job';
 
 /** The bytes above 127 in the comment tell file transfer programs that the content is binary. */
@@ -16,17 +17,17 @@ const HEADER = '%PDF-1.7\n%¥±\n';
 
 function serializeObject(ref: PDFRef, object: PDFObject): Uint8Array[] {
   const start = `${ref.objectNumber} ${ref.generationNumber} obj\n`;
-  if (!(object instanceof PDFRawStream)) return [strToU8(`${start}${object.toString()}\nendobj\n`)];
+  if (!(object instanceof PDFRawStream)) return [toBytes(`${start}${object.toString()}\nendobj\n`)];
   object.updateDict();
   return [
-    strToU8(`${start}${object.dict.toString()}\nstream\n`),
+    toBytes(`${start}${object.dict.toString()}\nstream\n`),
     object.getContents(),
-    strToU8('\nendstream\nendobj\n'),
+    toBytes('\nendstream\nendobj\n'),
   ];
 }
 
 /**
- * Writes a document in instalments, so that only one image is in memory. `PDFDocument.save` holds
+ * Writes a document incrementally, so that only one image is in memory. `PDFDocument.save` holds
  * every image twice, and copies them in a per-byte loop that takes seconds without a JIT.
  */
 export class PdfOutput {
@@ -42,24 +43,16 @@ export class PdfOutput {
 
   /** Writes the objects that are now in the context as one chunk, and removes them from it. */
   async flushObjects(): Promise<void> {
-    const parts: { bytes: Uint8Array; chunkOffset: number }[] = [];
-    let chunkLength = 0;
-    const addPart = (bytes: Uint8Array): void => {
-      parts.push({ bytes, chunkOffset: chunkLength });
-      chunkLength += bytes.length;
-    };
-
-    if (this.byteCount === 0) addPart(strToU8(HEADER));
+    const parts = this.byteCount === 0 ? [toBytes(HEADER)] : [];
+    this.byteCount += countBytes(parts);
     for (const [ref, object] of this.context.enumerateIndirectObjects()) {
-      this.objectOffsets.push({ ref, byteOffset: this.byteCount + chunkLength });
-      serializeObject(ref, object).forEach(addPart);
+      const objectParts = serializeObject(ref, object);
+      parts.push(...objectParts);
+      this.objectOffsets.push({ ref, byteOffset: this.byteCount });
+      this.byteCount += countBytes(objectParts);
       this.context.delete(ref);
     }
-
-    const chunk = new Uint8Array(chunkLength);
-    for (const { bytes, chunkOffset } of parts) chunk.set(bytes, chunkOffset);
-    this.byteCount += chunkLength;
-    await this.appendOutput(chunk);
+    await this.appendOutput(concatBytes(parts));
   }
 
   /** Ends the file with the cross-reference table of every object that has been flushed. */
@@ -78,6 +71,6 @@ export class PdfOutput {
       PDFTrailerDict.of(dictionary),
       PDFTrailer.forLastCrossRefSectionOffset(this.byteCount),
     ];
-    await this.appendOutput(strToU8(sections.map((section) => `${section.toString()}\n`).join('')));
+    await this.appendOutput(toBytes(sections.map((section) => `${section.toString()}\n`).join('')));
   }
 }

@@ -1,5 +1,7 @@
-import { strToU8, zlibSync } from 'fflate';
+import { zlibSync } from 'fflate';
 import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
+
+import { toBytes } from '@/lib/bytes';
 
 /** Takes half the time of pdf-lib's own compression, and its output is 6% larger. */
 const COMPRESSION_LEVEL = 1;
@@ -12,7 +14,7 @@ export function registerStream(
   content: Uint8Array | string,
   dictionary: Parameters<PDFContext['stream']>[1] = {},
 ): PDFRef {
-  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  const bytes = toBytes(content);
   if (bytes.length < MIN_COMPRESSED_BYTE_COUNT) {
     return context.register(context.stream(bytes, dictionary));
   }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CancelledError } from '@/lib/async';
 import { createId } from '@/lib/create-id';
 import { createEmitter } from '@/lib/emitter';
-import { createTaskQueue } from '@/lib/task-queue';
+import { createMutex } from '@/lib/mutex';
 import type { ArSession, CameraPose, LockedPlane, TrackingState } from '@/services/ar-session';
 
 import { isArSupported } from './ar-support';
@@ -20,7 +20,7 @@ export function createArSession(): ArSession {
     onTrackingState: trackingStates.emit,
     onCameraPose: cameraPoses.emit,
   };
-  const runExclusively = createTaskQueue();
+  const runExclusive = createMutex();
   let latestController: CameraController | null = null;
 
   function getController(): CameraController {
@@ -30,7 +30,7 @@ export function createArSession(): ArSession {
 
   function wrapInLease(camera: ReactElement): ReactElement {
     return (
-      <CameraLease key={createId()} runExclusively={runExclusively}>
+      <CameraLease key={createId()} runExclusive={runExclusive}>
         {camera}
       </CameraLease>
     );

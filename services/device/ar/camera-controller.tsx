@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { createTaskQueue } from '@/lib/task-queue';
+import { createMutex } from '@/lib/mutex';
 import type { ArSession } from '@/services/ar-session';
 
 import { captureStill } from './capture-still';
@@ -25,7 +25,7 @@ export function startCameraController(
   const renderer = createViroRenderer();
   const tracker = createTracker(renderer, listeners);
   // Frames and the still share a queue, so that no screenshot is pending when Viro unmounts.
-  const runCapture = createTaskQueue();
+  const runCapture = createMutex();
   const cancellation = new AbortController();
 
   async function switchToStill(): Promise<Uint8Array> {

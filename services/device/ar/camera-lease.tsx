@@ -1,14 +1,14 @@
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { waitMs } from '@/lib/async';
-import type { RunTask } from '@/lib/task-queue';
+import type { RunExclusive } from '@/lib/mutex';
 
 /** No event confirms that an unmounted view has released the camera and its renderer. */
 const RELEASE_DELAY_MS = 500;
 
 interface CameraLeaseProps {
   /** The queue that all users of the camera share. */
-  runExclusively: RunTask;
+  runExclusive: RunExclusive;
   children: ReactNode;
 }
 
@@ -16,19 +16,19 @@ interface CameraLeaseProps {
  * Mounts `children` only after those of every earlier lease have unmounted and released the camera.
  * A second Viro navigator crashes Android, and expo-camera cannot open a camera that is in use.
  */
-export function CameraLease({ runExclusively, children }: CameraLeaseProps): ReactNode {
+export function CameraLease({ runExclusive, children }: CameraLeaseProps): ReactNode {
   const [isGranted, setIsGranted] = useState(false);
 
   useLayoutEffect(() => {
     const unmount = new AbortController();
-    void runExclusively(async () => {
+    void runExclusive(async () => {
       if (unmount.signal.aborted) return;
       setIsGranted(true);
       await new Promise((resolve) => unmount.signal.addEventListener('abort', resolve));
       await waitMs(RELEASE_DELAY_MS);
     });
     return () => unmount.abort();
-  }, [runExclusively]);
+  }, [runExclusive]);
 
   return isGranted ? children : null;
 }
