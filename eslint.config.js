@@ -53,10 +53,24 @@ const IMPORT_ZONES = [
 const NOT_IN_HERMES = 'Hermes does not implement this.';
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', '**/expo-env.d.ts'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      'android/',
+      'ios/',
+      'coverage/',
+      'test-results/',
+      '**/expo-env.d.ts',
+    ],
+  },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@/',
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       'import/order': [
         'error',

@@ -1,5 +1,6 @@
-import { applyHomography } from '@/lib/geometry/homography';
 import { render } from '@testing-library/react-native';
+
+import { applyHomography } from '@/lib/geometry/homography';
 
 import { createFakeAr } from './FakeAr';
 

@@ -1,3 +1,7 @@
+import { type ComponentType, createElement, type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
 import { createEmitter } from '@/lib/emitter';
 import { applyAffine, createScaling } from '@/lib/geometry/affine';
 import { composeHomographies, invertHomography, toHomography } from '@/lib/geometry/homography';
@@ -11,9 +15,6 @@ import type {
   TrackingState,
 } from '@/services/ar-session';
 import type { Homography, Point, Size } from '@/types/geometry';
-import { type ComponentType, createElement, type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { createStore, type StoreApi } from 'zustand';
 
 import { addHandTremor } from './camera/hand-motion';
 import { type CameraPlacement, getTableToImage } from './camera/pinhole';

@@ -1,7 +1,8 @@
+import { addDays, subDays } from 'date-fns';
+
 import { waitMs } from '@/lib/async';
 import { BillingError, type BillingService } from '@/services/billing-service';
 import type { Entitlement } from '@/types/entitlement';
-import { addDays, subDays } from 'date-fns';
 
 export type BillingMode = 'ok' | 'cancel' | 'slow' | 'offline' | 'expired' | 'unavailable';
 

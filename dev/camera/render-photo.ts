@@ -1,12 +1,12 @@
+import { toByteArray } from 'base64-js';
+
+import { type CreateContext, createNoiseTile, fillWithNoise } from '@/dev/table/canvas';
+import type { TableTexture, TextureLevel } from '@/dev/table/table-texture';
 import { createRotation, createTranslation } from '@/lib/geometry/affine';
 import { composeHomographies, invertHomography, toHomography } from '@/lib/geometry/homography';
 import { getDistance } from '@/lib/geometry/point';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { Size } from '@/types/geometry';
-import { toByteArray } from 'base64-js';
-
-import { type CreateContext, createNoiseTile, fillWithNoise } from '@/dev/table/canvas';
-import type { TableTexture, TextureLevel } from '@/dev/table/table-texture';
 
 import { type CameraPlacement, getFocalLength, getTableToImage } from './pinhole';
 import { warpImage } from './warp-image';

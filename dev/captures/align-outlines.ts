@@ -1,3 +1,5 @@
+import { solve } from 'ml-matrix';
+
 import {
   applyAffine,
   composeAffine,
@@ -10,7 +12,6 @@ import { getDirectionDeg, offsetPoint } from '@/lib/geometry/point';
 import { getCentroid, getSignedArea } from '@/lib/geometry/polygon';
 import { getPolylineLength, projectOntoPolyline } from '@/lib/geometry/polyline';
 import type { AffineMatrix, Point } from '@/types/geometry';
-import { solve } from 'ml-matrix';
 
 const SAMPLE_COUNT = 128;
 const REFINEMENT_ITERATION_COUNT = 5;

@@ -1,7 +1,7 @@
-import type { Size } from '@/types/geometry';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 
 import { PRINT_FONT_FAMILY } from '@/dev/table/draw-text';
+import type { Size } from '@/types/geometry';
 
 GlobalFonts.registerFromPath(
   require.resolve('@expo-google-fonts/mona-sans/600SemiBold/MonaSans_600SemiBold.ttf'),

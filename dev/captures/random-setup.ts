@@ -1,7 +1,3 @@
-import { getBoundsSize, mergeBounds } from '@/lib/geometry/bounds';
-import { interpolatePoints } from '@/lib/geometry/point';
-import { getOutlineBounds } from '@/lib/piece/measure';
-import type { Point } from '@/types/geometry';
 import { randomLcg } from 'd3-random';
 
 import { PATTERN_PIECES, type PatternName } from '@/dev/patterns/pattern-pieces';
@@ -12,6 +8,10 @@ import {
   type TablePiece,
   type TableScene,
 } from '@/dev/table/table-scene';
+import { getBoundsSize, mergeBounds } from '@/lib/geometry/bounds';
+import { interpolatePoints } from '@/lib/geometry/point';
+import { getOutlineBounds } from '@/lib/piece/measure';
+import type { Point } from '@/types/geometry';
 
 import type { CaptureSetup } from './simulate-capture';
 

@@ -1,3 +1,4 @@
+import { SCENES } from '@/dev/table/scenes';
 import {
   applyAffine,
   composeAffine,
@@ -5,8 +6,6 @@ import {
   createScaling,
   createTranslation,
 } from '@/lib/geometry/affine';
-
-import { SCENES } from '@/dev/table/scenes';
 
 import { scorePieces } from './score-pieces';
 import { getExpectedPieces } from './simulate-capture';

@@ -1,3 +1,5 @@
+import { least, max, quantile } from 'd3-array';
+
 import { applyAffine } from '@/lib/geometry/affine';
 import { subdividePolyline } from '@/lib/geometry/arc-length';
 import { getDistance } from '@/lib/geometry/point';
@@ -6,7 +8,6 @@ import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import { flattenOutline } from '@/lib/piece/measure';
 import type { AffineMatrix, Point } from '@/types/geometry';
 import type { DetectedPiece } from '@/types/vision';
-import { least, max, quantile } from 'd3-array';
 
 import { findRigidAlignments } from './align-outlines';
 import type { ExpectedPiece } from './simulate-capture';

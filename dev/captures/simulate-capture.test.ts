@@ -1,12 +1,11 @@
-import { createScaling } from '@/lib/geometry/affine';
-import { transformPath } from '@/lib/piece/transform';
-import { createSkiaContourService } from '@/services/skia-contour-service';
-import { addExifOrientation } from '@/testing/exif-orientation';
-
 import { renderPhoto } from '@/dev/camera/render-photo';
 import { loadNodeSkia } from '@/dev/load-node-skia';
 import { SCENES } from '@/dev/table/scenes';
 import { createTableTexture } from '@/dev/table/table-texture';
+import { createScaling } from '@/lib/geometry/affine';
+import { transformPath } from '@/lib/piece/transform';
+import { createSkiaContourService } from '@/services/skia-contour-service';
+import { addExifOrientation } from '@/testing/exif-orientation';
 
 import { createNodeContext } from './node-canvas';
 import { createRandomSetup } from './random-setup';

@@ -1,15 +1,14 @@
+import { addHandDrift } from '@/dev/camera/hand-motion';
+import { getTableToImage } from '@/dev/camera/pinhole';
+import { type Optics, renderPhoto, STILL_SIZE_PX } from '@/dev/camera/render-photo';
+import type { TableScene } from '@/dev/table/table-scene';
+import { createTableTexture } from '@/dev/table/table-texture';
 import { createScaling } from '@/lib/geometry/affine';
 import { composeHomographies, invertHomography, toHomography } from '@/lib/geometry/homography';
 import { flattenPath } from '@/lib/geometry/path';
 import { transformShape } from '@/lib/piece/transform';
 import type { Point, Size } from '@/types/geometry';
 import type { Capture } from '@/types/vision';
-
-import { addHandDrift } from '@/dev/camera/hand-motion';
-import { getTableToImage } from '@/dev/camera/pinhole';
-import { type Optics, renderPhoto, STILL_SIZE_PX } from '@/dev/camera/render-photo';
-import type { TableScene } from '@/dev/table/table-scene';
-import { createTableTexture } from '@/dev/table/table-texture';
 
 import { createNodeContext } from './node-canvas';
 

@@ -1,6 +1,5 @@
-import type { SharedFile, Sharing } from '@/services/sharing';
-
 import type { MemoryFileStore } from '@/dev/storage/memory-file-store';
+import type { SharedFile, Sharing } from '@/services/sharing';
 
 export interface FakeSharing extends Sharing {
   /** Each shared file, with the content that the receiving app read. */

@@ -1,9 +1,8 @@
 import { MAX_IMAGE_SIDE_PX } from '@/constants/limits';
+import { encodeJpeg } from '@/dev/camera/render-photo';
 import type { PickedFile } from '@/services/file-picker';
 import type { PickedPhoto } from '@/services/photo-picker';
 import type { SharedFile } from '@/services/sharing';
-
-import { encodeJpeg } from '@/dev/camera/render-photo';
 
 import { createBrowserContext } from './browser-canvas';
 

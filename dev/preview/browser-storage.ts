@@ -1,5 +1,3 @@
-import { memoizeByIdentity } from '@/lib/memoize';
-import { StorageFullError } from '@/services/storage-full-error';
 import { fromByteArray } from 'base64-js';
 import { clear, createStore, del, entries, keys, set, type UseStore } from 'idb-keyval';
 
@@ -8,6 +6,8 @@ import {
   createMemoryKeyValueStorage,
   type MemoryKeyValueStorage,
 } from '@/dev/storage/memory-key-value-storage';
+import { memoizeByIdentity } from '@/lib/memoize';
+import { StorageFullError } from '@/services/storage-full-error';
 
 /** Reads are synchronous, from a copy in memory. Writes also go to IndexedDB. */
 export interface BrowserStorage {

@@ -1,7 +1,6 @@
-import type { Point } from '@/types/geometry';
-
 import type { CameraPlacement } from '@/dev/camera/pinhole';
 import type { TablePiece } from '@/dev/table/table-scene';
+import type { Point } from '@/types/geometry';
 
 import type { PreviewOptions } from './preview-options';
 
@@ -18,6 +17,8 @@ export interface DevControls {
   addSampleProjects: (projectCount?: number) => Promise<void>;
   /** Erases the app's data and the subscription. The app is empty after a reload. */
   eraseEverything: () => Promise<void>;
+  /** Overwrites the first stored record whose key contains `keyPart`, to simulate damage. */
+  overwriteRecord: (keyPart: string, text: string) => Promise<void>;
   waitUntilPersisted: () => Promise<void>;
 }
 

@@ -1,10 +1,10 @@
-import type { TrackingState } from '@/services/ar-session';
-import type { PermissionStatus } from '@/services/camera-permission';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { BillingMode } from '@/dev/FakeBilling';
 import type { SceneName } from '@/dev/table/scenes';
+import type { TrackingState } from '@/services/ar-session';
+import type { PermissionStatus } from '@/services/camera-permission';
 
 export interface PreviewOptions {
   scene: SceneName;

@@ -1,6 +1,3 @@
-import type { Links } from '@/services/links';
-import type { Services } from '@/services/services';
-import { createSkiaContourService } from '@/services/skia-contour-service';
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { Skia } from '@shopify/react-native-skia';
 import type { Skia as SkiaApi } from '@shopify/react-native-skia/lib/commonjs/skia/types';
@@ -14,6 +11,9 @@ import {
   createFakeHaptics,
   createFakeWakeLock,
 } from '@/dev/fakes/fake-system-services';
+import type { Links } from '@/services/links';
+import type { Services } from '@/services/services';
+import { createSkiaContourService } from '@/services/skia-contour-service';
 
 import { downloadFile, pickFile, pickPhoto } from './browser-files';
 import type { BrowserStorage } from './browser-storage';

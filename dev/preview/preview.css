@@ -16,6 +16,11 @@
   contain: paint;
 }
 
+/* A browser would scroll a sheet's container to reach an input that is still sliding in. */
+[role='dialog'] > div:not(:only-child) {
+  overflow: clip !important;
+}
+
 .framed {
   gap: 56px;
   color-scheme: light dark;

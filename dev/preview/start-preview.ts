@@ -1,4 +1,3 @@
-import { startApp } from '@/start-app';
 import { MonaSans_600SemiBold } from '@expo-google-fonts/mona-sans/600SemiBold';
 import { loadAsync as loadFont } from 'expo-font';
 import { TextInput } from 'react-native';
@@ -6,6 +5,7 @@ import { TextInput } from 'react-native';
 import { addSampleProjects } from '@/dev/sample-projects';
 import { PRINT_FONT_FAMILY } from '@/dev/table/draw-text';
 import { SCENES } from '@/dev/table/scenes';
+import { startApp } from '@/start-app';
 
 import { openBrowserStorage } from './browser-storage';
 import type { DevControls } from './dev-controls';
@@ -33,6 +33,13 @@ export async function startPreview(): Promise<void> {
     eraseEverything: () => {
       usePreviewOptions.setState({ subscriptionExpiresAt: null });
       return storage.eraseDatabases();
+    },
+    overwriteRecord: async (keyPart, text) => {
+      const key = (await storage.keyValueStorage.listKeys()).find((candidate) =>
+        candidate.includes(keyPart),
+      );
+      if (key === undefined) throw new Error(`No stored key contains keyPart "${keyPart}"`);
+      storage.keyValueStorage.setString(key, text);
     },
     waitUntilPersisted: storage.waitUntilPersisted,
   } satisfies DevControls;

@@ -1,10 +1,9 @@
-import { waitMs } from '@/lib/async';
-import type { PickedPhoto } from '@/services/photo-picker';
-
 import type { FrameSource } from '@/dev/FakeAr';
 import { addHandDrift } from '@/dev/camera/hand-motion';
 import { type PhotoOptions, renderPhoto, STILL_SIZE_PX } from '@/dev/camera/render-photo';
 import { SCENES } from '@/dev/table/scenes';
+import { waitMs } from '@/lib/async';
+import type { PickedPhoto } from '@/services/photo-picker';
 
 import { createBrowserContext } from './browser-canvas';
 import { usePreviewOptions } from './preview-options';

@@ -1,11 +1,3 @@
-import {
-  applyHomography,
-  composeHomographies,
-  invertHomography,
-  toHomography,
-} from '@/lib/geometry/homography';
-import { clamp } from '@/lib/geometry/scalar';
-import type { Homography } from '@/types/geometry';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -15,6 +7,14 @@ import type { FakeArState } from '@/dev/FakeAr';
 import { getFocalLength, getTableToImage } from '@/dev/camera/pinhole';
 import { SCENES } from '@/dev/table/scenes';
 import { getTableBounds } from '@/dev/table/table-texture';
+import {
+  applyHomography,
+  composeHomographies,
+  invertHomography,
+  toHomography,
+} from '@/lib/geometry/homography';
+import { clamp } from '@/lib/geometry/scalar';
+import type { Homography } from '@/types/geometry';
 
 import { usePreviewOptions } from './preview-options';
 import { getSceneTexture } from './scene-texture';

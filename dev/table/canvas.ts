@@ -1,5 +1,6 @@
-import type { Point, Size } from '@/types/geometry';
 import { randomLcg } from 'd3-random';
+
+import type { Point, Size } from '@/types/geometry';
 
 /**
  * Creates a 2D canvas: the browser's, or its Node equivalent. Both are native code, which draws the

@@ -1,6 +1,7 @@
+import { randomLcg } from 'd3-random';
+
 import { getBoundsSize } from '@/lib/geometry/bounds';
 import type { Bounds } from '@/types/geometry';
-import { randomLcg } from 'd3-random';
 
 import type { CreateContext } from './canvas';
 import type { Wood } from './table-scene';

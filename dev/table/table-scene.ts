@@ -1,9 +1,8 @@
+import type { CameraPlacement } from '@/dev/camera/pinhole';
+import type { PatternPiece } from '@/dev/patterns/create-pattern-piece';
 import { composeAffine, createRotation, createTranslation } from '@/lib/geometry/affine';
 import { transformShape } from '@/lib/piece/transform';
 import type { Point, Size } from '@/types/geometry';
-
-import type { CameraPlacement } from '@/dev/camera/pinhole';
-import type { PatternPiece } from '@/dev/patterns/create-pattern-piece';
 
 export type Material = 'manila' | 'white_paper' | 'kraft' | 'tissue' | 'dark_fabric';
 export type Wood = 'oak' | 'walnut';

@@ -1,3 +1,5 @@
+import { getCenter, pinchFingers } from '@/e2e/support/touch';
+
 import type { Flow } from './flow';
 
 export const CAPTURE_FLOWS: Record<string, Flow> = {
@@ -40,6 +42,9 @@ export const CAPTURE_FLOWS: Record<string, Flow> = {
     await app.tapButton(/^Accept/);
     await app.getButton('Save').waitFor();
     await saveScreenshot('review');
+    const center = await getCenter(app.getCanvas('Piece'));
+    await pinchFingers(app.page, { x: center.x + 20, y: center.y - 40 }, 2);
+    await saveScreenshot('review-zoomed');
     while (await app.getButton('Save').isVisible()) {
       await app.tapButton('Save');
       await app.waitUntilSettled();
@@ -63,7 +68,7 @@ export const CAPTURE_FLOWS: Record<string, Flow> = {
     await app.captureDetectedPieces();
     await saveScreenshot('scan-result-confirm-grid');
     await app.tapButton('Set size');
-    await app.tapChip('1 in');
+    await app.tapChip('½ in');
     await app.setOptions({ storageMode: 'files_full' });
     await app.tapButton(/^Accept/);
     await app.getText('Not enough storage').waitFor();

@@ -72,5 +72,18 @@ export const LIBRARY_FLOWS: Record<string, Flow> = {
     await app.page.goto('/projects/no-such-project');
     await app.getText('Project not found').waitFor();
     await saveScreenshot('error-unknown-project');
+    await app.addSampleProjects(8);
+    await app.page.evaluate(() => window.oaktagDev.overwriteRecord('/project', 'damaged'));
+    await app.restart();
+    await saveScreenshot('error-damaged-project');
+    // Search calls this during render, so the error boundary catches it.
+    await app.page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
+    await app.fillField('Search projects', 'shirt');
+    await saveScreenshot('error-boundary');
+    await app.page.evaluate(() => window.oaktagDev.overwriteRecord('schema-version', '999'));
+    await app.page.evaluate(() => window.oaktagDev.waitUntilPersisted());
+    await app.page.reload();
+    await app.getText('Update Oaktag').waitFor();
+    await saveScreenshot('error-newer-data');
   },
 };

@@ -31,6 +31,10 @@ export const PROJECT_FLOWS: Record<string, Flow> = {
     await app.tapButton('Export');
     await app.tapChip('SVG');
     await saveScreenshot('export-overlap');
+    await app.exportFile('SVG');
+    await app.exportFile('DXF');
+    await app.tapButton('Export');
+    await saveScreenshot('paywall-limit-reached');
   },
 
   review: async (app, saveScreenshot) => {
@@ -44,12 +48,12 @@ export const PROJECT_FLOWS: Record<string, Flow> = {
     await app.tapButton('Marks');
     await app.tapChip('Label');
     await app.tapPoint({ x: x + 22, y: y - 14 });
-    await saveScreenshot('review-marks');
-    await app.restart();
-    await app.tapButton('Linen shirt');
-    await app.tapButton('Pieces');
-    await app.tapButton('Front');
-    await app.tapButton('Edit');
+    await app.fillField('Label text', 'Cut 2');
+    await saveScreenshot('review-label');
+    await app.tapButton('Add label');
+    await app.waitUntilSettled();
+    await app.tapPoint({ x: x + 22, y: y - 14 });
+    await saveScreenshot('review-mark-selected');
     await app.tapButton('Measure');
     await app.tapPoint({ x: x - 10, y: y - 70 });
     await app.tapPoint({ x: x + 30, y: y + 20 });
