@@ -46,7 +46,7 @@ function loadWithRecord(key, text) {
 
 async function launchApp(services) {
   const stores = createStores(services);
-  await stores.removeOrphans();
+  await stores.repairLibrary();
   return stores;
 }
 
@@ -147,7 +147,7 @@ describe('the project index', () => {
   test('a project created before the rebuild hides no other', async () => {
     const stores = createStores(await loadWithRecord('project-index', CORRUPT_TEXT));
     stores.library.getState().createProject({ name: 'Coat', units: 'cm' });
-    await stores.removeOrphans();
+    await stores.repairLibrary();
     expect(getProjectNames(stores)).toEqual(['Bodice', 'Coat', 'Skirt']);
   });
 });

@@ -99,7 +99,7 @@ describe.each(['kill', 'single failure', 'full disk'])('after a %s at any write'
   test.each(cases)('%s has happened entirely or not at all', async (_name, operation) => {
     const { runs, finalLibrary } = await runWithEachFault(operation, mode);
     for (const { services, hasFailed, libraryInMemory } of runs) {
-      await createStores(services).removeOrphans();
+      await createStores(services).repairLibrary();
       const expectedLibrary = hasFailed ? initialLibrary : finalLibrary;
       expect(libraryInMemory).toEqual(expectedLibrary);
       // A killed app reports no result, so either outcome is correct.
@@ -111,7 +111,7 @@ describe.each(['kill', 'single failure', 'full disk'])('after a %s at any write'
   test.each(cases)('%s leaves no orphan past the next launch', async (_name, operation) => {
     const { runs } = await runWithEachFault(operation, mode);
     for (const { services } of runs) {
-      await createStores(services).removeOrphans();
+      await createStores(services).repairLibrary();
       expect(await listOrphans(services)).toEqual([]);
     }
   });
@@ -119,7 +119,7 @@ describe.each(['kill', 'single failure', 'full disk'])('after a %s at any write'
   test('the next launch has the thumbnail of the stored layout', async () => {
     const readThumbnail = async ({ services }) => {
       const stores = createStores(services);
-      await stores.removeOrphans();
+      await stores.repairLibrary();
       return services.documentFiles.readBase64(stores.library.getState().projects[0].thumbnailPath);
     };
     const operation = OPERATIONS['moving a piece'];

@@ -202,9 +202,9 @@ describe('backups', () => {
     const { services, stores, projectId } = openNewProject();
     const { filePath } = await stores.library.getState().writeBackup(projectId);
     await stores.library.getState().deleteProject(projectId);
-    await stores.removeOrphans();
+    await stores.repairLibrary();
     expect(services.cacheFiles.getFileSize(filePath)).toBeGreaterThan(0);
-    await createStores(services).removeOrphans();
+    await createStores(services).repairLibrary();
     expect(services.cacheFiles.getFileSize(filePath)).toBeNull();
   });
 });

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createId } from '@/lib/create-id';
-import { getCopyName, parseName } from '@/lib/name';
+import { getCopyName, parseName } from '@/lib/text/name';
 import type { PickedFile } from '@/services/file-picker';
 import type { Project } from '@/types/project';
 
@@ -22,7 +22,7 @@ type ProjectDetails = Pick<Project, 'name' | 'units'>;
 interface ProjectList {
   /** Most recently updated first. */
   projects: Project[];
-  /** The projects found damaged in this launch. `removeOrphans` copies their pieces to new ones. */
+  /** The projects found damaged in this launch. `repairLibrary` copies their pieces to new ones. */
   unreadableProjectCount: number;
 }
 

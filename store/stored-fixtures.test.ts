@@ -49,7 +49,7 @@ describe('version 1', () => {
   async function launchWithFixture() {
     const services = await loadStorage(JSON.parse(readFixture('storage-version-1/storage.json')));
     const stores = createStores(services);
-    await stores.removeOrphans();
+    await stores.repairLibrary();
     return { stores, library: await describeLibrary(services) };
   }
 

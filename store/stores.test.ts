@@ -95,13 +95,13 @@ describe('closeProject', () => {
   });
 });
 
-describe('removeOrphans', () => {
+describe('repairLibrary', () => {
   test('it spares the images of the undo history and of a capture in progress', async () => {
     const { services, stores, getState } = openNewProject();
     const piece = await savePieceWithImage(getState, 'Front');
     getState().deletePiece(piece.id);
     const capturedImage = await getState().writePieceImage(createRectifiedImage());
-    await stores.removeOrphans();
+    await stores.repairLibrary();
     expect(hasImageFile(services, piece.image)).toBe(true);
     expect(hasImageFile(services, capturedImage)).toBe(true);
   });
@@ -123,8 +123,8 @@ describe('removeOrphans', () => {
       scheduleFileOperations(scheduler, services);
       const getState = () => stores.openProject(projectId).getState();
       const tasks = [
-        stores.removeOrphans,
-        stores.removeOrphans,
+        stores.repairLibrary,
+        stores.repairLibrary,
         () => stores.library.getState().duplicateProject(projectId),
         () => stores.library.getState().restoreBackup(backup),
         () => savePieceWithImage(getState, 'Back'),
@@ -180,7 +180,7 @@ describe('random action sequences', () => {
     duplicateProject: ({ stores, projectId }) =>
       stores.library.getState().duplicateProject(projectId),
     closeProject: ({ stores }) => stores.closeProject(),
-    removeOrphans: ({ stores }) => stores.removeOrphans(),
+    repairLibrary: ({ stores }) => stores.repairLibrary(),
   };
 
   const step = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(99));
@@ -197,7 +197,7 @@ describe('random action sequences', () => {
     const property = fc.asyncProperty(sequences, async (steps) => {
       const { services, stores } = await runSequence(steps);
       const expectedLibrary = await describeLibrary(services, stores);
-      await createStores(services).removeOrphans();
+      await createStores(services).repairLibrary();
       expect(await describeLibrary(services)).toEqual(expectedLibrary);
     });
     await fc.assert(property);

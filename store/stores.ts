@@ -24,7 +24,7 @@ export interface Stores {
    */
   closeProject: () => Promise<void>;
   /** Cleans up after a kill and recovers damaged projects. Safe at any time; never rejects. */
-  removeOrphans: () => Promise<void>;
+  repairLibrary: () => Promise<void>;
 }
 
 /** Throws `NewerDataError`, without writing, if a newer version of the app stored the data. */
@@ -59,11 +59,11 @@ export function createStores(services: StorageServices): Stores {
     }
   }
 
-  function removeOrphans(): Promise<void> {
+  function repairLibrary(): Promise<void> {
     const { defaultUnits } = settings.getState().settings;
     return awaitBestEffort(cleanLibrary(persistence, isProjectOpen, defaultUnits));
   }
 
   const library = createLibraryStore(persistence);
-  return { settings, library, openProject, closeProject, removeOrphans };
+  return { settings, library, openProject, closeProject, repairLibrary };
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { TextField } from '@/components/form/text-field';
 import { useSubmit } from '@/components/form/use-submit';
 import { Button } from '@/components/ui/button';
-import { parseName } from '@/lib/name';
+import { parseName } from '@/lib/text/name';
 
 import { Sheet } from './sheet';
 

@@ -1,6 +1,6 @@
 import { showToast } from '@/hooks/toasts';
-import { formatCount } from '@/lib/format-count';
 import { changeGridPitch } from '@/lib/piece/edits/rescale';
+import { formatCount } from '@/lib/text/format-count';
 import type { ProjectState } from '@/store/project-store';
 import type { DraftPiece } from '@/types/piece';
 

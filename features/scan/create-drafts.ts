@@ -1,11 +1,10 @@
-import { yieldToEventLoop } from '@/lib/async';
 import { showError } from '@/hooks/toasts';
+import { yieldToEventLoop } from '@/lib/async';
 import { createId } from '@/lib/create-id';
-import { getDefaultPieceName } from '@/lib/name';
 import { changeGridPitch } from '@/lib/piece/edits/rescale';
 import { createShapeFromDetection } from '@/lib/piece/from-detection';
 import { orientUpright } from '@/lib/piece/upright';
-
+import { getDefaultPieceName } from '@/lib/text/name';
 import type { ProjectState, ProjectStore } from '@/store/project-store';
 import type { Point } from '@/types/geometry';
 import type { CaptureMethod, DraftPiece, PieceImage, PieceShape } from '@/types/piece';

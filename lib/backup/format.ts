@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { findNameError, normalizeName } from '@/lib/name';
 import {
   pieceImageSchema,
   placementSchema,
   savedContentSchema,
   unitsSchema,
 } from '@/lib/records/schemas';
+import { findNameError, normalizeName } from '@/lib/text/name';
 import type { Piece } from '@/types/piece';
 import type { Project } from '@/types/project';
 

@@ -3,7 +3,7 @@ import { readBackup } from '@/lib/backup/read-backup';
 import { writeBackup } from '@/lib/backup/write-backup';
 import { createId } from '@/lib/create-id';
 import { createFileName } from '@/lib/exporters/file-name';
-import { getCopyName } from '@/lib/name';
+import { getCopyName } from '@/lib/text/name';
 import type { PickedFile } from '@/services/file-picker';
 import { discardFiles } from '@/store/persistence/image-files';
 import { createImagePath } from '@/store/persistence/locations';

@@ -1,4 +1,4 @@
-import { parseName } from '@/lib/name';
+import { parseName } from '@/lib/text/name';
 import type { DraftRepository } from '@/store/persistence/draft-repository';
 import type { DraftPiece, Piece, PieceContent } from '@/types/piece';
 

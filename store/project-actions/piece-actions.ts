@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createId } from '@/lib/create-id';
 import { normalizeDegrees } from '@/lib/geometry/angle';
 import { clamp } from '@/lib/geometry/scalar';
-import { getCopyName, parseName } from '@/lib/name';
+import { getCopyName, parseName } from '@/lib/text/name';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Piece, PieceShape, Placement } from '@/types/piece';
 

@@ -1,6 +1,6 @@
 import { useSettings } from '@/context/stores-context';
 import { getRemainingExportCount, isEntitlementValid } from '@/lib/entitlement';
-import { formatCount } from '@/lib/format-count';
+import { formatCount } from '@/lib/text/format-count';
 
 export function useIsPremium(): boolean {
   return useSettings((state) => isEntitlementValid(state.entitlement));

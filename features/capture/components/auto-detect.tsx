@@ -11,7 +11,7 @@ import { ToolButton } from '@/components/ui/tool-button';
 import { CaptureGuide } from '@/features/help';
 import { PIECE_NOT_FOUND_STATUS, ScanProgress } from '@/features/scan';
 import { useImageUri } from '@/hooks/use-image-uri';
-import { formatCount } from '@/lib/format-count';
+import { formatCount } from '@/lib/text/format-count';
 import type { Scan } from '@/types/vision';
 
 import { CameraChrome } from './camera-chrome';

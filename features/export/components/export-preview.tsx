@@ -10,9 +10,9 @@ import { useProject } from '@/context/project-context';
 import { useTheme } from '@/context/theme-context';
 import type { Tile } from '@/lib/exporters/pdf/plan-pages';
 import type { ExportPlan } from '@/lib/exporters/plan-export';
-import { formatCount } from '@/lib/format-count';
 import { getBoundsCorners, mergeBounds } from '@/lib/geometry/bounds';
 import { formatPathData } from '@/lib/geometry/path-data';
+import { formatCount } from '@/lib/text/format-count';
 import { formatSize } from '@/lib/units/format';
 import type { Units } from '@/types/project';
 

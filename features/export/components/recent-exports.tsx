@@ -5,7 +5,7 @@ import { ActionRow, RowGroup } from '@/components/form/row';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { useProject } from '@/context/project-context';
-import { formatRelativeDateTime } from '@/lib/format-date';
+import { formatRelativeDateTime } from '@/lib/text/format-date';
 import type { ExportRecord } from '@/types/export';
 
 export function RecentExports({ onShare }: { onShare: (record: ExportRecord) => void }): ReactNode {

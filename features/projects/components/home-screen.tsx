@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, useBottomInset } from '@/components/ui/screen';
 import { SCREEN_PADDING, SHADOWS } from '@/constants/theme';
 import { useLibrary, useStores } from '@/context/stores-context';
-import { formatCount } from '@/lib/format-count';
+import { formatCount } from '@/lib/text/format-count';
 import type { Project } from '@/types/project';
 
 import { HomeHeader } from './home-header';

@@ -13,8 +13,8 @@ import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/theme-context';
 import { getProjectHref } from '@/hooks/navigation';
 import { useHaptics } from '@/hooks/use-haptics';
-import { formatCount } from '@/lib/format-count';
-import { formatRelativeDate } from '@/lib/format-date';
+import { formatCount } from '@/lib/text/format-count';
+import { formatRelativeDate } from '@/lib/text/format-date';
 import type { Project } from '@/types/project';
 
 interface ProjectCardProps {

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { MessageBlock } from '@/components/ui/message-block';
 import { GAP, SCREEN_PADDING } from '@/constants/theme';
-import { searchProjects } from '@/lib/search-projects';
+import { searchProjects } from '@/lib/text/search-projects';
 import type { Project } from '@/types/project';
 
 import { ProjectCard } from './project-card';

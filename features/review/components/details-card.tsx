@@ -9,9 +9,9 @@ import { AppText } from '@/components/ui/app-text';
 import { ControlPanel } from '@/components/ui/control-panel';
 import { type Action, Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { findNameError } from '@/lib/name';
 import { measureOutline } from '@/lib/piece/measure';
 import type { ShapeViolation } from '@/lib/piece/validate';
+import { findNameError } from '@/lib/text/name';
 import { formatLength, formatLengthValue } from '@/lib/units/format';
 
 import type { EditorSession } from '../hooks/use-piece-editor';

@@ -12,8 +12,8 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { useProject } from '@/context/project-context';
 import { navigateBack } from '@/hooks/navigation';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { findNameError } from '@/lib/name';
 import { findShapeViolation } from '@/lib/piece/validate';
+import { findNameError } from '@/lib/text/name';
 import type { DraftPiece } from '@/types/piece';
 
 import { DetailsCard } from './details-card';

@@ -35,7 +35,7 @@ function StoresProvider({ children }: { children: ReactNode }): ReactNode {
   const [stores] = useState(() => createStores(services));
 
   useEffect(() => {
-    void stores.removeOrphans();
+    void stores.repairLibrary();
   }, [stores]);
 
   return <StoresContext value={stores}>{children}</StoresContext>;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { useProject } from '@/context/project-context';
 import { useProjectHref } from '@/hooks/use-project-href';
-import { formatCount } from '@/lib/format-count';
+import { formatCount } from '@/lib/text/format-count';
 
 export function WorkspaceNotices(): ReactNode {
   const draftCount = useProject((state) => state.drafts.length);

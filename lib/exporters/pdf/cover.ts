@@ -1,6 +1,6 @@
-import { formatCount } from '@/lib/format-count';
 import { createScaling } from '@/lib/geometry/affine';
 import { expandBounds, getBoundsSize } from '@/lib/geometry/bounds';
+import { formatCount } from '@/lib/text/format-count';
 import type { Bounds } from '@/types/geometry';
 
 import type { ExportJob } from '../export-job';

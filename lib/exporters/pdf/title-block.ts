@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { formatCount } from '@/lib/format-count';
+import { formatCount } from '@/lib/text/format-count';
 import type { Point } from '@/types/geometry';
 
 import type { ExportJob } from '../export-job';

@@ -1,8 +1,8 @@
 import { MAX_NAME_LENGTH, MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
-import { normalizeName } from '@/lib/name';
 import { createMark } from '@/lib/piece/create';
 import { snapNotch } from '@/lib/piece/notch';
 import { assertMarkPosition } from '@/lib/piece/validate';
+import { normalizeName } from '@/lib/text/name';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Point } from '@/types/geometry';
 import type { Mark, MarkKind, PieceShape } from '@/types/piece';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
+import { UserFacingError } from '@/lib/user-facing-error';
+
 import { findNameError, getCopyName, getDefaultPieceName, normalizeName, parseName } from './name';
-import { UserFacingError } from './user-facing-error';
 
 test.each([
   ['  Front  ', 'Front'],

@@ -1,6 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-
-import { UserFacingError } from './user-facing-error';
+import { UserFacingError } from '@/lib/user-facing-error';
 
 const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
