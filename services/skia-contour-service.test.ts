@@ -51,8 +51,7 @@ function getSizes({ pieces }) {
 
 /** Returns a function that counts the images decoded from now on that are still in memory. */
 function trackDecodedImages() {
-  const prototype = Object.getPrototypeOf(skia.Surface.Make(1, 1).makeImageSnapshot());
-  const decode = jest.spyOn(prototype, 'makeNonTextureImage');
+  const decode = jest.spyOn(skia.Image, 'MakeImage');
   return () => decode.mock.results.filter(({ value }) => !value.ref.isDeleted()).length;
 }
 

@@ -1,4 +1,6 @@
 import {
+  AlphaType,
+  ColorType,
   FilterMode,
   MipmapMode,
   type SkCanvas,
@@ -14,7 +16,7 @@ import type { Homography, Size } from '@/types/geometry';
 
 import { readImageHeader } from './read-image-header';
 import { readRgbaPixels, renderPixels } from './render-image';
-import type { RgbaImage } from './rgba-image';
+import { RGBA_CHANNEL_COUNT, type RgbaImage } from './rgba-image';
 
 const UNREADABLE_MESSAGE = 'This photo could not be read. Try another one.';
 const TRUNCATED_MESSAGE = 'Part of this photo is missing. Try another copy of it.';
@@ -29,7 +31,7 @@ const MIN_SIDE_PX = 32;
 export interface SourceImage {
   width: number;
   height: number;
-  /** Returns the pixels at full resolution. They are cached, and must not be modified. */
+  /** Returns the pixels at full resolution. They are shared, and must not be modified. */
   readPixels: () => RgbaImage;
   /** Returns an area-filtered copy whose longer side is at most `maxSidePx`. */
   readScaled: (maxSidePx: number) => RgbaImage;
@@ -48,41 +50,53 @@ function validateEncodedImage(bytes: Uint8Array): void {
   if (isTruncated) throw new UserFacingError(TRUNCATED_MESSAGE);
 }
 
-function decodeRasterImage(skia: Skia, bytes: Uint8Array): SkImage {
+function decodePixels(skia: Skia, bytes: Uint8Array): RgbaImage {
   // Native Skia reads the whole buffer of a subarray.
   const isSubarray = bytes.byteLength !== bytes.buffer.byteLength;
   const data = skia.Data.fromBytes(isSubarray ? new Uint8Array(bytes) : bytes);
-  const lazyImage = skia.Image.MakeImageFromEncoded(data);
+  const image = skia.Image.MakeImageFromEncoded(data);
   try {
-    const image = lazyImage?.makeNonTextureImage();
     if (!image) throw new UserFacingError(UNREADABLE_MESSAGE);
-    return image;
+    return readRgbaPixels(image, { width: image.width(), height: image.height() });
   } finally {
-    lazyImage?.dispose();
+    image?.dispose();
     data.dispose();
   }
+}
+
+/** Native Skia decodes lazily, so drawing the encoded image itself could decode it every time. */
+function createRasterImage(skia: Skia, { width, height, data }: RgbaImage): SkImage {
+  const skiaData = skia.Data.fromBytes(data);
+  const image = skia.Image.MakeImage(
+    { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque },
+    skiaData,
+    width * RGBA_CHANNEL_COUNT,
+  );
+  skiaData.dispose();
+  if (!image) throw new Error(`Could not allocate an image of ${width}×${height} px`);
+  return image;
+}
+
+/** Work that yields can outlive the screen that disposes its image, and ends as if cancelled. */
+function throwDisposedError(): never {
+  throw new CancelledError('The image was disposed');
 }
 
 /** Decodes a JPEG or PNG. Throws `UserFacingError` if `bytes` are unreadable, truncated or too large. */
 export function decodeImage(skia: Skia, bytes: Uint8Array): SourceImage {
   validateEncodedImage(bytes);
-  let image: SkImage | null = decodeRasterImage(skia, bytes);
-  const width = image.width();
-  const height = image.height();
-  let pixels: RgbaImage | null = null;
+  let pixels: RgbaImage | null = decodePixels(skia, bytes);
+  const image = createRasterImage(skia, pixels);
+  const { width, height } = pixels;
 
-  const getImage = (): SkImage => {
-    // Work that yields can outlive the screen that disposes its image.
-    if (!image) throw new CancelledError('The image was disposed');
-    return image;
-  };
+  const readPixels = (): RgbaImage => pixels ?? throwDisposedError();
   const draw = (canvas: SkCanvas, imageToCanvas: Homography): void => {
+    if (!pixels) throwDisposedError();
     canvas.save();
     canvas.concat([...imageToCanvas]);
-    canvas.drawImageOptions(getImage(), 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
     canvas.restore();
   };
-  const readPixels = (): RgbaImage => (pixels ??= readRgbaPixels(getImage(), { width, height }));
   const readWarped = (imageToOutput: Homography, outputSize: Size): RgbaImage =>
     renderPixels(skia, outputSize, (canvas) => draw(canvas, imageToOutput));
   const readScaled = (maxSidePx: number): RgbaImage => {
@@ -95,8 +109,7 @@ export function decodeImage(skia: Skia, bytes: Uint8Array): SourceImage {
     return readWarped(toHomography(createScaling(size.width / width, size.height / height)), size);
   };
   const dispose = (): void => {
-    image?.dispose();
-    image = null;
+    if (pixels) image.dispose();
     pixels = null;
   };
   return { width, height, readPixels, readScaled, readWarped, draw, dispose };

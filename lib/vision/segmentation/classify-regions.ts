@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { polygonContains, polygonHull } from 'd3-polygon';
 import simplify from 'simplify-js';
 
@@ -10,7 +11,7 @@ import { findBackground, findShadows, mergeTexture } from './find-background';
 import { findMatRegions } from './find-mat';
 import { findDiscs } from './find-weights';
 import { type Partition, partitionImage, type PartitionOptions } from './partition-image';
-import type { Region } from './region-graph';
+import type { Region, RegionGraph } from './region-graph';
 import { traceContour } from './trace-contour';
 
 const HULL_TOLERANCE_PX = 4;
@@ -25,6 +26,20 @@ export interface ClassifiedRegions {
   discs: ReadonlySet<Region>;
   /** False for every region if there is no mat. */
   isBesideMat: (region: Region) => boolean;
+}
+
+/** Of the regions that have the mat's colour, only those that the largest object borders are surely mat. */
+function findMatHull(
+  graph: RegionGraph,
+  matRegions: readonly Region[],
+  background: ReadonlySet<Region>,
+): [number, number][] | null {
+  const objects = [...graph.regions].filter((region) => !background.has(region));
+  const largestObject = greatest(objects, ({ areaPx }) => areaPx);
+  const corners = matRegions
+    .filter((region, index) => index === 0 || largestObject?.boundaries.has(region))
+    .flatMap((region) => simplify(traceContour(graph, region), HULL_TOLERANCE_PX));
+  return polygonHull(corners.map(({ x, y }) => [x, y]));
 }
 
 export async function classifyRegions(
@@ -42,10 +57,7 @@ export async function classifyRegions(
   const background = new Set([...surfaces, ...shadows]);
   assembleObjects(partition, background, discs);
 
-  const matCorners = matRegions.flatMap((region) =>
-    simplify(traceContour(graph, region), HULL_TOLERANCE_PX),
-  );
-  const matHull = polygonHull(matCorners.map(({ x, y }) => [x, y]));
+  const matHull = findMatHull(graph, matRegions, background);
   const isBesideMat = (region: Region): boolean => {
     if (!matHull) return false;
     const { x, y } = getCentroid(traceContour(graph, region));

@@ -20,10 +20,6 @@ const MIN_FAINT_PIECE_MEAN_WIDTH_MM = 25;
 const MAX_REPEAT_COLOR_DISTANCE = 0.2;
 const MAX_REPEAT_AREA_RATIO = 4;
 
-/** Adjacent squares differ this much in perspective, and a piece may cover one of the four. */
-const MAX_CHECK_AREA_DIFFERENCE = 0.2;
-const MIN_CONGRUENT_NEIGHBOR_COUNT = 3;
-
 /** Between tiles that only a joint divides. Even a faint piece differs more from its table. */
 const MAX_ADJACENT_REPEAT_COLOR_DISTANCE = 0.08;
 
@@ -83,18 +79,6 @@ function isRepeatOf(region: Region, surface: Region): boolean {
   );
 }
 
-/** Whether `region` is a square of a checked cloth: most of its neighbours are background of its size. */
-function isCheck(region: Region, background: ReadonlySet<Region>): boolean {
-  const congruentNeighbors = getNeighbors(region).filter(
-    (neighbor) =>
-      background.has(neighbor) &&
-      Math.abs(neighbor.areaPx / region.areaPx - 1) < MAX_CHECK_AREA_DIFFERENCE,
-  );
-  return (
-    congruentNeighbors.length >= Math.max(MIN_CONGRUENT_NEIGHBOR_COUNT, region.boundaries.size / 2)
-  );
-}
-
 function resemblesBackground(region: Region, background: ReadonlySet<Region>): boolean {
   const neighbors = getNeighbors(region);
   const object = greatest(
@@ -130,8 +114,7 @@ export function findBackground(
     // What lies on the mat is no part of the table, whatever its colour.
     const separators = getNeighbors(surface).filter((neighbor) => !matRegions.includes(neighbor));
     for (const region of new Set([...separators, ...separators.flatMap(getNeighbors)])) {
-      if (background.has(region) || discs.has(region)) continue;
-      if (!isRepeatOf(region, surface) && !isCheck(region, background)) continue;
+      if (background.has(region) || discs.has(region) || !isRepeatOf(region, surface)) continue;
       if (!wideSurfaces.some((other) => isLyingOn(region, other))) background.add(region);
     }
   }

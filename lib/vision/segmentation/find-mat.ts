@@ -90,7 +90,7 @@ function findFittedMat(partition: Partition, crossings: readonly Point[]): Regio
   return isSquaredPaper ? [] : parts;
 }
 
-/** Returns the regions of the cutting mat, or none. */
+/** Returns the regions of the cutting mat, its main part first, or none. */
 export function findMatRegions(partition: Partition, { image, crossings }: PlaneView): Region[] {
   if (crossings) return findFittedMat(partition, crossings);
   const mainPart = findRuledRegion(partition, image.readPixels());

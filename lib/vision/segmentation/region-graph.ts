@@ -74,31 +74,32 @@ function addSides(
   data: Uint8Array,
   pixelStep: number,
 ): void {
+  // Without a JIT, each use of an import is a property lookup.
+  const logTable = LOG_LEVELS;
+  const border = regionsByLabel[BORDER_LABEL];
   const endPixel = labels.length - pixelStep;
-  for (let pixel = 0; pixel < endPixel; pixel++) {
+  for (let pixel = 0, nextPixel = pixelStep; pixel < endPixel; pixel++, nextPixel++) {
+    if (labels[pixel] === labels[nextPixel]) continue;
     const label = labels[pixel];
-    const nextLabel = labels[pixel + pixelStep];
-    if (label === nextLabel) continue;
+    const nextLabel = labels[nextPixel];
     const region = regionsByLabel[label];
     const nextRegion = regionsByLabel[nextLabel];
-    nextRegion.firstPixel ||= pixel + pixelStep;
-    if (label === BORDER_LABEL || nextLabel === BORDER_LABEL) {
+    nextRegion.firstPixel ||= nextPixel;
+    if (region === border || nextRegion === border) {
       region.borderLengthPx++;
       nextRegion.borderLengthPx++;
       continue;
     }
     const boundary = region.boundaries.get(nextRegion) ?? connectRegions(region, nextRegion);
     // A superpixel that is one pixel thick here is sampled at that pixel.
-    const before = labels[pixel - pixelStep] === label ? pixel - pixelStep : pixel;
-    const after =
-      labels[pixel + 2 * pixelStep] === nextLabel ? pixel + 2 * pixelStep : pixel + pixelStep;
-    const isForward = boundary.first === region;
-    const start = (isForward ? before : after) * 4;
-    const end = (isForward ? after : before) * 4;
+    const start = (labels[pixel - pixelStep] === label ? pixel - pixelStep : pixel) * 4;
+    const end =
+      (labels[nextPixel + pixelStep] === nextLabel ? nextPixel + pixelStep : nextPixel) * 4;
+    const sign = boundary.first === region ? 1 : -1;
     boundary.lengthPx++;
-    boundary.narrowRed += LOG_LEVELS[data[end]] - LOG_LEVELS[data[start]];
-    boundary.narrowGreen += LOG_LEVELS[data[end + 1]] - LOG_LEVELS[data[start + 1]];
-    boundary.narrowBlue += LOG_LEVELS[data[end + 2]] - LOG_LEVELS[data[start + 2]];
+    boundary.narrowRed += sign * (logTable[data[end]] - logTable[data[start]]);
+    boundary.narrowGreen += sign * (logTable[data[end + 1]] - logTable[data[start + 1]]);
+    boundary.narrowBlue += sign * (logTable[data[end + 2]] - logTable[data[start + 2]]);
   }
 }
 

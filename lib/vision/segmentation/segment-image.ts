@@ -15,7 +15,7 @@ import { traceContour } from './trace-contour';
 export const CAPTURE_PIXEL_COUNT = 240_000;
 
 /** Fits the live contour's time limit on an engine without a JIT. */
-export const LIVE_PIXEL_COUNT = 36_000;
+export const LIVE_PIXEL_COUNT = 28_000;
 
 /** White paper on a pale table has at least this contrast. */
 const MIN_EDGE_CONTRAST = 0.07;

@@ -3,6 +3,7 @@ import { getArea } from '@/lib/geometry/polygon';
 import type { ClassifiedRegions } from './classify-regions';
 import { getEdgeSupport } from './edge-profile';
 import { isWasher } from './find-weights';
+import { isMotif } from './is-motif';
 import {
   COARSE_SIZE_TOLERANCE,
   isFragment,
@@ -60,14 +61,13 @@ function isAttachedTo(region: Region, piece: Region): boolean {
 }
 
 /** Returns the foreground regions that are pieces, the largest first. */
-export function selectPieces({
-  partition,
-  background,
-  discs,
-  isBesideMat,
-}: ClassifiedRegions): Region[] {
+export function selectPieces(regions: ClassifiedRegions): Region[] {
+  const { partition, background, discs, isBesideMat } = regions;
   const objects = [...partition.graph.regions]
-    .filter((region) => !background.has(region) && isPieceShaped(partition, region))
+    .filter(
+      (region) =>
+        !background.has(region) && isPieceShaped(partition, region) && !isMotif(regions, region),
+    )
     .sort((first, second) => second.areaPx - first.areaPx);
   const candidates = objects.filter(
     (region) =>

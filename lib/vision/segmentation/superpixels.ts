@@ -106,6 +106,7 @@ export function computeSuperpixels(image: RgbaImage): Superpixels {
     buckets[1].push(seeds[label]);
   }
 
+  const logTable = LOG_LEVELS;
   const neighborOffsets = [-1, 1, -width, width];
   for (let cost = 1; cost < BUCKET_COUNT; cost++) {
     const bucket = buckets[cost];
@@ -115,9 +116,9 @@ export function computeSuperpixels(image: RgbaImage): Superpixels {
       costs[pixel] = 0;
       const label = labels[pixel];
       if (areasPx[label]++ < COLOR_SAMPLE_COUNT) {
-        logLevels[label * 3] += LOG_LEVELS[data[pixel * 4]];
-        logLevels[label * 3 + 1] += LOG_LEVELS[data[pixel * 4 + 1]];
-        logLevels[label * 3 + 2] += LOG_LEVELS[data[pixel * 4 + 2]];
+        logLevels[label * 3] += logTable[data[pixel * 4]];
+        logLevels[label * 3 + 1] += logTable[data[pixel * 4 + 1]];
+        logLevels[label * 3 + 2] += logTable[data[pixel * 4 + 2]];
       }
       for (let direction = 0; direction < 4; direction++) {
         const neighbor = pixel + neighborOffsets[direction];
