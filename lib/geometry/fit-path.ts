@@ -28,7 +28,7 @@ const MAX_STRAIGHT_RUN_DEPTH = 5;
 /** In curve points. A corner inside a smooth edge is a slight kink, so it must save points. */
 const CORNER_COST = 1.6;
 
-export interface FitPathOptions {
+interface FitPathOptions {
   /** The greatest distance between the path and the input. It must exceed the input's noise. */
   toleranceMm: number;
 }

@@ -60,6 +60,10 @@ export function getLinePoint(
   };
 }
 
+export function projectOntoLine(point: Point, line: InfiniteLine): Point {
+  return getLinePoint(line, getPositionAlong(line, point));
+}
+
 /** Returns null for parallel lines. */
 export function intersectLines(first: InfiniteLine, second: InfiniteLine): Point | null {
   const crossProduct =

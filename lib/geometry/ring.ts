@@ -33,7 +33,7 @@ export interface RingRun {
 }
 
 /** Groups ascending `indices` into runs whose consecutive members are at most `maxStep` apart. */
-export function groupRingIndices(
+function groupRingIndices(
   indices: readonly number[],
   ringLength: number,
   maxStep: number,

@@ -1,6 +1,6 @@
-import { cumsum, maxIndex } from 'd3-array';
+import { cumsum } from 'd3-array';
 
-import { getLinePoint } from '@/lib/geometry/line';
+import { getLinePoint, getPositionAlong } from '@/lib/geometry/line';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import type { Point } from '@/types/geometry';
 
@@ -26,6 +26,9 @@ const ROUNDING_PER_RESIDUAL = 8;
 /** One pass follows a dart this far. The next measures the new sides and goes on. */
 const MAX_EXTENSION_MM = 50;
 const STEP_MM = 0.2;
+
+/** Wider than a grid line. Whatever follows a longer interruption is print, not the dart. */
+const MAX_INTERRUPTION_MM = 2.8;
 
 /** A wedge is present where the image shows this share of what a blurred wedge would show. */
 const MIN_FILL_SHARE = 0.55;
@@ -71,7 +74,43 @@ function measureVisibleLength(
     const fill = isConvex ? coverage : 1 - coverage;
     return fill >= Math.max(MIN_VISIBLE_FILL, MIN_FILL_SHARE * expectedFill) ? 1 : -absenceWeight;
   });
-  return maxIndex(cumsum([0, ...votes])) * STEP_MM;
+  const totals = cumsum([0, ...votes]);
+  const maxDrop = (absenceWeight * MAX_INTERRUPTION_MM) / STEP_MM;
+  let bestStep = 0;
+  for (let step = 1; step < totals.length && totals[bestStep] - totals[step] <= maxDrop; step++) {
+    if (totals[step] > totals[bestStep]) bestStep = step;
+  }
+  return bestStep * STEP_MM;
+}
+
+/** Returns the corners that end a taper which is visible for `visibleLengthMm` from its base. */
+function getTaperEnd(
+  wedge: Wedge,
+  cornerPoints: readonly Point[],
+  visibleLengthMm: number,
+  blurMm: number,
+): Point[] {
+  const { axis, apexDistanceMm } = wedge;
+  const endWidthMm = 2 * getHalfWidth(wedge, visibleLengthMm);
+  if (endWidthMm > MAX_SQUARE_END_WIDTH_MM) {
+    // The sides of a stub give no usable width, so the next pass measures them up to this point.
+    const isStub = cornerPoints.every(
+      (point) => getPositionAlong(axis, point) < visibleLengthMm - MAX_INTERRUPTION_MM,
+    );
+    return isStub && !wedge.isConvex ? [getLinePoint(axis, visibleLengthMm)] : [];
+  }
+  if (endWidthMm <= MAX_POINTED_END_WIDTH_MM) {
+    const hasFaded = endWidthMm <= blurMm + MIN_ROUNDING_MM / 2;
+    const hiddenLengthMm = hasFaded
+      ? Math.min(apexDistanceMm - visibleLengthMm, MAX_HIDDEN_LENGTH_MM)
+      : 0;
+    return [getLinePoint(axis, visibleLengthMm + hiddenLengthMm)];
+  }
+  const offsetMm = ((wedge.isConvex ? -1 : 1) * endWidthMm) / 2;
+  return [
+    getLinePoint(axis, visibleLengthMm, offsetMm),
+    getLinePoint(axis, visibleLengthMm, -offsetMm),
+  ];
 }
 
 /**
@@ -110,18 +149,5 @@ export function findApex(
   const visibleLengthMm = measureVisibleLength(context, wedge, lengthMm);
   if (apexDistanceMm - visibleLengthMm <= roundingMm) return [apex];
 
-  const endWidthMm = 2 * getHalfWidth(wedge, visibleLengthMm);
-  if (!isTaper || endWidthMm > MAX_SQUARE_END_WIDTH_MM) return [];
-  if (endWidthMm <= MAX_POINTED_END_WIDTH_MM) {
-    const hasFaded = endWidthMm <= context.blurMm + MIN_ROUNDING_MM / 2;
-    const hiddenLengthMm = hasFaded
-      ? Math.min(apexDistanceMm - visibleLengthMm, MAX_HIDDEN_LENGTH_MM)
-      : 0;
-    return [getLinePoint(axis, visibleLengthMm + hiddenLengthMm)];
-  }
-  const offsetMm = ((wedge.isConvex ? -1 : 1) * endWidthMm) / 2;
-  return [
-    getLinePoint(axis, visibleLengthMm, offsetMm),
-    getLinePoint(axis, visibleLengthMm, -offsetMm),
-  ];
+  return isTaper ? getTaperEnd(wedge, cornerPoints, visibleLengthMm, context.blurMm) : [];
 }

@@ -23,7 +23,7 @@ const MIN_SAGITTA_MM = 0.1;
 const MAX_CURVED_EXTRAPOLATION_MM = 8;
 
 /** The edge beside a corner: a parabola over `axis`, which is directed away from the corner. */
-export interface Side {
+interface Side {
   axis: InfiniteLine;
   /** Returns the signed distance from `axis` to the side, at a position along it. */
   getOffset: (position: number) => number;

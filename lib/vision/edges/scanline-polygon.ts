@@ -2,7 +2,7 @@ import { getBounds } from '@/lib/geometry/bounds';
 import type { Point } from '@/types/geometry';
 
 /** A polygon as the ascending x at which it crosses each integer y. */
-export interface ScanlinePolygon {
+interface ScanlinePolygon {
   firstRowY: number;
   rows: number[][];
 }

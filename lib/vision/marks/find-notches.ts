@@ -30,6 +30,9 @@ const MIN_SEPARATION_MM = 2.5;
 /** A gap at a corner this sharp is an error of the outline, such as the unreached end of a dart. */
 const MIN_SHARP_TURN_DEG = 45;
 
+/** No pattern piece has more. Such a count comes from a print or a ruling that runs into the edge. */
+const MAX_NOTCH_COUNT = 20;
+
 /** Marks the stations below which the piece is missing. */
 function findCandidates(view: PlaneImage, stations: readonly Station[]): boolean[] {
   const probes = stations.map((station) => {
@@ -77,5 +80,5 @@ export function findNotches({
       notches.push(notch);
     }
   }
-  return notches;
+  return notches.length <= MAX_NOTCH_COUNT ? notches : [];
 }

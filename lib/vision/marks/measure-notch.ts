@@ -5,12 +5,11 @@ import { getLinePoint } from '@/lib/geometry/line';
 import { getDirectionDeg } from '@/lib/geometry/point';
 import { type ColorTolerance, isBackgroundColor } from '@/lib/vision/edges/background-color';
 import { MAX_NOTCH_DEPTH_MM } from '@/lib/vision/edges/bridge';
-import { mixColors } from '@/lib/vision/edges/color';
+import { getRgbDistance, mixColors } from '@/lib/vision/edges/color';
 import { sampleCoverage } from '@/lib/vision/edges/coverage';
 import { type PlaneImage, samplePointColor } from '@/lib/vision/edges/plane-image';
 import type { Station } from '@/lib/vision/edges/stations';
 import type { DetectedNotch } from '@/types/vision';
-
 
 const FIRST_ROW_DEPTH_MM = 0.9;
 const ROW_STEP_MM = 0.4;
@@ -18,6 +17,13 @@ const COLUMN_STEP_MM = 0.25;
 
 /** Blur closes the last millimetre of a V, so a notch of 3.5 mm is open to the minimum. */
 const MIN_DEPTH_MM = 2.4;
+
+/** Something very narrow must be deeper, or it is a nick or the end of a pencil line. */
+const MAX_HAIRLINE_HALF_WIDTH_MM = 1;
+const MIN_HAIRLINE_DEPTH_MM = 3.2;
+
+/** A grid line can close the mouth to this depth. Handwriting near the edge starts deeper. */
+const MAX_MOUTH_DEPTH_MM = 2.2;
 
 /** A notch has plain material within this width on each side. */
 const FLANK_WIDTH_MM = 1.5;
@@ -28,6 +34,8 @@ const MAX_OPEN_COVERAGE = 0.62;
 
 /** A notch has ended where it stays closed for longer than a crossing grid line would close it. */
 const MAX_CLOSED_LENGTH_MM = 2.2;
+const END_CLEARANCE_MM = 6;
+const MIN_END_COVERAGE = 0.75;
 
 /** A notch runs straight into the piece: most of its rows are centred this near to one normal. */
 const MAX_CENTER_OFFSET_MM = 0.75;
@@ -35,8 +43,12 @@ const MIN_CENTERED_ROW_COUNT = 4;
 const MIN_CENTERED_SHARE = 0.55;
 
 /** A narrow slit is blurred with the piece, and a grid line can fill it partly or wholly. */
-const COLOR_TOLERANCE: ColorTolerance = { maxPieceShare: 0.5, maxErrorShare: 0.2 };
+const COLOR_TOLERANCE: ColorTolerance = { maxPieceShare: 0.5, maxErrorShare: 0.16 };
 const LINE_SHARES = [0, 0.3, 0.65, 1];
+
+/** A crease or a pencil mark differs less from the piece: in levels, and as a share of the contrast. */
+const MIN_CONTRAST = 20;
+const MIN_CONTRAST_SHARE = 0.4;
 
 /** The cut on one row. Positions are along the edge, from the station. */
 interface Opening {
@@ -101,7 +113,9 @@ function showsBackground(
   { clearestMm, depthMm }: Opening,
 ): boolean {
   const color = samplePointColor(view, getLinePoint(station, clearestMm, depthMm));
-  const { background, lineColor } = station.colors;
+  const { piece, background, lineColor, contrast } = station.colors;
+  if (getRgbDistance(color, piece) < Math.max(MIN_CONTRAST, MIN_CONTRAST_SHARE * contrast))
+    return false;
   return LINE_SHARES.some((lineShare) =>
     isBackgroundColor(
       { ...station.colors, background: mixColors(background, lineColor ?? background, lineShare) },
@@ -109,6 +123,22 @@ function showsBackground(
       COLOR_TOLERANCE,
     ),
   );
+}
+
+/** A faint line, or one of several, can seem to end although it goes on. */
+function endsInMaterial(
+  view: PlaneImage,
+  station: Station,
+  { clearestMm, depthMm }: Opening,
+): boolean {
+  const start = getLinePoint(station, clearestMm, depthMm + 1);
+  const end = getLinePoint(station, clearestMm, depthMm + END_CLEARANCE_MM);
+  const coverages = sampleCoverage(
+    view,
+    { start, end, count: 2 * END_CLEARANCE_MM - 1 },
+    station.colors,
+  );
+  return (median(coverages) ?? 0) >= MIN_END_COVERAGE;
 }
 
 /** Returns the notch within `halfWidthMm` of `station`, or null if what is there is not one. */
@@ -122,16 +152,21 @@ export function measureNotch(
   const centered = openings.filter(
     (opening) => Math.abs(opening.centerMm - centerMm) <= MAX_CENTER_OFFSET_MM,
   );
-  if (centered.length < MIN_CENTERED_ROW_COUNT) return null;
+  if (centered.length < MIN_CENTERED_ROW_COUNT || openings[0].depthMm > MAX_MOUTH_DEPTH_MM)
+    return null;
 
   const { depthMm } = centered[centered.length - 1];
   const rowCount = (depthMm - FIRST_ROW_DEPTH_MM) / ROW_STEP_MM + 1;
-  if (depthMm < MIN_DEPTH_MM || centered.length < MIN_CENTERED_SHARE * rowCount) return null;
+  const minDepthMm =
+    halfWidthMm <= MAX_HAIRLINE_HALF_WIDTH_MM ? MIN_HAIRLINE_DEPTH_MM : MIN_DEPTH_MM;
+  if (depthMm < minDepthMm || centered.length < MIN_CENTERED_SHARE * rowCount) return null;
   if (
     centered.filter((opening) => showsBackground(view, station, opening)).length <
     centered.length / 3
   )
     return null;
+
+  if (!endsInMaterial(view, station, centered[centered.length - 1])) return null;
 
   const mouth = getLinePoint(station, centerMm);
   return {

@@ -30,6 +30,10 @@ const MIN_STRAIGHT_SHARE = 0.9;
 const MAX_BOW_POINT_COUNT = 4;
 const MAX_WAVINESS_MM = 0.4;
 
+/** At twice the tolerance a drafted curve keeps about 80% of its points, and a wavering edge fewer. */
+const MAX_WAVERING_POINT_SHARE = 0.7;
+const MAX_USUAL_POINT_COUNT = 45;
+
 /** Projects `span` onto its chord if it strays from that only slightly, and locally or irregularly. */
 function straightenSpan(span: Point[], toleranceMm: number): Point[] {
   const chord = getLineThrough(span[0], span[span.length - 1]);
@@ -44,20 +48,32 @@ function straightenSpan(span: Point[], toleranceMm: number): Point[] {
     : span;
 }
 
-/** Returns the editable outline of a result of `smoothContour`. It never crosses itself. */
-export function vectorizeContour({ ring, cornerIndices, roughnessMm }: SmoothContour): PathPoint[] {
-  const toleranceMm = clamp(
-    TOLERANCE_PER_ROUGHNESS * roughnessMm,
-    MIN_TOLERANCE_MM,
-    MAX_TOLERANCE_MM,
-  );
+function fitOutline({ ring, cornerIndices }: SmoothContour, toleranceMm: number): PathPoint[] {
   const straightenedRing =
     cornerIndices.length > 1
       ? splitRing(ring, cornerIndices).flatMap((span) =>
           straightenSpan(span, toleranceMm).slice(0, -1),
         )
       : ring;
-  const outline = fitRingWithCorners(straightenedRing, cornerIndices, { toleranceMm });
+  return fitRingWithCorners(straightenedRing, cornerIndices, { toleranceMm });
+}
+
+/** Doubles `toleranceMm` for an edge that wavers all along, as cloth and knife-cut card do. */
+function fitSparseOutline(contour: SmoothContour, toleranceMm: number): PathPoint[] {
+  const outline = fitOutline(contour, toleranceMm);
+  if (outline.length <= MAX_USUAL_POINT_COUNT) return outline;
+  const looseOutline = fitOutline(contour, Math.min(2 * toleranceMm, MAX_TOLERANCE_MM));
+  return looseOutline.length <= MAX_WAVERING_POINT_SHARE * outline.length ? looseOutline : outline;
+}
+
+/** Returns the editable outline of `contour`. It never crosses itself. */
+export function vectorizeContour(contour: SmoothContour): PathPoint[] {
+  const toleranceMm = clamp(
+    TOLERANCE_PER_ROUGHNESS * contour.roughnessMm,
+    MIN_TOLERANCE_MM,
+    MAX_TOLERANCE_MM,
+  );
+  const outline = fitSparseOutline(contour, toleranceMm);
   const polygon = flattenPath(outline, true);
   if (!findSelfIntersection(polygon)) return outline;
 
