@@ -27,8 +27,9 @@ const ROUNDING_PER_RESIDUAL = 8;
 const MAX_EXTENSION_MM = 50;
 const STEP_MM = 0.2;
 
-/** Wider than a grid line. Whatever follows a longer interruption is print, not the dart. */
+/** Whatever follows a longer interruption is print. A slanting grid line hides more of a dart. */
 const MAX_INTERRUPTION_MM = 2.8;
+const MAX_MAT_INTERRUPTION_MM = 12;
 
 /** A wedge is present where the image shows this share of what a blurred wedge would show. */
 const MIN_FILL_SHARE = 0.55;
@@ -51,7 +52,7 @@ const MAX_SQUARE_END_WIDTH_MM = 5;
  * a cumulative sum, so a grid line that crosses a dart does not end it.
  */
 function measureVisibleLength(
-  { view, stations, blurMm }: EdgeContext,
+  { view, stations, blurMm, backgroundLines }: EdgeContext,
   wedge: Wedge,
   lengthMm: number,
 ): number {
@@ -75,7 +76,9 @@ function measureVisibleLength(
     return fill >= Math.max(MIN_VISIBLE_FILL, MIN_FILL_SHARE * expectedFill) ? 1 : -absenceWeight;
   });
   const totals = cumsum([0, ...votes]);
-  const maxDrop = (absenceWeight * MAX_INTERRUPTION_MM) / STEP_MM;
+  const maxInterruptionMm =
+    backgroundLines.length > 0 ? MAX_MAT_INTERRUPTION_MM : MAX_INTERRUPTION_MM;
+  const maxDrop = (absenceWeight * maxInterruptionMm) / STEP_MM;
   let bestStep = 0;
   for (let step = 1; step < totals.length && totals[bestStep] - totals[step] <= maxDrop; step++) {
     if (totals[step] > totals[bestStep]) bestStep = step;

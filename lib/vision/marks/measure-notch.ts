@@ -19,7 +19,7 @@ const COLUMN_STEP_MM = 0.25;
 const MIN_DEPTH_MM = 2.4;
 
 /** Something very narrow must be deeper, or it is a nick or the end of a pencil line. */
-const MAX_HAIRLINE_HALF_WIDTH_MM = 1;
+const MAX_HAIRLINE_HALF_WIDTH_MM = 1.5;
 const MIN_HAIRLINE_DEPTH_MM = 3.2;
 
 /** A grid line can close the mouth to this depth. Handwriting near the edge starts deeper. */
