@@ -1,7 +1,7 @@
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 export type Subscribe<Value> = (listener: (value: Value) => void) => Unsubscribe;
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe: Subscribe<Value>;
   emit: (value: Value) => void;
 }

@@ -1,5 +1,9 @@
 import type { Bounds, Point, Quadrilateral, Size } from '@/types/geometry';
 
+export function createBounds(minX: number, minY: number, { width, height }: Size): Bounds {
+  return { minX, minY, maxX: minX + width, maxY: minY + height };
+}
+
 /** Returns the axis-aligned bounds of `points`, which must not be empty. */
 export function getBounds(points: readonly Point[]): Bounds {
   let { x: minX, y: minY } = points[0];

@@ -1,27 +1,26 @@
+import { maxIndex } from 'd3-array';
 import { polygonHull } from 'd3-polygon';
 
 import type { Point, Size } from '@/types/geometry';
 
 import { getDirectionDeg, getDistance } from './point';
 
-export interface OrientedSize extends Size {
+interface OrientedSize extends Size {
   /** The direction in which `width` is measured. */
   angleDeg: number;
 }
 
-/** Returns a function that measures how far `hull` reaches in a steadily turning direction. */
+/** Returns a function that measures the extent of `hull` in a monotonically rotating direction. */
 function createCaliper(hull: readonly Point[]): (directionX: number, directionY: number) => number {
   let index = -1;
   return (directionX, directionY) => {
-    const getReach = (vertexIndex: number): number => {
+    const getExtent = (vertexIndex: number): number => {
       const { x, y } = hull[vertexIndex % hull.length];
       return x * directionX + y * directionY;
     };
-    if (index < 0) {
-      index = hull.reduce((best, _, next) => (getReach(next) > getReach(best) ? next : best), 0);
-    }
-    while (getReach(index + 1) > getReach(index)) index++;
-    return getReach(index);
+    if (index < 0) index = maxIndex(hull.keys(), getExtent);
+    while (getExtent(index + 1) > getExtent(index)) index++;
+    return getExtent(index);
   };
 }
 

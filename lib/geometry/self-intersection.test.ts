@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { parsePath } from '@/testing/outlines';
 import { createRectangle } from '@/testing/pieces';
 
 import { findSelfIntersection } from './self-intersection';
 
-const toPoints = (pairs) => pairs.map(([x, y]) => ({ x, y }));
 const getSide = (a, b, c) => Math.sign((b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x));
 
 function hasCrossingByBruteForce(polygon) {
@@ -22,14 +22,12 @@ test('a rectangle has no self-intersection', () => {
 });
 
 test('a figure eight reports its crossing', () => {
-  // prettier-ignore
-  const polygon = toPoints([[0, 0], [100, 100], [100, 0], [0, 100]]);
+  const polygon = parsePath('0,0 100,100 100,0 0,100');
   expect(findSelfIntersection(polygon)).toEqual({ x: 50, y: 50 });
 });
 
 test('a crossing exactly on a vertex is found', () => {
-  // prettier-ignore
-  const polygon = toPoints([[0, 0], [50, 50], [100, 100], [100, 0], [50, 50], [0, 100]]);
+  const polygon = parsePath('0,0 50,50 100,100 100,0 50,50 0,100');
   expect(findSelfIntersection(polygon)).toEqual({ x: 50, y: 50 });
 });
 

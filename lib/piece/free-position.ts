@@ -1,4 +1,10 @@
-import { doBoundsOverlap, expandBounds, getBoundsSize, mergeBounds } from '@/lib/geometry/bounds';
+import {
+  createBounds,
+  doBoundsOverlap,
+  expandBounds,
+  getBoundsSize,
+  mergeBounds,
+} from '@/lib/geometry/bounds';
 import type { Bounds, Point, Size } from '@/types/geometry';
 import type { PieceShape } from '@/types/piece';
 
@@ -12,10 +18,6 @@ const GAP_TOLERANCE_MM = 1e-6;
 
 /** Width over height of the part of a phone's screen that shows the layout. */
 const LAYOUT_ASPECT_RATIO = 3 / 4;
-
-function createBounds(minX: number, minY: number, { width, height }: Size): Bounds {
-  return { minX, minY, maxX: minX + width, maxY: minY + height };
-}
 
 /** Returns the width of the smallest portrait frame around `layout` and `candidate`. */
 function getFrameWidth(layout: Bounds, candidate: Bounds): number {

@@ -9,7 +9,7 @@ import {
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { Bounds, PathPoint, Point } from '@/types/geometry';
 
-export interface Measurements {
+interface Measurements {
   widthMm: number;
   heightMm: number;
   perimeterMm: number;

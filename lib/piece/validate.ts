@@ -15,6 +15,9 @@ import { flattenOutline, projectOntoOutline } from './measure';
 /** An outline that encloses less than this is a row of collinear points. */
 const MIN_OUTLINE_AREA_MM2 = 1;
 
+export const SHORT_OUTLINE_MESSAGE = `An outline needs at least ${MIN_OUTLINE_POINT_COUNT} points`;
+export const SHORT_LINE_MESSAGE = `A line needs at least ${MIN_LINE_POINT_COUNT} points`;
+
 /** A reason why a shape cannot be saved. */
 export interface ShapeViolation {
   /** Shown to the user. */
@@ -26,10 +29,7 @@ export interface ShapeViolation {
 export const findOutlineViolation = memoizeByIdentity(
   (outline: readonly PathPoint[]): ShapeViolation | null => {
     if (outline.length < MIN_OUTLINE_POINT_COUNT) {
-      return {
-        message: `An outline needs at least ${MIN_OUTLINE_POINT_COUNT} points`,
-        point: null,
-      };
+      return { message: SHORT_OUTLINE_MESSAGE, point: null };
     }
     const polygon = flattenOutline(outline);
     const intersection = findSelfIntersection(polygon);
@@ -46,10 +46,7 @@ export function assertValidOutline(outline: readonly PathPoint[]): void {
   if (violation) throw new UserFacingError(violation.message);
 }
 
-export function findMarkViolation(
-  position: Point,
-  outline: readonly PathPoint[],
-): ShapeViolation | null {
+function findMarkViolation(position: Point, outline: readonly PathPoint[]): ShapeViolation | null {
   if (projectOntoOutline(position, outline).distance <= MAX_MARK_DISTANCE_MM) return null;
   if (isPointInPolygon(position, flattenOutline(outline))) return null;
   return {
@@ -71,10 +68,7 @@ export function findShapeViolation({ outline, lines, marks }: PieceShape): Shape
   if (outlineViolation) return outlineViolation;
 
   const shortLine = lines.find((line) => line.points.length < MIN_LINE_POINT_COUNT);
-  if (shortLine) {
-    const message = `A line needs at least ${MIN_LINE_POINT_COUNT} points`;
-    return { message, point: shortLine.points.at(0) ?? null };
-  }
+  if (shortLine) return { message: SHORT_LINE_MESSAGE, point: shortLine.points.at(0) ?? null };
 
   for (const mark of marks) {
     const markViolation = findMarkViolation(mark, outline);

@@ -1,10 +1,9 @@
 import { getArcLengths } from '@/lib/geometry/arc-length';
 import { type CornerOptions, findCorners } from '@/lib/geometry/find-corners';
 import { fitCurve } from '@/lib/geometry/fit-curve';
-import { fitLine, intersectLines } from '@/lib/geometry/line';
+import { fitLine, intersectLines, projectOntoLine } from '@/lib/geometry/line';
 import { toPathPoint } from '@/lib/geometry/path';
 import { getDistance } from '@/lib/geometry/point';
-import { projectOntoLine } from '@/lib/geometry/reflection';
 import type { PathPoint, Point } from '@/types/geometry';
 
 import { isStraightStroke } from './straight-stroke';

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { mean } from 'd3-array';
 
 import { fitLine, getSignedDistance } from '@/lib/geometry/line';
 import type { Point } from '@/types/geometry';
@@ -13,10 +13,6 @@ const MAX_TREMOR_MM = 2.5;
 /** On an arc, however shallow, the mean residual of a part exceeds the RMS residual. */
 const MAX_MEAN_TO_RMS_RATIO = 0.8;
 
-function getMean(values: readonly number[]): number {
-  return sum(values) / values.length;
-}
-
 /**
  * Whether `samples` leave a straight line only through hand tremor. This is a lack-of-fit test:
  * tremor averages out within each part of the edge, and curvature does not.
@@ -26,9 +22,9 @@ export function isStraightStroke(samples: readonly Point[]): boolean {
   const line = fitLine(samples);
   const residuals = samples.map((sample) => getSignedDistance(line, sample));
   if (residuals.some((residual) => Math.abs(residual) > MAX_TREMOR_MM)) return false;
-  const rmsResidual = Math.sqrt(getMean(residuals.map((residual) => residual * residual)));
+  const rmsResidual = Math.sqrt(mean(residuals, (residual) => residual * residual) ?? 0);
   const partLength = residuals.length / PART_COUNT;
   return Array.from({ length: PART_COUNT }, (_, index) =>
     residuals.slice(Math.round(index * partLength), Math.round((index + 1) * partLength)),
-  ).every((part) => Math.abs(getMean(part)) <= MAX_MEAN_TO_RMS_RATIO * rmsResidual);
+  ).every((part) => Math.abs(mean(part) ?? 0) <= MAX_MEAN_TO_RMS_RATIO * rmsResidual);
 }

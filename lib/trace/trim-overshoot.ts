@@ -5,7 +5,7 @@ import { getTurnDeg } from '@/lib/geometry/find-corners';
 import { flattenSegment, getPathSegment, toPathPoint } from '@/lib/geometry/path';
 import { getDistance, interpolatePoints } from '@/lib/geometry/point';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
-import { intersectSegments } from '@/lib/geometry/self-intersection';
+import { intersectSegments } from '@/lib/geometry/segment';
 import type { PathPoint, Point } from '@/types/geometry';
 
 import { MIN_POINT_SPACING_MM, SNAP_RADIUS_MM } from './trace';

@@ -8,13 +8,13 @@ const MIN_GRID_SPACING_POINTS = 10;
 /** Consecutive bar lengths differ by at most 2.5 times, so the bar stays within 100 points. */
 const MIN_SCALE_BAR_POINTS = 40;
 
-export interface GridSteps {
+interface GridSteps {
   minorMm: number;
   /** A whole multiple of `minorMm`. */
   majorMm: number;
 }
 
-export interface ScaleBar {
+interface ScaleBar {
   lengthMm: number;
   label: string;
 }

@@ -17,7 +17,7 @@ const FRACTION = /^(?:(\d+)(?: | ?- ?))?(\d+) ?\/ ?(\d+)$/;
 const THOUSANDS_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Returns lower-case text with ASCII digits, separators and single spaces. */
-function normalizeText(text: string): string {
+function normalizeLengthText(text: string): string {
   return (
     text
       // Without the space, NFKC turns 1½ and 1¹⁄₂ into 11⁄2.
@@ -58,7 +58,7 @@ function parseNumber(text: string, units: Units): number | null {
  */
 export function parseLength(text: string, defaultUnits: Units): number | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const normalized = normalizeText(text);
+  const normalized = normalizeLengthText(text);
   const suffix = normalized.replace(NUMBER_PREFIX, '');
   const units = suffix
     ? UNIT_SUFFIXES.find(({ pattern }) => pattern.test(suffix))?.units

@@ -1,4 +1,5 @@
 import { MIN_LINE_POINT_COUNT, MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
+import { SHORT_OUTLINE_MESSAGE } from '@/lib/piece/validate';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Line, PieceShape } from '@/types/piece';
 
@@ -18,7 +19,7 @@ export function deleteHandle<Shape extends PieceShape>(shape: Shape, handle: Han
   switch (handle.kind) {
     case 'outline_point':
       if (shape.outline.length <= MIN_OUTLINE_POINT_COUNT) {
-        throw new UserFacingError(`An outline needs at least ${MIN_OUTLINE_POINT_COUNT} points`);
+        throw new UserFacingError(SHORT_OUTLINE_MESSAGE);
       }
       return spliceOutline(shape, handle.index, 1);
     case 'line_point':

@@ -1,6 +1,6 @@
 import { toRadians } from '@/lib/geometry/angle';
 import { fitPath } from '@/lib/geometry/fit-path';
-import { getSignedDistance, type InfiniteLine } from '@/lib/geometry/line';
+import { getSignedDistance, type InfiniteLine, projectOntoLine } from '@/lib/geometry/line';
 import {
   flattenPath,
   getPathSegment,
@@ -10,7 +10,7 @@ import {
 } from '@/lib/geometry/path';
 import { getDistance, interpolatePoints } from '@/lib/geometry/point';
 import { createPolylineProjector } from '@/lib/geometry/polyline';
-import { mirrorPoint, projectOntoLine } from '@/lib/geometry/reflection';
+import { mirrorPoint } from '@/lib/geometry/reflection';
 import type { PathPoint, Point } from '@/types/geometry';
 
 import { MAX_EDGE_DEVIATION_MM } from './straight-edges';
@@ -29,8 +29,8 @@ const CURVE_TOLERANCE_MM = 0.1;
 /** Tried in turn, as the number of parts into which each segment of a curve is divided. */
 const SUBDIVISION_COUNTS = [1, 2, 3, 4, 6, 8];
 
-/** Whether `point` is on the fold, as closely as a trace puts it there, or beyond it. */
-export function reachesFold(point: Point, fold: InfiniteLine): boolean {
+/** A traced point counts as on the fold within `MAX_EDGE_DEVIATION_MM`. */
+export function isOnOrBeyondFold(point: Point, fold: InfiniteLine): boolean {
   return getSignedDistance(fold, point) <= MAX_EDGE_DEVIATION_MM;
 }
 
@@ -56,7 +56,7 @@ function clipStart(path: readonly PathPoint[], fold: InfiniteLine): PathPoint[] 
 function attachStart(path: readonly PathPoint[], fold: InfiniteLine): PathPoint[] {
   const [start, ...rest] = path;
   if (getSignedDistance(fold, start) < -CURVE_TOLERANCE_MM) return clipStart(path, fold);
-  const keptStart = reachesFold(start, fold) ? [] : [toPathPoint(start, false)];
+  const keptStart = isOnOrBeyondFold(start, fold) ? [] : [toPathPoint(start, false)];
   return [projectOntoLine(start, fold), ...keptStart, ...rest];
 }
 

@@ -1,6 +1,6 @@
-import { MIN_LINE_POINT_COUNT } from '@/constants/limits';
 import { getPolylineLength } from '@/lib/geometry/polyline';
 import { createLine } from '@/lib/piece/create';
+import { SHORT_LINE_MESSAGE } from '@/lib/piece/validate';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint } from '@/types/geometry';
 import type { Line, LineKind, PieceShape } from '@/types/piece';
@@ -13,7 +13,7 @@ export function addLine<Shape extends PieceShape>(
   closed: boolean,
 ): Shape {
   if (getPolylineLength(points, false) === 0) {
-    throw new UserFacingError(`A line needs at least ${MIN_LINE_POINT_COUNT} points`);
+    throw new UserFacingError(SHORT_LINE_MESSAGE);
   }
   const keptLines = shape.lines.filter((line) => kind !== 'grainline' || line.kind !== kind);
   return { ...shape, lines: [...keptLines, createLine(kind, points, closed)] };

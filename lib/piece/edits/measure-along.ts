@@ -3,7 +3,7 @@ import { getPolylineLength, type Projection } from '@/lib/geometry/polyline';
 import { flattenOutline, measureOutline, projectOntoOutline } from '@/lib/piece/measure';
 import type { PathPoint, Point } from '@/types/geometry';
 
-export interface OutlineMeasurement {
+interface OutlineMeasurement {
   /** The shorter way along the outline, as a polyline from the first point to the second. */
   path: Point[];
   lengthMm: number;

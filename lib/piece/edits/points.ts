@@ -17,7 +17,7 @@ import { updateLine } from './lines';
 import { spliceOutline } from './splice-outline';
 
 /** A new point this close to its neighbour would only be a hidden duplicate of it. */
-const MIN_POINT_SPACING_MM = 0.05;
+const DUPLICATE_TOLERANCE_MM = 0.05;
 
 /** A line, or the outline if `id` is null. */
 interface EditablePath {
@@ -35,7 +35,7 @@ interface Insertion {
 }
 
 function isDuplicate(first: Point, second: Point): boolean {
-  return getDistance(first, second) < MIN_POINT_SPACING_MM;
+  return getDistance(first, second) < DUPLICATE_TOLERANCE_MM;
 }
 
 function findInsertion(path: EditablePath, target: Point): Insertion {

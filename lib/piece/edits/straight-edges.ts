@@ -2,9 +2,8 @@ import { least } from 'd3-array';
 
 import { getPointsAtArcLengths } from '@/lib/geometry/arc-length';
 import { type CornerOptions, findCorners } from '@/lib/geometry/find-corners';
-import { fitLine, getLineThrough, getSignedDistance } from '@/lib/geometry/line';
+import { fitLine, getLineThrough, getSignedDistance, projectOntoLine } from '@/lib/geometry/line';
 import { getDistance } from '@/lib/geometry/point';
-import { projectOntoLine } from '@/lib/geometry/reflection';
 import { getRingItem, sliceRing } from '@/lib/geometry/ring';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { flattenOutline, getSignedOutlineArea } from '@/lib/piece/measure';

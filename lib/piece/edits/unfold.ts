@@ -5,9 +5,10 @@ import {
   getPositionAlong,
   getSignedDistance,
   type InfiniteLine,
+  projectOntoLine,
 } from '@/lib/geometry/line';
 import { getDirectionDeg, getDistance, offsetPoint } from '@/lib/geometry/point';
-import { mirrorPoint, projectOntoLine } from '@/lib/geometry/reflection';
+import { mirrorPoint } from '@/lib/geometry/reflection';
 import { createLine, createMark } from '@/lib/piece/create';
 import { measureOutline } from '@/lib/piece/measure';
 import { isNotchOnOutline, snapNotch } from '@/lib/piece/notch';
@@ -16,7 +17,7 @@ import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { Line, Mark, PieceShape } from '@/types/piece';
 
-import { joinAtBothEnds, joinAtStart, reachesFold } from './join-at-fold';
+import { joinAtBothEnds, joinAtStart, isOnOrBeyondFold } from './join-at-fold';
 import { listStraightEdges, MAX_EDGE_DEVIATION_MM, type StraightEdge } from './straight-edges';
 
 /** A closed seam line with less of the outline's perimeter is a detail, such as a pocket. */
@@ -73,7 +74,7 @@ export function listFoldEdges({ outline, lines }: PieceShape): FoldEdge[] {
       const fold = getLineThrough(start, end);
       const seamEdges = lines
         .flatMap((line) => findSeamEdge(line, outline, fold) ?? [])
-        .filter((edge) => !reachesFold(edge.start, fold))
+        .filter((edge) => !isOnOrBeyondFold(edge.start, fold))
         .map((edge): FoldEdge => ({ start: edge.start, end: edge.end, source: 'seam' }));
       return [...seamEdges, { start, end, source: 'outline' }];
     });
@@ -84,11 +85,12 @@ function joinLine(line: Line, outline: readonly PathPoint[], fold: InfiniteLine)
   const { points, closed } = line;
   if (closed) {
     const edge = findParallelEdge(points, fold);
-    const isJoined = edge && (reachesFold(edge.start, fold) || findSeamEdge(line, outline, fold));
+    const isJoined =
+      edge && (isOnOrBeyondFold(edge.start, fold) || findSeamEdge(line, outline, fold));
     return isJoined ? { ...line, points: joinAtBothEnds(edge.remainder, fold) } : null;
   }
-  const startsOnFold = reachesFold(points[0], fold);
-  const endsOnFold = reachesFold(points[points.length - 1], fold);
+  const startsOnFold = isOnOrBeyondFold(points[0], fold);
+  const endsOnFold = isOnOrBeyondFold(points[points.length - 1], fold);
   if (startsOnFold && endsOnFold) {
     return { ...line, points: joinAtBothEnds(points, fold), closed: true };
   }
@@ -98,7 +100,7 @@ function joinLine(line: Line, outline: readonly PathPoint[], fold: InfiniteLine)
 
 function unfoldLine(line: Line, outline: readonly PathPoint[], fold: InfiniteLine): Line[] {
   const { kind, points, closed } = line;
-  if (kind === 'grainline' || points.every((point) => reachesFold(point, fold))) return [line];
+  if (kind === 'grainline' || points.every((point) => isOnOrBeyondFold(point, fold))) return [line];
   const joined = joinLine(line, outline, fold);
   if (joined) return [joined];
   const mirroredPoints = points.map((point) => mirrorPoint(point, fold));
@@ -107,7 +109,7 @@ function unfoldLine(line: Line, outline: readonly PathPoint[], fold: InfiniteLin
 
 function unfoldMark(mark: Mark, unfoldedOutline: readonly PathPoint[], fold: InfiniteLine): Mark[] {
   if (mark.kind === 'label') return [mark];
-  if (reachesFold(mark, fold)) {
+  if (isOnOrBeyondFold(mark, fold)) {
     const centered = { ...mark, ...projectOntoLine(mark, fold) };
     const isCenterNotch = isNotchOnOutline(centered, unfoldedOutline);
     return [isCenterNotch ? snapNotch(centered, unfoldedOutline) : centered];
