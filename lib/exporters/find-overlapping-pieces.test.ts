@@ -1,4 +1,4 @@
-import { parsePath , createCircle } from '@/testing/outlines';
+import { parsePath, createCircle } from '@/testing/outlines';
 import { createPiece, createRectangle } from '@/testing/pieces';
 
 import { findOverlappingPieces } from './find-overlapping-pieces';

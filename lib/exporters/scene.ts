@@ -47,7 +47,7 @@ export interface ScenePiece {
   image: PieceImage | null;
   /** The outline and the lines, followed by the grain arrowheads and the notch symbols. */
   strokes: Stroke[];
-  /** Polylines that trace every stroke, and enclose every drill hole and text. */
+  /** Polylines that follow every stroke, and enclose every drill hole and text. */
   footprint: Pick<Stroke, 'vertices' | 'closed'>[];
   bounds: Bounds;
 }

@@ -12,7 +12,7 @@ import { writeSvg } from './write-svg';
 
 const SCENE_END_FRACTION = 0.2;
 
-export interface ExportRequest {
+interface ExportRequest {
   projectName: string;
   /** In drawing order, back to front. */
   pieces: readonly ExportPiece[];

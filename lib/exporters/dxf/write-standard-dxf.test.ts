@@ -7,9 +7,12 @@ async function exportDxf(piece) {
   return readDxf(await runExport([piece], { format: 'dxf' }));
 }
 
-test('is an R12 file that declares its layers', async () => {
-  const { header, tables } = await exportDxf(createPiece());
-  expect(header.$ACADVER).toBe('AC1009');
+test('is an R12 file', async () => {
+  expect((await exportDxf(createPiece())).header.$ACADVER).toBe('AC1009');
+});
+
+test('declares its layers', async () => {
+  const { tables } = await exportDxf(createPiece());
   expect(Object.keys(tables.layer.layers)).toEqual(['0', 'OUTLINE', 'SEAM', 'MARK', 'GRAIN']);
 });
 

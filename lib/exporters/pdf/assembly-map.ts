@@ -20,7 +20,13 @@ import type { AffineMatrix, Bounds } from '@/types/geometry';
 import type { Scene, ScenePiece } from '../scene';
 import { drawCenteredText, drawText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
-import { fillPath, strokePath, traceCircle, tracePolygon, traceRectangle } from './operators';
+import {
+  constructCircle,
+  constructPolygon,
+  constructRectangle,
+  fillPath,
+  strokePath,
+} from './operators';
 import {
   ACCENT_COLOR,
   FINE_STROKE,
@@ -71,12 +77,12 @@ function toMapCell(tile: Tile, worldToMap: AffineMatrix): Tile {
 
 function drawSilhouette({ outline }: ScenePiece, worldToMap: AffineMatrix): string {
   const vertices = transformPath(outline.vertices, worldToMap);
-  const path = tracePolygon(simplify(vertices, SIMPLIFICATION_TOLERANCE_MM));
+  const path = constructPolygon(simplify(vertices, SIMPLIFICATION_TOLERANCE_MM));
   return fillPath(path, MANILA_COLOR) + strokePath(path, { ...FINE_STROKE, color: ACCENT_COLOR });
 }
 
 function drawCell(font: EmbeddedFont, { label, bounds }: Tile): string {
-  const border = strokePath(traceRectangle(bounds), GUIDE_STROKE);
+  const border = strokePath(constructRectangle(bounds), GUIDE_STROKE);
   if (getBoundsSize(bounds).width < MIN_LABELED_CELL_WIDTH_MM) return border;
   const anchor = { x: bounds.minX + 0.7, y: bounds.minY + 2.2 };
   return (
@@ -101,7 +107,7 @@ function drawPieceNumbers(font: EmbeddedFont, scene: Scene, worldToMap: AffineMa
   const style = { fontSizeMm: radiusMm * 1.15, maxWidthMm: radiusMm * 1.6, color: '#ffffff' };
   const badges = scene.pieces.map(({ name }, index) => {
     const center = applyAffine(worldToMap, name.anchor);
-    const disc = fillPath(traceCircle(center, radiusMm), ACCENT_COLOR);
+    const disc = fillPath(constructCircle(center, radiusMm), ACCENT_COLOR);
     return disc + drawCenteredText(font, String(index + 1), center, style);
   });
   return badges.join('');
@@ -120,8 +126,8 @@ export function drawAssemblyMap(
   const printedCells = selectCells(({ isPrinted }) => isPrinted);
   const axisCells = selectCells(({ row, column }) => row === 0 || column === 0);
   return [
-    fillPath(traceRectangle(mergeBounds(axisCells.map(({ bounds }) => bounds))), PALE_COLOR),
-    fillPath(printedCells.map(({ bounds }) => traceRectangle(bounds)).join(''), '#ffffff'),
+    fillPath(constructRectangle(mergeBounds(axisCells.map(({ bounds }) => bounds))), PALE_COLOR),
+    fillPath(printedCells.map(({ bounds }) => constructRectangle(bounds)).join(''), '#ffffff'),
     ...scene.pieces.map((piece) => drawSilhouette(piece, worldToMap)),
     ...printedCells.map((cell) => drawCell(font, cell)),
     ...axisCells.map((cell) => drawAxisLabels(font, cell)),

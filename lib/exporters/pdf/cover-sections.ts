@@ -3,7 +3,7 @@ import type { Bounds } from '@/types/geometry';
 
 import { drawText, truncateText, wrapText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
-import { strokePath, tracePath } from './operators';
+import { constructPath, strokePath } from './operators';
 import { ACCENT_COLOR, GUIDE_STROKE, MUTED_COLOR } from './page-styles';
 
 /** The space above a section that its heading and rule take. */
@@ -43,7 +43,7 @@ export function drawHeading(font: EmbeddedFont, heading: string, section: Bounds
   const style = { fontSizeMm: BODY_FONT_SIZE_MM, color: ACCENT_COLOR };
   return (
     drawText(font, heading, { x: start.x, y: start.y - 2 }, style) +
-    strokePath(tracePath([start, { x: section.maxX, y: start.y }]), GUIDE_STROKE)
+    strokePath(constructPath([start, { x: section.maxX, y: start.y }]), GUIDE_STROKE)
   );
 }
 

@@ -1,5 +1,5 @@
 import { createScaling } from '@/lib/geometry/affine';
-import { expandBounds, getBoundsSize } from '@/lib/geometry/bounds';
+import { createBounds, expandBounds, getBoundsSize } from '@/lib/geometry/bounds';
 import { formatCount } from '@/lib/text/format-count';
 import type { Bounds } from '@/types/geometry';
 
@@ -28,11 +28,7 @@ type CoverLayout = Record<'squares' | 'instructions' | 'map' | 'pieceList', Boun
 function layOutCover(content: Bounds, pieceCount: number): CoverLayout {
   const { width, height } = getBoundsSize(content);
   const body = { ...content, minY: content.minY + TITLE_BLOCK_HEIGHT_MM + SECTION_SPACING_MM };
-  const squares = {
-    ...body,
-    maxX: body.minX + TEST_SQUARES_SIZE_MM.width,
-    maxY: body.minY + TEST_SQUARES_SIZE_MM.height,
-  };
+  const squares = createBounds(body.minX, body.minY, TEST_SQUARES_SIZE_MM);
   const beside = { ...body, minX: squares.maxX + GUTTER_MM };
   const below = { ...body, minY: squares.maxY + SECTION_SPACING_MM };
   const [instructions, overview] =

@@ -16,35 +16,35 @@ function formatPoint({ x, y }: Point): string {
   return `${formatNumber(x)} ${formatNumber(y)}`;
 }
 
-function traceSegment({ end, controls }: Omit<PathSegment, 'start'>): string {
+function constructSegment({ end, controls }: Omit<PathSegment, 'start'>): string {
   if (!controls) return `${formatPoint(end)} l\n`;
   return `${formatPoint(controls[0])} ${formatPoint(controls[1])} ${formatPoint(end)} c\n`;
 }
 
-export function tracePath(points: readonly PathPoint[], closed = false): string {
-  const segments = getPathSegments(points, closed).map(traceSegment).join('');
+export function constructPath(points: readonly PathPoint[], closed = false): string {
+  const segments = getPathSegments(points, closed).map(constructSegment).join('');
   return `${formatPoint(points[0])} m\n${segments}${closed ? 'h\n' : ''}`;
 }
 
-export function tracePolygon(vertices: readonly Point[]): string {
+export function constructPolygon(vertices: readonly Point[]): string {
   const edges = vertices.map(
     (vertex, index) => `${formatPoint(vertex)} ${index === 0 ? 'm' : 'l'}\n`,
   );
   return `${edges.join('')}h\n`;
 }
 
-export function traceRectangle(bounds: Bounds): string {
-  return tracePolygon(getBoundsCorners(bounds));
+export function constructRectangle(bounds: Bounds): string {
+  return constructPolygon(getBoundsCorners(bounds));
 }
 
-export function traceCircle(center: Point, radius: number): string {
+export function constructCircle(center: Point, radius: number): string {
   const controlDistance = radius * CIRCLE_CONTROL_RATIO;
   const arcs = [0, 90, 180, 270].map((angleDeg) => {
     const start = offsetPoint(center, angleDeg, radius);
     const end = offsetPoint(center, angleDeg + 90, radius);
     const startControl = offsetPoint(start, angleDeg + 90, controlDistance);
     const endControl = offsetPoint(end, angleDeg, controlDistance);
-    return traceSegment({ end, controls: [startControl, endControl] });
+    return constructSegment({ end, controls: [startControl, endControl] });
   });
   return `${formatPoint(offsetPoint(center, 0, radius))} m\n${arcs.join('')}h\n`;
 }

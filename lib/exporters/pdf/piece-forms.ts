@@ -13,11 +13,11 @@ import type { EmbeddedFont } from './embedded-font';
 import { assignLayer, type Layer } from './layers';
 import {
   clipContent,
+  constructCircle,
+  constructPath,
+  constructPolygon,
   drawXObjects,
   strokePath,
-  traceCircle,
-  tracePath,
-  tracePolygon,
   transformContent,
 } from './operators';
 import { addForm, type PdfBuilder, type XObject } from './pdf-builder';
@@ -66,10 +66,10 @@ export function addLineworkForm(
   strokeWidthFactor: number,
 ): PieceForm {
   const strokes = piece.strokes.map(({ kind, points, closed }) =>
-    drawStroke(kind, tracePath(points, closed), strokeWidthFactor),
+    drawStroke(kind, constructPath(points, closed), strokeWidthFactor),
   );
   const drillHoles = piece.drillHoles.map((center) =>
-    drawStroke('drill', traceCircle(center, DRILL_RADIUS_MM), strokeWidthFactor),
+    drawStroke('drill', constructCircle(center, DRILL_RADIUS_MM), strokeWidthFactor),
   );
   const texts = [piece.name, ...piece.labels].map((text) => drawPieceText(builder.font, text));
   const content = strokes.join('') + drillHoles.join('') + assignLayer('text', texts.join(''));
@@ -87,7 +87,7 @@ export function addImageForm(
   // A PDF image fills the unit square, with its first row at y = 1.
   const unitSquareToWorld = composeAffine([widthPx, 0, 0, -heightPx, 0, heightPx], imageToWorld);
   const content = clipContent(
-    tracePolygon(outline.vertices),
+    constructPolygon(outline.vertices),
     transformContent(unitSquareToWorld, drawXObjects([jpeg])),
   );
   return { ...addForm(builder, bounds, assignLayer('images', content), [jpeg]), bounds };

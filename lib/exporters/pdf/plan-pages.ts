@@ -1,4 +1,4 @@
-import { expandBounds, getBoundsSize } from '@/lib/geometry/bounds';
+import { createBounds, expandBounds, getBoundsSize } from '@/lib/geometry/bounds';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Bounds, Size } from '@/types/geometry';
 
@@ -89,7 +89,7 @@ function createTiles(grid: TileGrid): Tile[] {
     const column = index % columnCount;
     const minX = origin.x + column * cellSize.width;
     const minY = origin.y + row * cellSize.height;
-    const cell = { minX, minY, maxX: minX + cellSize.width, maxY: minY + cellSize.height };
+    const cell = createBounds(minX, minY, cellSize);
     return {
       row,
       column,

@@ -3,7 +3,7 @@ import type { Point, Size } from '@/types/geometry';
 
 import { drawText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
-import { strokePath, tracePath, traceRectangle } from './operators';
+import { constructPath, constructRectangle, strokePath } from './operators';
 import { FINE_STROKE, MUTED_COLOR } from './page-styles';
 
 const TEST_SQUARES = [
@@ -35,7 +35,7 @@ export function drawTestSquares(font: EmbeddedFont, topLeft: Point, strokeWidthF
     const y = topLeft.y + TEST_SQUARES_SIZE_MM.height / 2;
     const captionStyle = { fontSizeMm: 3, align: 'center', color: MUTED_COLOR } as const;
     return (
-      strokePath(traceRectangle(square), stroke) +
+      strokePath(constructRectangle(square), stroke) +
       drawText(font, label, { x, y }, { fontSizeMm: 6.5, align: 'center' }) +
       drawText(font, 'test square', { x, y: y + 5.5 }, captionStyle)
     );
@@ -48,7 +48,7 @@ function drawRuler(font: EmbeddedFont, ruler: typeof METRIC_RULER, { x, y }: Poi
   const ticks = Array.from({ length: unitCount * ticksPerUnit + 1 }, (_, index) => {
     const top = { x: x + (index * unitMm) / ticksPerUnit, y };
     const lengthMm = index % ticksPerUnit === 0 ? MAJOR_TICK_MM : MINOR_TICK_MM;
-    return tracePath([top, { x: top.x, y: y + lengthMm }]);
+    return constructPath([top, { x: top.x, y: y + lengthMm }]);
   });
   const numbers = Array.from({ length: unitCount + 1 }, (_, index) => {
     const label = index === unitCount ? `${index} ${unit}` : String(index);
@@ -56,7 +56,9 @@ function drawRuler(font: EmbeddedFont, ruler: typeof METRIC_RULER, { x, y }: Poi
     return drawText(font, label, anchor, { fontSizeMm: RULER_FONT_SIZE_MM });
   });
   const end = { x: x + unitCount * unitMm, y };
-  return strokePath(tracePath([{ x, y }, end]) + ticks.join(''), FINE_STROKE) + numbers.join('');
+  return (
+    strokePath(constructPath([{ x, y }, end]) + ticks.join(''), FINE_STROKE) + numbers.join('')
+  );
 }
 
 /** Draws a centimetre ruler from `minX` and an inch ruler up to `maxX`, both hanging from `y`. */

@@ -4,7 +4,7 @@ import type { Bounds, Point } from '@/types/geometry';
 
 import { drawCenteredText, drawText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
-import { strokePath, traceCircle, tracePath, traceRectangle } from './operators';
+import { constructCircle, constructPath, constructRectangle, strokePath } from './operators';
 import { FINE_STROKE, GUIDE_STROKE, MUTED_COLOR, PALE_COLOR } from './page-styles';
 import { HALF_OVERLAP_MM, type PagePlan, type Tile } from './plan-pages';
 import { drawRulers } from './scale-checks';
@@ -44,9 +44,9 @@ function getMarkTips(center: Point): Point[] {
   return SIDES.map(({ inwardDeg }) => offsetPoint(center, inwardDeg, MARK_RADIUS_MM));
 }
 
-function traceCross(center: Point): string {
+function constructCross(center: Point): string {
   const [bottom, left, top, right] = getMarkTips(center);
-  return tracePath([left, right]) + tracePath([top, bottom]);
+  return constructPath([left, right]) + constructPath([top, bottom]);
 }
 
 /** Draws what every tile shares: the join lines, their alignment marks and the rulers. */
@@ -55,12 +55,12 @@ export function drawTileFrame(font: EmbeddedFont, plan: PagePlan): string {
   const corners = getBoundsCorners(frame);
   const midpoints = getSideMidpoints(frame);
   const marks = [
-    ...corners.map((corner) => traceCircle(corner, MARK_RADIUS_MM)),
-    ...midpoints.map((midpoint) => tracePath(getMarkTips(midpoint), true)),
-    ...[...corners, ...midpoints].map(traceCross),
+    ...corners.map((corner) => constructCircle(corner, MARK_RADIUS_MM)),
+    ...midpoints.map((midpoint) => constructPath(getMarkTips(midpoint), true)),
+    ...[...corners, ...midpoints].map(constructCross),
   ];
   return (
-    strokePath(traceRectangle(frame), GUIDE_STROKE) +
+    strokePath(constructRectangle(frame), GUIDE_STROKE) +
     strokePath(marks.join(''), FINE_STROKE) +
     drawRulers(font, frame.minX, frame.maxX, plan.viewport.maxY + RULER_GAP_MM)
   );

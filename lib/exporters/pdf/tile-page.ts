@@ -1,10 +1,10 @@
 import { createTranslation } from '@/lib/geometry/affine';
-import { doBoundsOverlap } from '@/lib/geometry/bounds';
+import { createBounds, doBoundsOverlap } from '@/lib/geometry/bounds';
 
 import type { ExportJob } from '../export-job';
 import type { EmbeddedFont } from './embedded-font';
 import { assignLayer } from './layers';
-import { clipContent, drawXObjects, traceRectangle, transformContent } from './operators';
+import { clipContent, constructRectangle, drawXObjects, transformContent } from './operators';
 import { PROJECTOR_STROKE_WIDTH_FACTOR } from './page-styles';
 import { addForm, addPage, type PdfBuilder, type XObject } from './pdf-builder';
 import type { PieceForms } from './piece-forms';
@@ -36,7 +36,7 @@ export function createTileTemplate(
   plan: PagePlan,
   pieceForms: PieceForms,
 ): TileTemplate {
-  const page = { minX: 0, minY: 0, maxX: plan.pageSizeMm.width, maxY: plan.pageSizeMm.height };
+  const page = createBounds(0, 0, plan.pageSizeMm);
   const frameForms =
     plan.pageCount > 1 ? [addForm(builder, page, drawTileFrame(builder.font, plan))] : [];
   return { job, plan, pieceForms, frameForms };
@@ -72,7 +72,10 @@ function drawInViewport(
 ): string {
   if (forms.length === 0) return '';
   const worldToPage = createTranslation(viewport.minX - bounds.minX, viewport.minY - bounds.minY);
-  return clipContent(traceRectangle(viewport), transformContent(worldToPage, drawXObjects(forms)));
+  return clipContent(
+    constructRectangle(viewport),
+    transformContent(worldToPage, drawXObjects(forms)),
+  );
 }
 
 export function addTilePage(builder: PdfBuilder, template: TileTemplate, tile: Tile): void {
