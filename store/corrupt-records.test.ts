@@ -61,7 +61,7 @@ describe('a corrupt piece or draft', () => {
     ['truncated', (text) => text.slice(0, -9)],
     ['without a coordinate', (text) => text.replace('"x":100', '"x":null')],
     ['of an unknown version', (text) => text.replace('"version":1', '"version":3')],
-  ])('a piece record that is %s is reported and costs only itself', async (_name, corruptText) => {
+  ])('a piece record that is %s is counted and skipped', async (_name, corruptText) => {
     const key = findKeyByName('Front');
     const services = await loadWithRecord(key, corruptText(intactDump.records[key]));
     expect(reopenProject({ services, projectId })).toMatchObject({
@@ -160,7 +160,7 @@ describe('the schema version', () => {
     expect(await dumpStorage(services)).toEqual(expectedDump);
   });
 
-  test('a corrupt version record costs nothing', async () => {
+  test('a corrupt version record is ignored', async () => {
     const services = await loadWithRecord('schema-version', CORRUPT_TEXT);
     await launchApp(services);
     expect(await describeLibrary(services)).toEqual(intactLibrary);

@@ -17,7 +17,7 @@ import {
 import { createPieceActions, type PieceActions } from './project-actions/piece-actions';
 import { createPieceHistory, type PieceHistoryState } from './project-actions/piece-history';
 import {
-  type ExportRequest,
+  type SaveExportRequest,
   listAvailableExports,
   saveExport,
   type WriteExportContent,
@@ -37,7 +37,10 @@ export interface ProjectState extends PieceHistoryState, PieceActions, DraftStat
   /** The recent exports whose files still exist, newest first. */
   exportRecords: ExportRecord[];
   /** `request.fileName` must be one path segment. If `writeContent` rejects, no file is left. */
-  saveExport: (request: ExportRequest, writeContent: WriteExportContent) => Promise<ExportRecord>;
+  saveExport: (
+    request: SaveExportRequest,
+    writeContent: WriteExportContent,
+  ) => Promise<ExportRecord>;
 }
 
 export type ProjectStore = StoreApi<ProjectState>;

@@ -53,7 +53,7 @@ describe('openProject', () => {
 });
 
 describe('closeProject', () => {
-  test('the image of a deleted piece goes with the undo history', async () => {
+  test('the image of a deleted piece is deleted with the undo history', async () => {
     const { services, stores, getState } = openNewProject();
     const piece = await savePieceWithImage(getState, 'Front');
     getState().deletePiece(piece.id);
@@ -71,18 +71,27 @@ describe('closeProject', () => {
     expect(hasImageFile(services, copy.image)).toBe(true);
   });
 
-  test('a changed layout gets a thumbnail with a new name and keeps its date', async () => {
+  test('a redrawn thumbnail does not advance updatedAt', async () => {
+    const { stores, getState } = openNewProject();
+    getState().saveDraft(createDraftPiece());
+    const { updatedAt } = getState().project;
+    await stores.closeProject();
+    expect(stores.library.getState().projects).toMatchObject([
+      { updatedAt, thumbnailPath: expect.any(String) },
+    ]);
+  });
+
+  test('a changed layout gets a thumbnail with a new name', async () => {
     const { stores, getState, projectId } = openNewProject();
     const getProject = () => stores.library.getState().projects[0];
     getState().saveDraft(createDraftPiece());
     await stores.closeProject();
     stores.openProject(projectId).getState().saveDraft(createDraftPiece());
-    const { thumbnailPath, updatedAt } = getProject();
+    const { thumbnailPath } = getProject();
 
     await stores.closeProject();
 
     expect(getProject().thumbnailPath).not.toBe(thumbnailPath);
-    expect(getProject().updatedAt).toBe(updatedAt);
   });
 
   test('an emptied project has no thumbnail', async () => {
@@ -96,7 +105,7 @@ describe('closeProject', () => {
 });
 
 describe('repairLibrary', () => {
-  test('it spares the images of the undo history and of a capture in progress', async () => {
+  test('it keeps the images of the undo history and of a capture in progress', async () => {
     const { services, stores, getState } = openNewProject();
     const piece = await savePieceWithImage(getState, 'Front');
     getState().deletePiece(piece.id);

@@ -5,7 +5,7 @@ import { createId } from '@/lib/create-id';
 import { createFileName } from '@/lib/exporters/file-name';
 import { getCopyName } from '@/lib/text/name';
 import type { PickedFile } from '@/services/file-picker';
-import { discardFiles } from '@/store/persistence/image-files';
+import { discardFiles } from '@/store/persistence/discard';
 import { createImagePath } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
 import type { Project } from '@/types/project';

@@ -1,6 +1,6 @@
 import { createTimeSlicer } from '@/lib/time-slicer';
 import { awaitBestEffort } from '@/store/persistence/best-effort';
-import { discardFiles } from '@/store/persistence/image-files';
+import { discardFiles } from '@/store/persistence/discard';
 import { BACKUPS_DIRECTORY, PROJECTS_DIRECTORY } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
 import type { Units } from '@/types/project';

@@ -1,5 +1,6 @@
+import { discardFiles, discardKeys } from '@/store/persistence/discard';
 import { readDrafts } from '@/store/persistence/draft-repository';
-import { discardFiles, getImagePaths } from '@/store/persistence/image-files';
+import { getImagePaths } from '@/store/persistence/image-files';
 import {
   getDraftKey,
   getPieceKey,
@@ -7,7 +8,7 @@ import {
   getProjectKey,
 } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
-import { discardKeys, hasKey } from '@/store/persistence/record-io';
+import { hasKey } from '@/store/persistence/record-io';
 
 import { type Inventory, listInventory } from './inventory';
 

@@ -1,4 +1,4 @@
-import { discardFiles } from '@/store/persistence/image-files';
+import { discardFiles } from '@/store/persistence/discard';
 import { createThumbnailPath } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
 import { readPieces } from '@/store/persistence/piece-repository';

@@ -2,10 +2,11 @@ import { createId } from '@/lib/create-id';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { DraftPiece } from '@/types/piece';
 
+import { discardKeys } from './discard';
 import { getDraftKey } from './locations';
 import type { Persistence } from './persistence';
 import type { ProjectPatch } from './project-repository';
-import { discardKeys, readRecord, writeRecord } from './record-io';
+import { readRecord, writeRecord } from './record-io';
 import { draftSchema, type ProjectRecord } from './record-schemas';
 
 interface StoredDraft {

@@ -1,16 +1,10 @@
 import type { FileStore } from '@/services/file-store';
 import type { PieceImage, PieceShape } from '@/types/piece';
 
-import { awaitBestEffort } from './best-effort';
 import { createImagePath } from './locations';
 
 export function getImagePaths(image: PieceImage | null): string[] {
   return image ? [image.path, image.previewPath] : [];
-}
-
-/** Deletes files that no record names. A file that remains is an orphan for the next cleanup. */
-export async function discardFiles(files: FileStore, paths: readonly string[]): Promise<void> {
-  for (const path of paths) await awaitBestEffort(files.deleteFile(path));
 }
 
 /** Lets the geometry be copied or backed up even if an image file has been lost. */

@@ -3,11 +3,12 @@ import { savedContentSchema } from '@/lib/records/schemas';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Piece } from '@/types/piece';
 
+import { discardKeys } from './discard';
 import { getImagePaths } from './image-files';
 import { getPieceKey } from './locations';
 import type { Persistence } from './persistence';
 import type { ProjectPatch } from './project-repository';
-import { discardKeys, readRecord, writeRecord } from './record-io';
+import { readRecord, writeRecord } from './record-io';
 import type { LayoutEntry, ProjectRecord } from './record-schemas';
 
 const CONTENT_FIELDS = savedContentSchema.keyof().options;

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { parseJson } from '@/lib/records/parse-json';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { runBestEffort } from './best-effort';
 import { createQuarantineKey } from './locations';
 import { SCHEMA_VERSION } from './schema-version';
 
@@ -47,9 +46,4 @@ export function writeSingletonRecord<Value>(
     storage.setString(createQuarantineKey(key), previousText);
   }
   writeRecord(storage, key, schema, value);
-}
-
-/** Removes keys that no record names. A key that remains is an orphan for the next cleanup. */
-export function discardKeys(storage: KeyValueStorage, keys: readonly string[]): void {
-  for (const key of keys) runBestEffort(() => storage.removeKey(key));
 }

@@ -1,5 +1,6 @@
 import { doBoundsOverlap } from '@/lib/geometry/bounds';
 import { getWorldBounds } from '@/lib/piece/placement';
+import { parsePath } from '@/testing/outlines';
 import { createDraftPiece, createLine, createRectangle } from '@/testing/pieces';
 import { openNewProject, putDraftWithImage, reopenProject } from '@/testing/storage';
 
@@ -71,8 +72,7 @@ test('the image is dropped when Keep image is off', async () => {
 
 test('a self-crossing outline is refused and stays a draft', () => {
   const { getState } = openNewProject();
-  const [a, b, c, d] = createRectangle(200, 300);
-  const draft = createDraftPiece({ outline: [a, c, b, d] });
+  const draft = createDraftPiece({ outline: parsePath('-100,-150 100,150 100,-150 -100,150') });
   getState().putDraft(draft);
   expect(() => getState().saveDraft(draft)).toThrow('Outline crosses itself');
   expect(getState()).toMatchObject({ drafts: [draft], pieces: [] });

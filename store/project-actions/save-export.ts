@@ -1,6 +1,6 @@
 import { createId } from '@/lib/create-id';
 import { runBestEffort } from '@/store/persistence/best-effort';
-import { discardFiles } from '@/store/persistence/image-files';
+import { discardFiles } from '@/store/persistence/discard';
 import { getExportPath } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
 import type { SettingsStore } from '@/store/settings-store';
@@ -8,7 +8,10 @@ import type { ExportRecord } from '@/types/export';
 
 const MAX_EXPORT_RECORD_COUNT = 5;
 
-export interface ExportRequest extends Pick<ExportRecord, 'format' | 'includeImages' | 'fileName'> {
+export interface SaveExportRequest extends Pick<
+  ExportRecord,
+  'format' | 'includeImages' | 'fileName'
+> {
   usesFreeExport: boolean;
 }
 
@@ -35,7 +38,7 @@ export function saveExport(
   persistence: Persistence,
   settingsStore: SettingsStore,
   projectId: string,
-  { format, includeImages, fileName, usesFreeExport }: ExportRequest,
+  { format, includeImages, fileName, usesFreeExport }: SaveExportRequest,
   writeContent: WriteExportContent,
 ): Promise<ExportRecord> {
   const { cacheFiles, projects, lockProject } = persistence;

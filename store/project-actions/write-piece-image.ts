@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { MAX_IMAGE_BYTES, MAX_PROJECT_IMAGE_BYTES } from '@/lib/records/limits';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { FileStore } from '@/services/file-store';
-import { discardFiles } from '@/store/persistence/image-files';
+import { discardFiles } from '@/store/persistence/discard';
 import { createImagePath, getProjectDirectory } from '@/store/persistence/locations';
 import type { Persistence } from '@/store/persistence/persistence';
 import type { PieceImage } from '@/types/piece';
