@@ -3,8 +3,8 @@ import { createTimeSlicer } from './time-slicer';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('a step within the time slice does not yield', async () => {
-  await createTimeSlicer()();
+test('a step within the time slice does not yield', () => {
+  void createTimeSlicer()();
   expect(jest.getTimerCount()).toBe(0);
 });
 

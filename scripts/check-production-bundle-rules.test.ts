@@ -10,26 +10,26 @@ function createConfig(permissionAttributes, infoPlist = {}) {
 }
 
 describe('findToolingModules', () => {
-  it.each(['/dev/FakeBilling.ts', '/testing/pieces.ts', '/e2e/browser.ts', '/scripts/digitize.ts'])(
-    'reports %s',
-    (path) => {
-      expect(findToolingModules(['/index.ts', '/services/device/billing.ts', path])).toEqual([
-        path,
-      ]);
-    },
-  );
+  test.each([
+    '/dev/FakeBilling.ts',
+    '/testing/pieces.ts',
+    '/e2e/browser.ts',
+    '/scripts/digitize.ts',
+  ])('reports %s', (path) => {
+    expect(findToolingModules(['/index.ts', '/services/device/billing.ts', path])).toEqual([path]);
+  });
 
-  it("ignores a dependency's directory of the same name", () => {
+  test("ignores a dependency's directory of the same name", () => {
     expect(findToolingModules(['/index.ts', '/node_modules/library/dev/log.js'])).toEqual([]);
   });
 
-  it('throws if the paths have another format', () => {
+  test('throws if the paths have another format', () => {
     expect(() => findToolingModules(['index.ts', 'dev/FakeBilling.ts'])).toThrow('/index.ts');
   });
 });
 
 describe('findUnexpectedPermissions', () => {
-  it('reports an Android permission unless it is expected or blocked', () => {
+  test('reports an Android permission unless it is expected or blocked', () => {
     const config = createConfig([
       { 'android:name': 'android.permission.CAMERA' },
       { 'android:name': 'android.permission.NFC', 'tools:node': 'remove' },
@@ -39,7 +39,7 @@ describe('findUnexpectedPermissions', () => {
     expect(findUnexpectedPermissions(config)).toEqual(['android.permission.RECORD_AUDIO']);
   });
 
-  it('reports a new iOS usage description', () => {
+  test('reports a new iOS usage description', () => {
     const config = createConfig([], { CFBundleName: 'Oaktag', NSContactsUsageDescription: 'Text' });
 
     expect(findUnexpectedPermissions(config)).toEqual(['NSContactsUsageDescription']);
@@ -47,7 +47,7 @@ describe('findUnexpectedPermissions', () => {
 });
 
 describe('getPackageSizes', () => {
-  it('sums the modules of each package, largest first', () => {
+  test('sums the modules of each package, largest first', () => {
     const sizes = getPackageSizes({
       sources: [
         '/index.ts',

@@ -9,6 +9,7 @@ import {
   mockViro,
   resetMockViro,
   SCREENSHOT_ENCODING_MS,
+  TRACKING_CODES,
   VIEW_SIZE,
 } from './mock-viro';
 
@@ -59,7 +60,7 @@ export async function mountSession() {
 
 export async function lockTable(camera = OVERHEAD_CAMERA) {
   fireEvent(screen.getByTestId('viro-navigator'), 'layout', { nativeEvent: { layout: VIEW_SIZE } });
-  getSceneProps().onTrackingUpdated(3, 1);
+  getSceneProps().onTrackingUpdated(...TRACKING_CODES.normal);
   moveCamera(camera);
   await advanceTime(SCREENSHOT_ENCODING_MS);
   getSceneProps().onAnchorFound(createAnchor({ position: TABLE_POSITION }));

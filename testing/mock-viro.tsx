@@ -26,6 +26,14 @@ const PROJECTION = new Matrix([
   [0, 0, -1, 0],
 ]);
 
+/** The state and reason codes of `onTrackingUpdated`. */
+export const TRACKING_CODES = {
+  normal: [3, 1],
+  limitedByMotion: [2, 2],
+  lostByMotion: [1, 2],
+  lostByFewFeatures: [1, 3],
+};
+
 export const isARSupportedOnDevice = jest.fn();
 
 export const mockViro = {

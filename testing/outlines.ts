@@ -74,5 +74,6 @@ export function getPathDistance(first, second, closed = true) {
 
 /** Returns the first mark of `shape` as `[x, y, angleDeg]`, rounded to hundredths. */
 export function getFirstMarkPose({ marks: [{ x, y, angleDeg }] }) {
+  // Adding 0 converts -0, which `toEqual` distinguishes from 0.
   return [x, y, angleDeg].map((value) => Math.round(value * 100) / 100 + 0);
 }

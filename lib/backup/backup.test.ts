@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import { findOutlineViolation } from '@/lib/piece/validate';
 import { MAX_BACKUP_BYTES, MAX_IMAGE_BYTES, MAX_PIECE_COUNT } from '@/lib/records/limits';
+import { parsePath } from '@/testing/outlines';
 import { createLine, createMark, createPiece, createRectangle } from '@/testing/pieces';
 import { createJpegBytes, createPickedFile } from '@/testing/storage';
 
@@ -94,7 +95,7 @@ describe('writeBackup', () => {
     expect(pieces.map((piece) => piece.image.path)).toEqual(['stored-1', 'stored-1']);
   });
 
-  test('a corrupt image costs only itself', async () => {
+  test('a piece with a corrupt image is restored without it', async () => {
     const bytes = await writePieces([createPiece({ image })], async () => new Uint8Array(64));
     expect((await readBytes(bytes)).pieces).toMatchObject([{ name: 'Front', image: null }]);
   });
@@ -187,18 +188,21 @@ describe('readBackup', () => {
     await fc.assert(property, { numRuns: 300 });
   });
 
-  const [a, b, c, d] = createRectangle(200, 300);
+  const topEdge = parsePath('-100,-150 100,-150');
 
   test.each([
     ['an empty project name', { project: { name: ' ' } }],
     ['unknown units', { project: { units: 'ft' } }],
     ['more pieces than sections', { project: { pieceCount: 4 } }],
     ['a piece name of 61 characters', { piece: { name: 'a'.repeat(61) } }],
-    ['an outline of two points', { piece: { outline: [a, b] } }],
-    ['a self-crossing outline', { piece: { outline: [a, c, b, d] } }],
-    ['a coordinate that is text', { piece: { outline: [a, b, { x: '1', y: 2 }] } }],
-    ['a huge curve', { piece: { outline: [a, b, { x: 1e300, y: 0, isCurve: true }] } }],
-    ['a line of one point', { piece: { lines: [createLine({ points: [a] })] } }],
+    ['an outline of two points', { piece: { outline: topEdge } }],
+    [
+      'a self-crossing outline',
+      { piece: { outline: parsePath('-100,-150 100,150 100,-150 -100,150') } },
+    ],
+    ['a coordinate that is text', { piece: { outline: [...topEdge, { x: '1', y: 2 }] } }],
+    ['a huge curve', { piece: { outline: [...topEdge, { x: 1e300, y: 0, isCurve: true }] } }],
+    ['a line of one point', { piece: { lines: [createLine({ points: [topEdge[0]] })] } }],
     ['a position out of range', { piece: { posX: 1e300 } }],
     ['a rotation out of range', { piece: { rotationDeg: 360 } }],
     ['an image index out of range', { piece: { image: { ...IMAGE_GEOMETRY, imageIndex: 1 } } }],

@@ -15,7 +15,7 @@ function createPose(tiltDeg) {
 }
 
 describe('getPlaneToImage', () => {
-  it('shows the plane unmirrored, scaled by focal length over height', () => {
+  test('shows the plane unmirrored, scaled by focal length over height', () => {
     const planeToImage = getPlaneToImage(createPose(0), INTRINSICS);
 
     expect(applyHomography(planeToImage, { x: 10, y: 30 })).toEqual({ x: 320, y: 460 });
@@ -23,7 +23,7 @@ describe('getPlaneToImage', () => {
 });
 
 describe('findPlanePoint', () => {
-  it('follows the optical axis to height × tan(tilt)', () => {
+  test('follows the optical axis to height × tan(tilt)', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 85 }), (tiltDeg) => {
         const planeToImage = getPlaneToImage(createPose(tiltDeg), INTRINSICS);
@@ -36,7 +36,7 @@ describe('findPlanePoint', () => {
     );
   });
 
-  it('returns null above the horizon', () => {
+  test('returns null above the horizon', () => {
     const planeToImage = getPlaneToImage(createPose(100), INTRINSICS);
 
     expect(findPlanePoint(planeToImage, INTRINSICS.principalPoint)).toBeNull();
@@ -44,7 +44,7 @@ describe('findPlanePoint', () => {
 });
 
 describe('getTiltDeg', () => {
-  it('measures from straight down', () => {
+  test('measures from straight down', () => {
     expect(getTiltDeg(createPose(35))).toBeCloseTo(35);
   });
 });

@@ -17,27 +17,27 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('resolves to null if the user cancels', async () => {
+test('resolves to null if the user cancels', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await filePicker.pickFile()).toBeNull();
 });
 
-it('reports the size without copying the file', async () => {
+test('reports the size without copying the file', async () => {
   const copyFile = jest.spyOn(File.prototype, 'copy');
 
   expect((await filePicker.pickFile()).sizeBytes).toBe(6);
   expect(copyFile).not.toHaveBeenCalled();
 });
 
-it('reads ranges in any order, up to the end of the file', async () => {
+test('reads ranges in any order, up to the end of the file', async () => {
   const file = await filePicker.pickFile();
 
   expect([...(await file.readRange(4, 10))]).toEqual([4, 5]);
   expect([...(await file.readRange(1, 2))]).toEqual([1, 2]);
 });
 
-it('reads from a provider whose stream copies as an empty file', async () => {
+test('reads from a provider whose stream copies as an empty file', async () => {
   jest.spyOn(File.prototype, 'copy').mockImplementation(async (target) => target.create());
 
   const file = await filePicker.pickFile();
@@ -45,7 +45,7 @@ it('reads from a provider whose stream copies as an empty file', async () => {
   expect([...(await file.readRange(1, 2))]).toEqual([1, 2]);
 });
 
-it("unlinks its own copy and never the user's file", async () => {
+test("unlinks its own copy and never the user's file", async () => {
   await (await filePicker.pickFile()).readRange(0, 1);
 
   expect(deleteFile.mock.contexts.map(({ uri }) => uri)).toEqual([

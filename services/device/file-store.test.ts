@@ -23,7 +23,7 @@ function failNextWrite(message) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('replaces a longer file whole', async () => {
+test('replaces a longer file whole', async () => {
   const store = createStore();
 
   await store.writeFile('images/project/front.jpg', Uint8Array.of(1, 2, 3, 4));
@@ -32,7 +32,7 @@ it('replaces a longer file whole', async () => {
   expect([...(await store.readBytes('images/project/front.jpg'))]).toEqual([5, 6]);
 });
 
-it('appends text as UTF-8 and bytes as they are', async () => {
+test('appends text as UTF-8 and bytes as they are', async () => {
   const store = createStore();
 
   await store.appendFile('exports/layout.svg', 'é');
@@ -41,7 +41,7 @@ it('appends text as UTF-8 and bytes as they are', async () => {
   expect([...(await store.readBytes('exports/layout.svg'))]).toEqual([0xc3, 0xa9, 0xff]);
 });
 
-it('reads a file as base64', async () => {
+test('reads a file as base64', async () => {
   const store = createStore();
 
   await store.writeFile('note.txt', 'Oaktag');
@@ -49,7 +49,7 @@ it('reads a file as base64', async () => {
   expect(await store.readBase64('note.txt')).toBe('T2FrdGFn');
 });
 
-it('copies into a directory that does not exist yet', async () => {
+test('copies into a directory that does not exist yet', async () => {
   const store = createStore();
   await store.writeFile('first/image.jpg', Uint8Array.of(1, 2, 3));
 
@@ -58,17 +58,19 @@ it('copies into a directory that does not exist yet', async () => {
   expect(store.getFileSize('second/image.jpg')).toBe(3);
 });
 
-it('deletes a file, and tolerates a missing one', async () => {
+test('ignores the deletion of a missing file', async () => {
+  await expect(createStore().deleteFile('image.jpg')).resolves.toBeUndefined();
+});
+
+test('deletes a file', async () => {
   const store = createStore();
   await store.writeFile('image.jpg', 'content');
-
-  await store.deleteFile('image.jpg');
   await store.deleteFile('image.jpg');
 
   expect(store.getFileSize('image.jpg')).toBeNull();
 });
 
-it('deletes the directories that a deletion leaves empty', async () => {
+test('deletes the directories that a deletion leaves empty', async () => {
   const store = createStore();
   await store.writeFile('images/first/previews/front.jpg', 'content');
   await store.writeFile('images/second/front.jpg', 'content');
@@ -78,7 +80,7 @@ it('deletes the directories that a deletion leaves empty', async () => {
   expect(new Directory(store.getUri('images')).list().map(({ name }) => name)).toEqual(['second']);
 });
 
-it.each([
+test.each([
   ['images', ['images/a.jpg', 'images/project/b.jpg']],
   ['', ['images/a.jpg', 'images/project/b.jpg', 'other.txt']],
   ['missing', []],
@@ -100,7 +102,7 @@ describe.each([
 ])('the file name %s', (name) => {
   const path = `exports/${name}`;
 
-  it('survives writing and listing', async () => {
+  test('survives writing and listing', async () => {
     const store = createStore();
 
     await store.writeFile(path, 'content');
@@ -108,7 +110,7 @@ describe.each([
     expect(await store.listFiles('exports')).toEqual([path]);
   });
 
-  it('reaches native code as a strictly valid URI that decodes to it', () => {
+  test('reaches native code as a strictly valid URI that decodes to it', () => {
     const { uri } = new File(createStore().getUri(path));
 
     expect(uri).toMatch(STRICT_FILE_URI);
@@ -117,26 +119,26 @@ describe.each([
 });
 
 describe('a failed write', () => {
-  it("is a StorageFullError if Android's message names ENOSPC", async () => {
+  test("is a StorageFullError if Android's message names ENOSPC", async () => {
     failNextWrite('write failed: ENOSPC (No space left on device)');
 
     await expect(createStore().writeFile('a.jpg', 'content')).rejects.toThrow(StorageFullError);
   });
 
-  it('is a StorageFullError in any language if little space is free', async () => {
+  test('is a StorageFullError in any language if little space is free', async () => {
     failNextWrite('Die Datei konnte nicht gesichert werden.');
     jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(4096);
 
     await expect(createStore().appendFile('a.svg', 'content')).rejects.toThrow(StorageFullError);
   });
 
-  it('keeps any other error', async () => {
+  test('keeps any other error', async () => {
     failNextWrite('Permission denied');
 
     await expect(createStore().writeFile('a.jpg', 'content')).rejects.toThrow('Permission denied');
   });
 
-  it('leaves no partial file', async () => {
+  test('leaves no partial file', async () => {
     const store = createStore();
     failNextWrite('ENOSPC');
 

@@ -23,7 +23,7 @@ beforeEach(() => {
   };
 });
 
-it('returns a stored value until it is removed', () => {
+test('returns a stored value until it is removed', () => {
   const storage = createKeyValueStorage();
 
   storage.setString('settings', '{}');
@@ -33,7 +33,7 @@ it('returns a stored value until it is removed', () => {
   expect(storage.getString('settings')).toBeNull();
 });
 
-it("lists the app's keys without the library's", async () => {
+test("lists the app's keys without the library's", async () => {
   const storage = createKeyValueStorage();
 
   storage.setString('settings', '{}');
@@ -41,7 +41,7 @@ it("lists the app's keys without the library's", async () => {
   expect(await storage.listKeys()).toEqual(['settings']);
 });
 
-it('throws StorageFullError for a failed write that reports success', () => {
+test('throws StorageFullError for a failed write that reports success', () => {
   const storage = createKeyValueStorage();
   storage.setString('settings', 'old');
   mockDatabase.setString = () => true;
@@ -49,7 +49,7 @@ it('throws StorageFullError for a failed write that reports success', () => {
   expect(() => storage.setString('settings', 'new')).toThrow(StorageFullError);
 });
 
-it('does not mistake a database that failed to open for an empty one', () => {
+test('does not mistake a database that failed to open for an empty one', () => {
   mockDatabase.getString = () => undefined;
 
   expect(() => createKeyValueStorage().getString('settings')).toThrow('is not open');

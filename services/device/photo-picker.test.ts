@@ -26,13 +26,13 @@ afterEach(() => {
   Paths.cache.list().forEach((file) => file.delete());
 });
 
-it('resolves to null if the user cancels', async () => {
+test('resolves to null if the user cancels', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await createPhotoPicker().pickPhoto()).toBeNull();
 });
 
-it('reports the size without decoding the photo', async () => {
+test('reports the size without decoding the photo', async () => {
   const manipulate = jest.spyOn(ImageManipulator, 'manipulate');
   selectImage(16_320, 12_240);
 
@@ -43,7 +43,7 @@ it('reports the size without decoding the photo', async () => {
   expect(manipulate).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   [8064, 6048, 4032, 3024],
   [6048, 8064, 3024, 4032],
   [1200, 900, 1200, 900],
@@ -55,7 +55,7 @@ it.each([
   expect(decodeMockImage(await photo.readAsJpeg())).toEqual({ width, height, format: 'jpeg' });
 });
 
-it('can read a photo twice', async () => {
+test('can read a photo twice', async () => {
   selectImage(1200, 900);
   const photo = await createPhotoPicker().pickPhoto();
   const expected = await photo.readAsJpeg();
@@ -63,7 +63,7 @@ it('can read a photo twice', async () => {
   expect(await photo.readAsJpeg()).toEqual(expected);
 });
 
-it('leaves no temporary file after reading', async () => {
+test('leaves no temporary file after reading', async () => {
   selectImage(8064, 6048);
 
   await (await createPhotoPicker().pickPhoto()).readAsJpeg();
@@ -71,7 +71,7 @@ it('leaves no temporary file after reading', async () => {
   expect(Paths.cache.list()).toEqual([]);
 });
 
-it('rejects an unreadable photo and deletes its copy', async () => {
+test('rejects an unreadable photo and deletes its copy', async () => {
   const file = selectImage(1200, 900);
   file.write('corrupt');
 
@@ -79,7 +79,7 @@ it('rejects an unreadable photo and deletes its copy', async () => {
   expect(file.exists).toBe(false);
 });
 
-it('deletes the copy of an unread photo when the next one is picked', async () => {
+test('deletes the copy of an unread photo when the next one is picked', async () => {
   const picker = createPhotoPicker();
   const unreadFile = selectImage(16_320, 12_240);
   await picker.pickPhoto();
@@ -90,14 +90,14 @@ it('deletes the copy of an unread photo when the next one is picked', async () =
   expect(unreadFile.exists).toBe(false);
 });
 
-it('takes a photo with the system camera', async () => {
+test('takes a photo with the system camera', async () => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
   selectImage(3024, 4032);
 
   expect(await createPhotoPicker().takePhoto()).toMatchObject({ widthPx: 3024, heightPx: 4032 });
 });
 
-it('refers to the camera app before Android 10', async () => {
+test('refers to the camera app before Android 10', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28);
 

@@ -14,7 +14,7 @@ jest
   .mockImplementation((name) => (name === 'RNShare' ? nativeShare : getEnforcing(name)));
 const { sharing } = jest.requireActual('./sharing');
 
-it('passes the encoded URI and the MIME type to the share sheet', async () => {
+test('passes the encoded URI and the MIME type to the share sheet', async () => {
   nativeShare.open.mockResolvedValue({ success: true, message: 'OK' });
 
   await sharing.shareFile(FILE);
@@ -25,7 +25,7 @@ it('passes the encoded URI and the MIME type to the share sheet', async () => {
   });
 });
 
-it('resolves when the user dismisses the share sheet', async () => {
+test('resolves when the user dismisses the share sheet', async () => {
   nativeShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
 
   await expect(sharing.shareFile(FILE)).resolves.toBeUndefined();

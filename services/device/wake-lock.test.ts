@@ -7,7 +7,7 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag) => mockActiveTags.delete(tag),
 }));
 
-it('keeps the screen on until every lock is released', () => {
+test('keeps the screen on until every lock is released', () => {
   const releaseFirst = wakeLock.acquireLock();
   const releaseSecond = wakeLock.acquireLock();
 

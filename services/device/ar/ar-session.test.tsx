@@ -18,7 +18,7 @@ jest.mock('./block-thread');
 jest.useFakeTimers();
 
 describe('remounting CameraView', () => {
-  it('delays the new navigator until the old one has had time to shut down', async () => {
+  test('delays the new navigator until the old one has had time to shut down', async () => {
     const { session } = await mountLockedSession();
 
     screen.rerender(<session.CameraView key="retake" />);
@@ -29,7 +29,7 @@ describe('remounting CameraView', () => {
     expect(screen.getByTestId('viro-navigator')).toBeOnTheScreen();
   });
 
-  it('mounts no navigator for a view that unmounts while it waits', async () => {
+  test('mounts no navigator for a view that unmounts while it waits', async () => {
     const { session } = await mountLockedSession();
 
     screen.rerender(<session.CameraView key="second" />);
@@ -40,7 +40,7 @@ describe('remounting CameraView', () => {
     expect(screen.getByTestId('viro-navigator')).toBeOnTheScreen();
   });
 
-  it('hands the camera over when two views overlap', async () => {
+  test('hands the camera over when two views overlap', async () => {
     const { session } = await mountLockedSession();
 
     screen.rerender(
@@ -55,7 +55,7 @@ describe('remounting CameraView', () => {
     expect(screen.getAllByTestId('viro-navigator')).toHaveLength(1);
   });
 
-  it('locks a new plane', async () => {
+  test('locks a new plane', async () => {
     const { session, planes } = await mountLockedSession();
 
     screen.rerender(<session.CameraView key="retake" />);
@@ -65,7 +65,7 @@ describe('remounting CameraView', () => {
     expect(planes).toHaveLength(2);
   });
 
-  it('is not disturbed by a still that the old view had started', async () => {
+  test('is not disturbed by a still that the old view had started', async () => {
     const { session } = await mountLockedSession();
     const still = session.captureStill();
     await advanceTime(100);
@@ -78,7 +78,7 @@ describe('remounting CameraView', () => {
 });
 
 describe('unmounting CameraView', () => {
-  it('drops events that were already queued', async () => {
+  test('drops events that were already queued', async () => {
     const { poses, trackingStates } = await mountLockedSession();
     const sceneProps = getSceneProps();
 
@@ -90,7 +90,7 @@ describe('unmounting CameraView', () => {
     expect(trackingStates).toEqual(['normal']);
   });
 
-  it('makes no further native call for a pending frame', async () => {
+  test('makes no further native call for a pending frame', async () => {
     const { session } = await mountLockedSession();
     const frame = session.captureFrame();
     await advanceTime(100);
@@ -102,7 +102,7 @@ describe('unmounting CameraView', () => {
     expect(mockViro.project).not.toHaveBeenCalled();
   });
 
-  it('holds the removal of the navigator back until a queued call has started', async () => {
+  test('holds the removal of the navigator back until a queued call has started', async () => {
     const { session } = await mountLockedSession();
     session.captureFrame().catch(() => {});
     await advanceTime(10);
@@ -113,7 +113,7 @@ describe('unmounting CameraView', () => {
     expect(blockThread.mock.calls).toEqual([[40]]);
   });
 
-  it('does not block when no call is queued', async () => {
+  test('does not block when no call is queued', async () => {
     await mountLockedSession();
     await advanceTime(100);
     blockThread.mockClear();

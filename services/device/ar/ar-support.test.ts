@@ -13,13 +13,13 @@ async function checkSupport() {
 
 beforeEach(() => isARSupportedOnDevice.mockReset());
 
-it.each([true, false])('returns a resolved answer of %s', async (isARSupported) => {
+test.each([true, false])('returns a resolved answer of %s', async (isARSupported) => {
   isARSupportedOnDevice.mockResolvedValue({ isARSupported });
 
   expect(await checkSupport()).toBe(isARSupported);
 });
 
-it.each(['UNSUPPORTED', 'UNKNOWN', 'TRANSIENT'])(
+test.each(['UNSUPPORTED', 'UNKNOWN', 'TRANSIENT'])(
   'returns false if Android always answers %s',
   async (answer) => {
     isARSupportedOnDevice.mockRejectedValue(new Error(answer));
@@ -28,7 +28,7 @@ it.each(['UNSUPPORTED', 'UNKNOWN', 'TRANSIENT'])(
   },
 );
 
-it('asks again after a transient answer', async () => {
+test('asks again after a transient answer', async () => {
   isARSupportedOnDevice
     .mockRejectedValueOnce(new Error('TRANSIENT'))
     .mockResolvedValue({ isARSupported: true });
@@ -36,7 +36,7 @@ it('asks again after a transient answer', async () => {
   expect(await checkSupport()).toBe(true);
 });
 
-it('returns false if the check never settles', async () => {
+test('returns false if the check never settles', async () => {
   isARSupportedOnDevice.mockReturnValue(new Promise(() => {}));
 
   expect(await checkSupport()).toBe(false);

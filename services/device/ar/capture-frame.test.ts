@@ -13,7 +13,7 @@ import {
   OVERHEAD_CAMERA,
   TABLE_POSITION,
 } from '@/testing/device-ar-session';
-import { createAnchor, mockViro, projectToPixel } from '@/testing/mock-viro';
+import { createAnchor, mockViro, projectToPixel, TRACKING_CODES } from '@/testing/mock-viro';
 
 jest.mock('@reactvision/react-viro', () => jest.requireActual('@/testing/mock-viro'));
 jest.mock('./block-thread');
@@ -39,7 +39,7 @@ function measureTriangle(frame, camera, tableHeightM = TABLE_POSITION[1]) {
 }
 
 describe('frameToPlane', () => {
-  it.each([0, 40, 135, 180, -100])(
+  test.each([0, 40, 135, 180, -100])(
     'gives a 200 × 300 mm triangle its true size, unmirrored, after a lock at a yaw of %i°',
     async (yawDeg) => {
       const { session } = await mountLockedSession({ ...OVERHEAD_CAMERA, yawDeg, tiltDeg: 20 });
@@ -54,7 +54,7 @@ describe('frameToPlane', () => {
     },
   );
 
-  it('uses the corrected height of the plane', async () => {
+  test('uses the corrected height of the plane', async () => {
     const { session } = await mountLockedSession();
     getSceneProps().onAnchorUpdated(createAnchor({ position: [0.5, -0.42, -0.7] }));
 
@@ -63,7 +63,7 @@ describe('frameToPlane', () => {
     expect(measureTriangle(frame, OVERHEAD_CAMERA, -0.42)).toEqual(EXPECTED_TRIANGLE);
   });
 
-  it('belongs to the moment of the screenshot, not to the end of its encoding', async () => {
+  test('belongs to the moment of the screenshot, not to the end of its encoding', async () => {
     const { session } = await mountLockedSession();
 
     const pendingFrame = session.captureFrame();
@@ -84,13 +84,13 @@ describe('motionMm', () => {
     return advanceUntilSettled(pendingFrame);
   }
 
-  it('is the distance of a sideways movement', async () => {
+  test('is the distance of a sideways movement', async () => {
     const frame = await captureWhileMovingTo({ position: [0.307, 0.1, -0.8] });
 
     expect(frame.motionMm).toBeCloseTo(7);
   });
 
-  it('includes a twist about the optical axis', async () => {
+  test('includes a twist about the optical axis', async () => {
     const frame = await captureWhileMovingTo({ ...OVERHEAD_CAMERA, rollDeg: 3 });
 
     expect(frame.motionMm).toBeGreaterThan(5);
@@ -98,7 +98,7 @@ describe('motionMm', () => {
 });
 
 describe('captureFrame', () => {
-  it('deletes the screenshot after reading it', async () => {
+  test('deletes the screenshot after reading it', async () => {
     const { session } = await mountLockedSession();
 
     const { imageBytes } = await advanceUntilSettled(session.captureFrame());
@@ -108,7 +108,7 @@ describe('captureFrame', () => {
     expect(new File(`file://${url}`).exists).toBe(false);
   });
 
-  it('takes one screenshot at a time', async () => {
+  test('takes one screenshot at a time', async () => {
     const { session } = await mountLockedSession();
     mockViro.takeScreenshot.mockClear();
 
@@ -119,7 +119,7 @@ describe('captureFrame', () => {
     expect(await advanceUntilSettled(frames)).toHaveLength(2);
   });
 
-  it.each([
+  test.each([
     [
       'reports failure',
       Promise.resolve({ success: false, url: null, errorCode: 4 }),
@@ -135,19 +135,19 @@ describe('captureFrame', () => {
     await expect(advanceUntilSettled(session.captureFrame())).resolves.toHaveProperty('imageBytes');
   });
 
-  it('rejects before a plane is locked', async () => {
+  test('rejects before a plane is locked', async () => {
     const { session } = await mountSession();
 
     await expect(session.captureFrame()).rejects.toThrow('locked plane');
   });
 
-  it('rejects if tracking was lost meanwhile, even if it has recovered', async () => {
+  test('rejects if tracking was lost meanwhile, even if it has recovered', async () => {
     const { session } = await mountLockedSession();
 
     const pendingFrame = session.captureFrame();
     await advanceTime(100);
-    getSceneProps().onTrackingUpdated(1, 2);
-    getSceneProps().onTrackingUpdated(3, 1);
+    getSceneProps().onTrackingUpdated(...TRACKING_CODES.lostByMotion);
+    getSceneProps().onTrackingUpdated(...TRACKING_CODES.normal);
 
     await expect(advanceUntilSettled(pendingFrame)).rejects.toThrow('interrupted');
   });

@@ -31,7 +31,7 @@ beforeEach(() => {
   mockTakePicture.mockReset().mockImplementation(async () => writeMockImage(STANDARD_PICTURE));
 });
 
-it('opens the still camera only after Viro has had time to release it', async () => {
+test('opens the still camera only after Viro has had time to release it', async () => {
   const { session } = await mountLockedSession();
 
   session.captureStill().catch(() => {});
@@ -41,7 +41,7 @@ it('opens the still camera only after Viro has had time to release it', async ()
   expect(screen.queryByTestId('still-camera')).toBeNull();
 });
 
-it('lets a pending frame finish before it unmounts Viro', async () => {
+test('lets a pending frame finish before it unmounts Viro', async () => {
   const { session } = await mountLockedSession();
 
   const frame = session.captureFrame();
@@ -59,16 +59,16 @@ describe.each([STANDARD_PICTURE, LARGE_PICTURE])('with a $width × $height senso
     return { bytes: await advanceUntilSettled(still), uri: file.uri };
   }
 
-  it('returns a JPEG of at most 4032 px', async () => {
+  test('returns a JPEG of at most 4032 px', async () => {
     expect(decodeMockImage((await takeStill()).bytes)).toEqual(STANDARD_PICTURE);
   });
 
-  it('deletes the temporary file', async () => {
+  test('deletes the temporary file', async () => {
     expect(new File((await takeStill()).uri).exists).toBe(false);
   });
 });
 
-it('takes one picture although Android reports readiness repeatedly', async () => {
+test('takes one picture although Android reports readiness repeatedly', async () => {
   const { still } = await startStill();
 
   reportCameraReady();
@@ -78,7 +78,7 @@ it('takes one picture although Android reports readiness repeatedly', async () =
   expect(mockTakePicture).toHaveBeenCalledTimes(1);
 });
 
-it('closes the still camera afterwards', async () => {
+test('closes the still camera afterwards', async () => {
   const { still } = await startStill();
 
   reportCameraReady();
@@ -87,7 +87,7 @@ it('closes the still camera afterwards', async () => {
   expect(screen.queryByTestId('still-camera')).toBeNull();
 });
 
-it.each([
+test.each([
   ['rejects, as on iOS after a failed start', () => Promise.reject(new Error('Not ready')), 1500],
   ['never settles, as on Android before binding', () => new Promise(() => {}), 7500],
 ])('retries in a new view if the picture %s', async (_fault, takePicture, retryDelayMs) => {
@@ -102,7 +102,7 @@ it.each([
   expect(new Set(mockTakePicture.mock.contexts).size).toBe(2);
 });
 
-it('retries after a mount error', async () => {
+test('retries after a mount error', async () => {
   const { still } = await startStill();
 
   fireEvent(screen.getByTestId('still-camera'), 'mountError', { message: 'Camera in use' });
@@ -112,13 +112,13 @@ it('retries after a mount error', async () => {
   expect(decodeMockImage(await advanceUntilSettled(still))).toEqual(STANDARD_PICTURE);
 });
 
-it('times out if the camera never becomes ready', async () => {
+test('times out if the camera never becomes ready', async () => {
   const { still } = await startStill();
 
   await expect(advanceUntilSettled(still)).rejects.toThrow(TimeoutError);
 });
 
-it('takes no picture after CameraView has unmounted', async () => {
+test('takes no picture after CameraView has unmounted', async () => {
   const { still } = await startStill();
 
   reportCameraReady();

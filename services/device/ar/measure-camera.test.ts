@@ -34,7 +34,7 @@ function measureStaticCamera(camera) {
   return measureCamera(async (point) => projectToPixel(camera, point), getCameraTransform(camera));
 }
 
-it('recovers any pose from single-precision pixels', async () => {
+test('recovers any pose from single-precision pixels', async () => {
   await fc.assert(
     fc.asyncProperty(cameraArbitrary, async (camera) => {
       const { position, forward, up } = getCameraTransform(camera);
@@ -48,7 +48,7 @@ it('recovers any pose from single-precision pixels', async () => {
   );
 });
 
-it('recovers the intrinsics of the projection matrix', async () => {
+test('recovers the intrinsics of the projection matrix', async () => {
   const halfWidthPx = (VIEW_SIZE.width * PIXELS_PER_POINT) / 2;
   const halfHeightPx = (VIEW_SIZE.height * PIXELS_PER_POINT) / 2;
 
@@ -62,7 +62,7 @@ it('recovers the intrinsics of the projection matrix', async () => {
   });
 });
 
-it('repeats a batch that spans two frames', async () => {
+test('repeats a batch that spans two frames', async () => {
   const movedCamera = { ...CAMERA, position: [0.302, 0.1, -0.8] };
   let callCount = 0;
   const projectPoint = async (point) =>
@@ -73,7 +73,7 @@ it('repeats a batch that spans two frames', async () => {
   expect(pose.position).toEqual(matchVector(movedCamera.position));
 });
 
-it('rejects the placeholder camera of a renderer that is not tracking', async () => {
+test('rejects the placeholder camera of a renderer that is not tracking', async () => {
   await expect(measureStaticCamera({ position: [0, 0, 0], tiltDeg: 90 })).rejects.toThrow(
     'tracked frame',
   );

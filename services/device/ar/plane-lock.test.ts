@@ -18,15 +18,15 @@ function getHeightM(planeLock) {
 }
 
 describe('locking', () => {
-  it('takes the nearest surface on the optical axis', () => {
+  test('takes the nearest surface on the optical axis', () => {
     expect(getHeightM(lockAmong([FLOOR, TABLE]))).toBeCloseTo(-0.25);
   });
 
-  it('takes the floor when the axis passes beside the table', () => {
+  test('takes the floor when the axis passes beside the table', () => {
     expect(getHeightM(lockAmong([FLOOR, TABLE], { position: [2, 0.25, 2] }))).toBeCloseTo(-1);
   });
 
-  it.each([
+  test.each([
     ['a wall', { ...TABLE, alignment: 'Vertical' }],
     ['a downward plane', { ...TABLE, alignment: 'HorizontalDownward' }],
     ['a ceiling', { ...TABLE, position: [1, 1.5, 2] }],
@@ -36,11 +36,11 @@ describe('locking', () => {
     expect(lockAmong([anchor]).getBasis()).toBeNull();
   });
 
-  it('waits while the camera looks across the room', () => {
+  test('waits while the camera looks across the room', () => {
     expect(lockAmong([FLOOR], { ...CAMERA, tiltDeg: 70 }).getBasis()).toBeNull();
   });
 
-  it('places the boundary of an anchor whose yaw exceeds 90°', () => {
+  test('places the boundary of an anchor whose yaw exceeds 90°', () => {
     // A yaw of 150° takes the local point (1, 0, 0) to (-0.87, 0, -0.5).
     const anchor = createAnchor({
       position: [1.87, -0.25, 2.5],
@@ -55,7 +55,7 @@ describe('locking', () => {
     expect(lockAmong([anchor]).getBasis()).not.toBeNull();
   });
 
-  it('points the x axis to the right of the screen', () => {
+  test('points the x axis to the right of the screen', () => {
     const { xAxis } = lockAmong([TABLE], { ...CAMERA, yawDeg: 90, tiltDeg: 30 }).getBasis();
 
     expect(xAxis).toEqual([expect.closeTo(0), 0, expect.closeTo(-1)]);
@@ -63,7 +63,7 @@ describe('locking', () => {
 });
 
 describe('a locked plane', () => {
-  it('follows the height of its anchor, but not its sliding and turning', () => {
+  test('follows the height of its anchor, but not its sliding and turning', () => {
     const planeLock = lockAmong([TABLE]);
     const { xAxis } = planeLock.getBasis();
 
@@ -72,7 +72,7 @@ describe('a locked plane', () => {
     expect(planeLock.getBasis()).toEqual({ origin: [1, -0.26, 2], xAxis });
   });
 
-  it('ignores a second estimate of the surface while its anchor exists', () => {
+  test('ignores a second estimate of the surface while its anchor exists', () => {
     const planeLock = lockAmong([TABLE]);
 
     planeLock.updateAnchor(createAnchor({ anchorId: 'duplicate', position: [1, -0.22, 2] }));
@@ -80,7 +80,7 @@ describe('a locked plane', () => {
     expect(getHeightM(planeLock)).toBeCloseTo(-0.25);
   });
 
-  it('follows the anchor that it was merged into', () => {
+  test('follows the anchor that it was merged into', () => {
     const merged = createAnchor({ anchorId: 'merged', position: [1.4, -0.26, 2], sideM: 0.4 });
     const planeLock = lockAmong([TABLE, merged, FLOOR]);
 
@@ -90,7 +90,7 @@ describe('a locked plane', () => {
     expect(getHeightM(planeLock)).toBeCloseTo(-0.27);
   });
 
-  it('keeps its height above the floor when its anchor is removed', () => {
+  test('keeps its height above the floor when its anchor is removed', () => {
     const planeLock = lockAmong([TABLE, FLOOR]);
 
     planeLock.removeAnchor('table');
@@ -98,7 +98,7 @@ describe('a locked plane', () => {
     expect(getHeightM(planeLock)).toBeCloseTo(-0.25);
   });
 
-  it('moves from the floor to a table that was in the way but not yet detected', () => {
+  test('moves from the floor to a table that was in the way but not yet detected', () => {
     const planeLock = lockAmong([FLOOR]);
 
     planeLock.updateAnchor(TABLE);
@@ -106,7 +106,7 @@ describe('a locked plane', () => {
     expect(getHeightM(planeLock)).toBeCloseTo(-0.25);
   });
 
-  it('stays on the floor when a table is detected elsewhere', () => {
+  test('stays on the floor when a table is detected elsewhere', () => {
     const planeLock = lockAmong([FLOOR], { position: [2, 0.25, 2] });
 
     planeLock.updateAnchor(TABLE);

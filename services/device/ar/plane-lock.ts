@@ -19,7 +19,7 @@ interface Lock {
   pose: WorldPose;
 }
 
-export interface PlaneLock {
+interface PlaneLock {
   updateAnchor: (anchor: ViroAnchor) => void;
   removeAnchor: (anchorId: string) => void;
   /** Locks the nearest surface that `pose` aims at. Returns true only for the call that locks. */

@@ -15,7 +15,7 @@ export interface Surface {
   boundary: Point[];
 }
 
-export interface SurfaceHit {
+interface SurfaceHit {
   surface: Surface;
   point: Vector3;
 }

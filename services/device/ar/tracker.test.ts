@@ -12,7 +12,13 @@ import {
   moveCamera,
   OVERHEAD_CAMERA,
 } from '@/testing/device-ar-session';
-import { mockViro, PIXELS_PER_POINT, projectToPixel, VIEW_SIZE } from '@/testing/mock-viro';
+import {
+  mockViro,
+  PIXELS_PER_POINT,
+  projectToPixel,
+  TRACKING_CODES,
+  VIEW_SIZE,
+} from '@/testing/mock-viro';
 
 jest.mock('@reactvision/react-viro', () => jest.requireActual('@/testing/mock-viro'));
 jest.mock('./block-thread');
@@ -21,7 +27,7 @@ jest.useFakeTimers();
 const OBLIQUE_CAMERA = { position: [0.45, 0.2, -0.5], yawDeg: 25, tiltDeg: 30, rollDeg: -8 };
 
 describe('navigator', () => {
-  it('uses autofocus and no hosted anchor service', async () => {
+  test('uses autofocus and no hosted anchor service', async () => {
     await mountSession();
 
     expect(screen.getByTestId('viro-navigator').props).toMatchObject({
@@ -30,7 +36,7 @@ describe('navigator', () => {
     });
   });
 
-  it('enables depth only where it implies a sensor', async () => {
+  test('enables depth only where it implies a sensor', async () => {
     await mountSession();
 
     expect(screen.getByTestId('viro-navigator').props.depthEnabled).toBe(Platform.OS === 'ios');
@@ -40,7 +46,7 @@ describe('navigator', () => {
 describe('onTrackingState', () => {
   const limitedCode = Platform.select({ ios: 2, android: 1 });
 
-  it.each([
+  test.each([
     [3, 1, 'normal'],
     [limitedCode, 1, 'unavailable'],
     [limitedCode, 2, 'excessive_motion'],
@@ -54,7 +60,7 @@ describe('onTrackingState', () => {
     expect(trackingStates).toEqual([expected]);
   });
 
-  it('reports only changes', async () => {
+  test('reports only changes', async () => {
     const { trackingStates } = await mountSession();
 
     getSceneProps().onTrackingUpdated(1, 1);
@@ -65,7 +71,7 @@ describe('onTrackingState', () => {
 });
 
 describe('onPlane', () => {
-  it('reports the lock once', async () => {
+  test('reports the lock once', async () => {
     const { planes } = await mountLockedSession();
 
     moveCamera(OVERHEAD_CAMERA);
@@ -73,7 +79,7 @@ describe('onPlane', () => {
     expect(planes).toEqual([{ hasDepthSensor: false }]);
   });
 
-  it('reports a depth sensor once depth data has arrived', async () => {
+  test('reports a depth sensor once depth data has arrived', async () => {
     const { planes } = await mountSession();
 
     getSceneProps().onDepthReady();
@@ -82,7 +88,7 @@ describe('onPlane', () => {
     expect(planes).toEqual([{ hasDepthSensor: true }]);
   });
 
-  it('locks although no screenshot can be written', async () => {
+  test('locks although no screenshot can be written', async () => {
     const { planes } = await mountSession();
     mockViro.takeScreenshot.mockResolvedValue({ success: false, url: null, errorCode: 4 });
 
@@ -91,7 +97,7 @@ describe('onPlane', () => {
     expect(planes).toHaveLength(1);
   });
 
-  it('locks after a projection that never settles has timed out', async () => {
+  test('locks after a projection that never settles has timed out', async () => {
     const { planes } = await mountSession();
     mockViro.project.mockReturnValueOnce(new Promise(() => {}));
     await lockTable();
@@ -107,7 +113,7 @@ describe('onPlane', () => {
 });
 
 describe('onCameraPose', () => {
-  it('maps a plane point to where the renderer shows it, in layout points', async () => {
+  test('maps a plane point to where the renderer shows it, in layout points', async () => {
     const { poses } = await mountLockedSession();
 
     moveCamera(OBLIQUE_CAMERA);
@@ -119,7 +125,7 @@ describe('onCameraPose', () => {
     });
   });
 
-  it('puts the reticle at the centre of the view, not at the principal point', async () => {
+  test('puts the reticle at the centre of the view, not at the principal point', async () => {
     const { poses } = await mountLockedSession();
 
     moveCamera(OBLIQUE_CAMERA);
@@ -131,7 +137,7 @@ describe('onCameraPose', () => {
     });
   });
 
-  it('has no reticle point above the horizon', async () => {
+  test('has no reticle point above the horizon', async () => {
     const { poses } = await mountLockedSession();
 
     moveCamera({ ...OVERHEAD_CAMERA, tiltDeg: 110 });
@@ -139,16 +145,16 @@ describe('onCameraPose', () => {
     expect(poses.at(-1)).toMatchObject({ reticlePoint: null, tiltDeg: expect.closeTo(110) });
   });
 
-  it('pauses while tracking is limited', async () => {
+  test('pauses while tracking is limited', async () => {
     const { poses } = await mountLockedSession();
 
-    getSceneProps().onTrackingUpdated(2, 2);
+    getSceneProps().onTrackingUpdated(...TRACKING_CODES.limitedByMotion);
     moveCamera(OBLIQUE_CAMERA);
 
     expect(poses).toHaveLength(1);
   });
 
-  it('ignores the identity pose that Android sends without tracking', async () => {
+  test('ignores the identity pose that Android sends without tracking', async () => {
     const { poses } = await mountLockedSession();
 
     moveCamera({ position: [0, 0, 0], tiltDeg: 90 });
@@ -157,11 +163,11 @@ describe('onCameraPose', () => {
   });
 });
 
-it('stops measuring when Viro replaces its scene, and with it the world', async () => {
+test('stops measuring when Viro replaces its scene, and with it the world', async () => {
   const { poses, trackingStates } = await mountLockedSession();
 
   act(screen.getByTestId('viro-navigator').props.onTabSwitch);
-  getSceneProps().onTrackingUpdated(3, 1);
+  getSceneProps().onTrackingUpdated(...TRACKING_CODES.normal);
   moveCamera(OBLIQUE_CAMERA);
 
   expect(trackingStates).toEqual(['normal', 'unavailable']);
@@ -169,7 +175,7 @@ it('stops measuring when Viro replaces its scene, and with it the world', async 
 });
 
 describe('hitTest', () => {
-  it('measures the distance that the reticle travels on the plane', async () => {
+  test('measures the distance that the reticle travels on the plane', async () => {
     const { session } = await mountLockedSession();
     const start = session.hitTest();
 
@@ -179,7 +185,7 @@ describe('hitTest', () => {
     expect(getDistance(start, session.hitTest())).toBeCloseTo(500);
   });
 
-  it('ignores the shake of the tap', async () => {
+  test('ignores the shake of the tap', async () => {
     const { session, poses } = await mountLockedSession();
     await advanceTime(500);
 
@@ -189,20 +195,20 @@ describe('hitTest', () => {
     expect(session.hitTest()).toEqual(poses[0].reticlePoint);
   });
 
-  it('returns null while tracking is lost', async () => {
+  test('returns null while tracking is lost', async () => {
     const { session } = await mountLockedSession();
 
-    getSceneProps().onTrackingUpdated(1, 3);
+    getSceneProps().onTrackingUpdated(...TRACKING_CODES.lostByFewFeatures);
 
     expect(session.hitTest()).toBeNull();
   });
 
-  it('keeps its coordinates when tracking recovers', async () => {
+  test('keeps its coordinates when tracking recovers', async () => {
     const { session } = await mountLockedSession();
     const expected = session.hitTest();
 
-    getSceneProps().onTrackingUpdated(1, 2);
-    getSceneProps().onTrackingUpdated(3, 1);
+    getSceneProps().onTrackingUpdated(...TRACKING_CODES.lostByMotion);
+    getSceneProps().onTrackingUpdated(...TRACKING_CODES.normal);
     moveCamera(OBLIQUE_CAMERA);
     moveCamera(OVERHEAD_CAMERA);
     await advanceTime(200);
