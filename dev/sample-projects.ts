@@ -54,6 +54,8 @@ function createSampleDraft(patternName: PatternName): DraftPiece {
     scaleSource: 'mat_grid',
     gridPitchMm: 10,
     keepImage: false,
+    isOutlineOpen: false,
+    capture: null,
   };
 }
 

@@ -13,6 +13,7 @@ const DEFAULT_SETTINGS: Settings = {
   defaultUnits: 'cm',
   snapDeg: 15,
   hapticsOn: true,
+  lastExportOptions: null,
   freeExportsUsed: 0,
   hasSeenDepthNotice: false,
   hasSeenCaptureGuide: false,

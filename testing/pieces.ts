@@ -38,7 +38,13 @@ function createPieceContent() {
 }
 
 export function createDraftPiece(overrides: Partial<DraftPiece> = {}): DraftPiece {
-  return { ...createPieceContent(), keepImage: true, ...overrides };
+  return {
+    ...createPieceContent(),
+    keepImage: true,
+    isOutlineOpen: false,
+    capture: null,
+    ...overrides,
+  };
 }
 
 export function createPiece(overrides: Partial<Piece> = {}): Piece {

@@ -67,10 +67,22 @@ export interface Piece extends PieceContent, Placement {
   createdAt: string;
 }
 
+/** What the drafts from one image have in common. They share its scale, and so its error. */
+interface DraftCapture {
+  id: string;
+  pieceCount: number;
+  /** The product of the size corrections that have been applied to this draft. */
+  scaleFactor: number;
+}
+
 /**
  * An unsaved piece, whose geometry may be invalid. A draft that has the `id` of a saved piece is an
  * edit of that piece, and shares its local frame.
  */
 export interface DraftPiece extends PieceContent {
   keepImage: boolean;
+  /** Whether the outline is still being traced in Review. */
+  isOutlineOpen: boolean;
+  /** Null for a manual trace, and for an edit of a saved piece. */
+  capture: DraftCapture | null;
 }

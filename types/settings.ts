@@ -1,3 +1,4 @@
+import type { ExportOptions } from './export';
 import type { Units } from './project';
 
 /** The rotation step; 0 turns snapping off. */
@@ -7,6 +8,8 @@ export interface Settings {
   defaultUnits: Units;
   snapDeg: SnapDeg;
   hapticsOn: boolean;
+  /** The options of the latest export, or null before the first. */
+  lastExportOptions: ExportOptions | null;
   freeExportsUsed: number;
   hasSeenDepthNotice: boolean;
   hasSeenCaptureGuide: boolean;

@@ -1,4 +1,5 @@
-import type { ExportOptions } from './options';
+import type { ExportOptions } from '@/types/export';
+
 import type { RunStage } from './progress';
 import type { Scene } from './scene';
 

@@ -1,8 +1,8 @@
 import { getBoundsSize } from '@/lib/geometry/bounds';
 import { UserFacingError } from '@/lib/user-facing-error';
+import type { ExportOptions } from '@/types/export';
 import type { Bounds, Size } from '@/types/geometry';
 
-import type { ExportOptions } from './options';
 import { planPages, type PagePlan } from './pdf/plan-pages';
 import { createScene, type ExportPiece } from './scene';
 

@@ -1,10 +1,10 @@
 import { UserFacingError } from '@/lib/user-facing-error';
+import type { ExportOptions } from '@/types/export';
 
 import { writeAamaDxf } from './dxf/write-aama-dxf';
 import { writeStandardDxf } from './dxf/write-standard-dxf';
 import type { ExportIo, ExportJob } from './export-job';
 import { normalizeText } from './normalize-text';
-import type { ExportOptions } from './options';
 import { writePdf } from './pdf/write-pdf';
 import { createStageRunner } from './progress';
 import { createScene, createScenePiece, type ExportPiece } from './scene';

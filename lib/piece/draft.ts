@@ -14,5 +14,7 @@ export function createDraftFromPiece(piece: Piece): DraftPiece {
     marks,
     image,
     keepImage: true,
+    isOutlineOpen: false,
+    capture: null,
   };
 }

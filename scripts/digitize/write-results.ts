@@ -4,7 +4,6 @@ import { basename } from 'node:path';
 import type { Skia } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 
 import { createNodePdfFonts } from '@/dev/fakes/node-pdf-fonts';
-import type { ExportOptions } from '@/lib/exporters/options';
 import type { ExportPiece } from '@/lib/exporters/scene';
 import { writeExport } from '@/lib/exporters/write-export';
 import { getBounds, getBoundsSize } from '@/lib/geometry/bounds';
@@ -12,6 +11,7 @@ import { flattenPath } from '@/lib/geometry/path';
 import { findFreePosition } from '@/lib/piece/free-position';
 import { createShapeFromDetection } from '@/lib/piece/from-detection';
 import { orientUpright } from '@/lib/piece/upright';
+import type { ExportOptions } from '@/types/export';
 import type { Point } from '@/types/geometry';
 import type { MarkKind } from '@/types/piece';
 import type { Scan } from '@/types/vision';

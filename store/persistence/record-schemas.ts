@@ -11,10 +11,18 @@ import type { ExportRecord } from '@/types/export';
 import type { DraftPiece } from '@/types/piece';
 import type { Settings } from '@/types/settings';
 
+const exportOptionsSchema = z.object({
+  format: z.enum(['pdf', 'dxf', 'svg']),
+  includeImages: z.boolean(),
+  pageSize: z.enum(['a4', 'letter', 'a0', 'single_sheet']),
+  dxfVariant: z.enum(['standard', 'aama']),
+});
+
 export const settingsSchema: z.ZodType<Settings> = z.object({
   defaultUnits: unitsSchema,
   snapDeg: z.literal([0, 5, 15]),
   hapticsOn: z.boolean(),
+  lastExportOptions: exportOptionsSchema.nullable(),
   freeExportsUsed: z.int().nonnegative(),
   hasSeenDepthNotice: z.boolean(),
   hasSeenCaptureGuide: z.boolean(),
@@ -31,12 +39,16 @@ export const projectIndexSchema = z.array(z.string());
 
 export const draftSchema: z.ZodType<DraftPiece> = pieceContentSchema.extend({
   keepImage: z.boolean(),
+  isOutlineOpen: z.boolean(),
+  capture: z
+    .object({ id: z.string(), pieceCount: z.int(), scaleFactor: z.number().positive() })
+    .nullable(),
 });
 
 const exportRecordSchema: z.ZodType<ExportRecord> = z.object({
   id: z.string(),
   projectId: z.string(),
-  format: z.enum(['pdf', 'dxf', 'svg']),
+  format: exportOptionsSchema.shape.format,
   includeImages: z.boolean(),
   createdAt: timestampSchema,
   fileName: z.string(),

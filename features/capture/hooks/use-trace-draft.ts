@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { canFinish } from '@/lib/trace/selectors';
 import { useProjectStore } from '@/context/project-context';
 import { createDraftIdentity } from '@/features/scan';
 import { navigateBack } from '@/hooks/navigation';
@@ -42,6 +43,8 @@ export function useTraceDraft(trace: Trace): TraceDraft {
       scaleSource: 'ar',
       gridPitchMm: null,
       keepImage: false,
+      isOutlineOpen: !canFinish(trace),
+      capture: null,
     });
   }
 

@@ -15,9 +15,8 @@ import { useProject } from '@/context/project-context';
 import { useServices } from '@/context/services-context';
 import { findOverlappingPieces } from '@/lib/exporters/find-overlapping-pieces';
 import { MAX_EXPORT_IMAGE_BYTES } from '@/lib/exporters/limits';
-import type { DxfVariant, PageSize } from '@/lib/exporters/options';
 import { planExport } from '@/lib/exporters/plan-export';
-import type { ExportFormat } from '@/types/export';
+import type { DxfVariant, PageSize, ExportFormat } from '@/types/export';
 
 import { ExportButton } from './export-button';
 import { ExportPreview } from './export-preview';

@@ -6,9 +6,8 @@ import { useIsPremium } from '@/features/billing';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useTask } from '@/hooks/use-task';
 import { createFileName, MIME_TYPES } from '@/lib/exporters/file-name';
-import type { ExportOptions } from '@/lib/exporters/options';
 import { writeExport } from '@/lib/exporters/write-export';
-import type { ExportRecord } from '@/types/export';
+import type { ExportOptions, ExportRecord } from '@/types/export';
 
 interface Exporter {
   /** From 0 to 1 while a file is being written, otherwise null. */

@@ -1,9 +1,9 @@
 import { createBounds, expandBounds, getBoundsSize } from '@/lib/geometry/bounds';
 import { UserFacingError } from '@/lib/user-facing-error';
+import type { PageSize } from '@/types/export';
 import type { Bounds, Size } from '@/types/geometry';
 
 import { MAX_PDF_LAYOUT_SIDE_MM, MAX_PDF_PAGE_COUNT } from '../limits';
-import type { PageSize } from '../options';
 import type { Scene } from '../scene';
 import { createCenteredTileGrid, findBestTileGrid, type TileGrid } from './tile-grid';
 

@@ -38,7 +38,7 @@ function assertScaledSize(shape: PieceShape, factor: number): void {
   }
 }
 
-function scaleAboutCentroid<Shape extends PieceShape>(shape: Shape, factor: number): Shape {
+export function scaleAboutCentroid<Shape extends PieceShape>(shape: Shape, factor: number): Shape {
   assertScaledSize(shape, factor);
   const { x, y } = getOutlineCentroid(shape.outline);
   return transformShape(
