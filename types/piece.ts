@@ -1,4 +1,4 @@
-import type { AffineMatrix, PathPoint } from './geometry';
+import type { AffineMatrix, PathPoint, Point } from './geometry';
 
 export type LineKind = 'seam' | 'grainline' | 'mark_line';
 export type MarkKind = 'notch' | 'drill' | 'label';
@@ -31,6 +31,11 @@ export interface PieceImage {
   heightPx: number;
   /** Full-size image pixels to piece millimetres. Its scale is the image's millimetres per pixel. */
   imageToPiece: AffineMatrix;
+  /**
+   * The part of the image that shows the piece, in full-size image pixels. Null until an edit
+   * extends the outline beyond it. The image is drawn inside both this polygon and the outline.
+   */
+  clipPolygon: readonly Point[] | null;
 }
 
 /** Everything that is expressed in a piece's local frame, in millimetres. Never mutated. */

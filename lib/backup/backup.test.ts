@@ -14,7 +14,12 @@ import { readBackup } from './read-backup';
 import { writeBackup } from './write-backup';
 
 const DAMAGED = 'incomplete or damaged';
-const IMAGE_GEOMETRY = { widthPx: 80, heightPx: 120, imageToPiece: [2.5, 0, 0, 2.5, -100, -150] };
+const IMAGE_GEOMETRY = {
+  widthPx: 80,
+  heightPx: 120,
+  imageToPiece: [2.5, 0, 0, 2.5, -100, -150],
+  clipPolygon: createRectangle(40, 60),
+};
 const PROJECT_SECTION = { name: 'Bodice', units: 'cm', pieceCount: 1 };
 const PIECE_SECTION = createPiece({
   lines: [createLine()],

@@ -10,11 +10,11 @@ import {
 } from './format';
 
 function toImageReference(
-  { path, widthPx, heightPx, imageToPiece }: PieceImage,
+  { path, widthPx, heightPx, imageToPiece, clipPolygon }: PieceImage,
   writtenPaths: readonly string[],
 ): ImageReference | null {
   const imageIndex = writtenPaths.indexOf(path);
-  return imageIndex < 0 ? null : { imageIndex, widthPx, heightPx, imageToPiece };
+  return imageIndex < 0 ? null : { imageIndex, widthPx, heightPx, imageToPiece, clipPolygon };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { findOutlineViolation } from '@/lib/piece/validate';
 import type { Point } from '@/types/geometry';
-import type { PieceShape } from '@/types/piece';
+import type { PieceImage, PieceShape } from '@/types/piece';
 
 // Saving and restoring enforce the same limits, so the backup of any project can be restored.
 
@@ -20,19 +20,21 @@ export const MAX_BACKUP_BYTES = 2_000_000_000;
 /** Far beyond any pattern piece. The cost of flattening a curve grows with its size. */
 const MAX_LOCAL_COORDINATE_MM = 100_000;
 
-type PieceGeometry = Omit<PieceShape, 'image'>;
+interface PieceGeometry extends Omit<PieceShape, 'image'> {
+  image: Pick<PieceImage, 'clipPolygon'> | null;
+}
 
 function isInRange({ x, y }: Point): boolean {
   return Math.abs(x) <= MAX_LOCAL_COORDINATE_MM && Math.abs(y) <= MAX_LOCAL_COORDINATE_MM;
 }
 
 /** Returns the message for centred geometry that cannot be saved or restored, or null. */
-export function findGeometryError({ outline, lines, marks }: PieceGeometry): string | null {
+export function findGeometryError({ outline, lines, marks, image }: PieceGeometry): string | null {
   const pointLists: (readonly Point[])[] = [outline, marks, ...lines.map((line) => line.points)];
   if (!pointLists.every((points) => points.every(isInRange))) {
     return 'This piece is too large to save. Check its size.';
   }
-  const json = JSON.stringify([outline, lines, marks]);
+  const json = JSON.stringify([outline, lines, marks, image?.clipPolygon]);
   if (new TextEncoder().encode(json).length > MAX_GEOMETRY_BYTES) {
     return 'This piece has too many points to save';
   }

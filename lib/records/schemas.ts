@@ -28,6 +28,8 @@ function isPath(value: unknown): value is readonly PathPoint[] {
 /** A plain loop, because an object schema per point is too slow without a JIT. */
 const pathSchema = z.custom<readonly PathPoint[]>(isPath, 'Expected points with finite x and y');
 
+const closedPathSchema = pathSchema.refine((points) => points.length >= MIN_OUTLINE_POINT_COUNT);
+
 const lineSchema = z.object({
   id: z.string(),
   kind: z.enum(['seam', 'grainline', 'mark_line']),
@@ -63,6 +65,7 @@ export const pieceImageSchema = z.object({
     .tuple([z.number(), z.number(), z.number(), z.number(), z.number(), z.number()])
     .readonly()
     .refine((matrix) => getDeterminant(matrix) !== 0, 'Expected an invertible matrix'),
+  clipPolygon: closedPathSchema.nullable(),
 });
 
 /** Accepts any number of points, as a draft can have. */
@@ -79,7 +82,7 @@ export const pieceContentSchema = z.object({
 });
 
 export const savedContentSchema = pieceContentSchema.extend({
-  outline: pathSchema.refine((points) => points.length >= MIN_OUTLINE_POINT_COUNT),
+  outline: closedPathSchema,
   lines: z
     .array(lineSchema.refine((line) => line.points.length >= MIN_LINE_POINT_COUNT))
     .readonly(),

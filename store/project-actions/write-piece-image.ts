@@ -37,6 +37,6 @@ export function writePieceImage(
       await discardFiles(documentFiles, [path, previewPath]);
       throw error;
     }
-    return { path, previewPath, widthPx, heightPx, imageToPiece: imageToPlane };
+    return { path, previewPath, widthPx, heightPx, imageToPiece: imageToPlane, clipPolygon: null };
   });
 }

@@ -32,6 +32,7 @@ export function createPhotographedPiece(overrides = {}) {
     widthPx: 640,
     heightPx: 400,
     imageToPiece: [0.25, 0, 0, 0.25, -20, -10],
+    clipPolygon: null,
   };
   return createPiece({ outline: parsePath('0,0 120,0 0,80'), name: 'I', image, ...overrides });
 }

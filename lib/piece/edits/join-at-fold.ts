@@ -11,6 +11,7 @@ import {
 import { getDistance, interpolatePoints } from '@/lib/geometry/point';
 import { createPolylineProjector } from '@/lib/geometry/polyline';
 import { mirrorPoint } from '@/lib/geometry/reflection';
+import { getRingItem } from '@/lib/geometry/ring';
 import type { PathPoint, Point } from '@/types/geometry';
 
 import { MAX_EDGE_DEVIATION_MM } from './straight-edges';
@@ -32,6 +33,18 @@ const SUBDIVISION_COUNTS = [1, 2, 3, 4, 6, 8];
 /** A traced point counts as on the fold within `MAX_EDGE_DEVIATION_MM`. */
 export function isOnOrBeyondFold(point: Point, fold: InfiniteLine): boolean {
   return getSignedDistance(fold, point) <= MAX_EDGE_DEVIATION_MM;
+}
+
+/** Flattens the part of `polygon` that is beyond the fold onto it. The result is never empty. */
+export function trimAtFold(polygon: readonly Point[], fold: InfiniteLine): Point[] {
+  return polygon.flatMap((vertex, index) => {
+    const next = getRingItem(polygon, index + 1);
+    const depth = getSignedDistance(fold, vertex);
+    const nextDepth = getSignedDistance(fold, next);
+    const kept = depth < 0 ? projectOntoLine(vertex, fold) : vertex;
+    if (depth * nextDepth >= 0) return [kept];
+    return [kept, interpolatePoints(vertex, next, depth / (depth - nextDepth))];
+  });
 }
 
 /** Cuts off the start of an open path, which lies beyond the fold. */

@@ -10,6 +10,7 @@ import {
 import { getDirectionDeg, getDistance, offsetPoint } from '@/lib/geometry/point';
 import { mirrorPoint } from '@/lib/geometry/reflection';
 import { createLine, createMark } from '@/lib/piece/create';
+import { clipImageToOutline } from '@/lib/piece/image-clip';
 import { measureOutline } from '@/lib/piece/measure';
 import { isNotchOnOutline, snapNotch } from '@/lib/piece/notch';
 import { findOutlineViolation } from '@/lib/piece/validate';
@@ -17,7 +18,7 @@ import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { Line, Mark, PieceShape } from '@/types/piece';
 
-import { joinAtBothEnds, joinAtStart, isOnOrBeyondFold } from './join-at-fold';
+import { joinAtBothEnds, joinAtStart, isOnOrBeyondFold, trimAtFold } from './join-at-fold';
 import { listStraightEdges, MAX_EDGE_DEVIATION_MM, type StraightEdge } from './straight-edges';
 
 /** A closed seam line with less of the outline's perimeter is a detail, such as a pocket. */
@@ -138,5 +139,6 @@ export function unfoldShape<Shape extends PieceShape>(shape: Shape, edge: FoldEd
     outline,
     lines: shape.lines.flatMap((line) => unfoldLine(line, shape.outline, fold)),
     marks: shape.marks.flatMap((mark) => unfoldMark(mark, outline, fold)),
+    image: clipImageToOutline(shape, (polygon) => trimAtFold(polygon, fold)),
   };
 }
