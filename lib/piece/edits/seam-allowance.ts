@@ -1,12 +1,15 @@
 import { offsetPolygon } from '@/lib/geometry/offset-polygon';
 import { getDistance, offsetPoint } from '@/lib/geometry/point';
 import { createLine } from '@/lib/piece/create';
+import { clipImageToOutline } from '@/lib/piece/image-clip';
 import { flattenOutline } from '@/lib/piece/measure';
 import { isNotchOnOutline, snapNotch } from '@/lib/piece/notch';
 import { assertValidOutline, findOutlineViolation } from '@/lib/piece/validate';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint } from '@/types/geometry';
 import type { Mark, PieceShape } from '@/types/piece';
+
+import { findSeamAllowance } from './find-seam-allowance';
 
 const MIN_WIDTH_MM = 1;
 
@@ -19,19 +22,28 @@ function assertWidth(widthMm: number): void {
   }
 }
 
-/** A notch deep in a dart that has closed up has no cut line beside it, and stays on the seam. */
+function createCutLine(seamLine: readonly PathPoint[], widthMm: number): PathPoint[] {
+  const cutLine = offsetPolygon(flattenOutline(seamLine), widthMm).at(0);
+  if (!cutLine || findOutlineViolation(cutLine)) {
+    throw new UserFacingError('The allowance would touch itself. Try a slightly different width.');
+  }
+  return cutLine;
+}
+
+/**
+ * Moves `notch` from the seam line to `cutLine`. Returns null for a notch deep in a dart that has
+ * closed up, which has no cut line beside it.
+ */
 function moveNotchOutwards(
   notch: Mark,
-  seamLine: readonly PathPoint[],
   cutLine: readonly PathPoint[],
   widthMm: number,
-): Mark {
-  const onSeamLine = snapNotch(notch, seamLine);
-  const target = offsetPoint(onSeamLine, onSeamLine.angleDeg, -widthMm);
+): Mark | null {
+  const target = offsetPoint(notch, notch.angleDeg, -widthMm);
   const onCutLine = snapNotch({ ...notch, ...target }, cutLine);
-  if (getDistance(onCutLine, target) > widthMm) return notch;
+  if (getDistance(onCutLine, target) > widthMm) return null;
   // From a corner, this second step ends square to one of its edges instead of on the bisector.
-  return snapNotch({ ...notch, ...offsetPoint(onSeamLine, onCutLine.angleDeg, -widthMm) }, cutLine);
+  return snapNotch({ ...notch, ...offsetPoint(notch, onCutLine.angleDeg, -widthMm) }, cutLine);
 }
 
 /** Makes the outline a seam line, and draws a new outline `widthMm` outside it. */
@@ -39,18 +51,34 @@ export function addSeamAllowance<Shape extends PieceShape>(shape: Shape, widthMm
   assertWidth(widthMm);
   assertValidOutline(shape.outline);
   const seamLine = shape.outline;
-  const cutLine = offsetPolygon(flattenOutline(seamLine), widthMm).at(0);
-  if (!cutLine || findOutlineViolation(cutLine)) {
-    throw new UserFacingError('The allowance would touch itself. Try a slightly different width.');
+  const cutLine = createCutLine(seamLine, widthMm);
+  const marks = shape.marks.map((mark) => {
+    if (!isNotchOnOutline(mark, seamLine)) return mark;
+    return moveNotchOutwards(snapNotch(mark, seamLine), cutLine, widthMm) ?? mark;
+  });
+  const lines = [...shape.lines, createLine('seam', seamLine, true)];
+  return { ...shape, outline: cutLine, lines, marks, image: clipImageToOutline(shape) };
+}
+
+/** Redraws the outline `widthMm` outside the seam line that `findSeamAllowance` returns. */
+export function changeSeamAllowance<Shape extends PieceShape>(
+  shape: Shape,
+  widthMm: number,
+): Shape {
+  assertWidth(widthMm);
+  const allowance = findSeamAllowance(shape);
+  const seamLine = shape.lines.find(({ id }) => id === allowance?.seamLineId);
+  if (!allowance || !seamLine) {
+    throw new UserFacingError('This piece has no seam allowance to change');
   }
-  return {
-    ...shape,
-    outline: cutLine,
-    lines: [...shape.lines, createLine('seam', seamLine, true)],
-    marks: shape.marks.map((mark) =>
-      isNotchOnOutline(mark, seamLine) ? moveNotchOutwards(mark, seamLine, cutLine, widthMm) : mark,
-    ),
-  };
+  const cutLine = createCutLine(seamLine.points, widthMm);
+  const marks = shape.marks.map((mark) => {
+    if (!isNotchOnOutline(mark, shape.outline)) return mark;
+    const notch = snapNotch(mark, shape.outline);
+    const onSeamLine = { ...notch, ...offsetPoint(notch, notch.angleDeg, allowance.widthMm) };
+    return moveNotchOutwards(onSeamLine, cutLine, widthMm) ?? snapNotch(mark, seamLine.points);
+  });
+  return { ...shape, outline: cutLine, marks, image: clipImageToOutline(shape) };
 }
 
 /** Draws a seam line `widthMm` inside the outline. */
