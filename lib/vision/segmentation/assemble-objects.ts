@@ -1,4 +1,4 @@
-import { greatest, min } from 'd3-array';
+import { greatest, min, sum } from 'd3-array';
 
 import type { Point } from '@/types/geometry';
 
@@ -26,6 +26,9 @@ const JUNCTION_RADIUS_PX = 7;
 /** A region that shares less of its perimeter with another only touches it. */
 const MIN_CONTINUOUS_SHARE = 0.2;
 
+/** A line that runs along a piece and then leaves it borders far more background than piece. */
+const MIN_SHARED_TO_EXPOSED_RATIO = 0.6;
+
 /** Objects cover half of the area around a straight edge, and 0.75 around a concave right angle. */
 const MAX_CONTINUOUS_COVERAGE = 0.62;
 
@@ -50,8 +53,17 @@ function findContinuousBoundary(
   background: ReadonlySet<Region>,
   candidates: readonly Boundary[],
 ): Boundary | undefined {
+  const exposedLengthPx = sum(region.boundaries, ([neighbor, { lengthPx }]) =>
+    background.has(neighbor) ? lengthPx : 0,
+  );
+  const minLengthPx = Math.max(
+    MIN_CONTINUOUS_SHARE * region.perimeterPx,
+    MIN_SHARED_TO_EXPOSED_RATIO * exposedLengthPx,
+  );
+  // The smaller region of a pair decides.
   const longCandidates = candidates.filter(
-    ({ lengthPx }) => lengthPx >= MIN_CONTINUOUS_SHARE * region.perimeterPx,
+    ({ first, second, lengthPx }) =>
+      lengthPx >= minLengthPx && region.areaPx === Math.min(first.areaPx, second.areaPx),
   );
   if (longCandidates.length === 0) return undefined;
   const contour = traceContour(graph, region);

@@ -28,9 +28,6 @@ const MIN_STRETCH_DIFFERENCE = 0.05;
 /** It must also reach this share of the difference between the two regions, as glare does not. */
 const MIN_STRETCH_SHARE = 0.45;
 
-/** Beyond a broad line the difference fades again, whereas across an edge it persists. */
-const MAX_LINE_FAR_SHARE = 0.5;
-
 interface EdgeSample extends ContourPoint {
   /** The unit normal that points into the region. */
   normalX: number;
@@ -78,14 +75,6 @@ function measureDifference(
   return getColorMagnitude(...sums) / samples.length;
 }
 
-/** Whether no third region comes within `FAR_DISTANCE_PX` of `sample`, on either side. */
-function isClear(graph: RegionGraph, region: Region, sample: EdgeSample): boolean {
-  return (
-    findRegionAt(graph, moveInwards(sample, FAR_DISTANCE_PX)) === region &&
-    findRegionAt(graph, moveInwards(sample, -FAR_DISTANCE_PX)) === sample.outside
-  );
-}
-
 function isSoft(pixels: RgbaImage, samples: readonly EdgeSample[]): boolean {
   return (
     samples.length >= MIN_SAMPLE_COUNT &&
@@ -101,8 +90,10 @@ export function mergeSoftEdges(graph: RegionGraph, pixels: RgbaImage): void {
     .sort((first, second) => first.areaPx - second.areaPx);
   for (const region of largeRegions.slice(0, -1)) {
     if (!graph.regions.has(region)) continue;
-    const clearSamples = listEdgeSamples(graph, region).filter((sample) =>
-      isClear(graph, region, sample),
+    const clearSamples = listEdgeSamples(graph, region).filter(
+      (sample) =>
+        findRegionAt(graph, moveInwards(sample, FAR_DISTANCE_PX)) === region &&
+        findRegionAt(graph, moveInwards(sample, -FAR_DISTANCE_PX)) === sample.outside,
     );
     for (const [neighbor, samples] of group(clearSamples, ({ outside }) => outside)) {
       const boundary = graph.regions.has(region) && region.boundaries.get(neighbor);
@@ -124,15 +115,11 @@ export function getEdgeSupport(graph: RegionGraph, pixels: RgbaImage, region: Re
   const starts = range(0, samples.length, STRETCH_SAMPLE_COUNT);
   const unsupportedStarts = starts.filter((start) => {
     const stretch = samples.slice(start, start + STRETCH_SAMPLE_COUNT);
-    const difference = measureDifference(pixels, stretch, MIDDLE_DISTANCE_PX);
     const minDifference = Math.max(
       MIN_STRETCH_DIFFERENCE,
       MIN_STRETCH_SHARE * getColorDistance(region, stretch[0].outside),
     );
-    const isLine =
-      stretch.every((sample) => isClear(graph, region, sample)) &&
-      measureDifference(pixels, stretch, FAR_DISTANCE_PX) < MAX_LINE_FAR_SHARE * difference;
-    return isLine || difference < minDifference;
+    return measureDifference(pixels, stretch, MIDDLE_DISTANCE_PX) < minDifference;
   });
   return 1 - unsupportedStarts.length / (starts.length + 1);
 }

@@ -1,4 +1,4 @@
-import { getArea } from '@/lib/geometry/polygon';
+import { getArea, getCentroid, isPointInPolygon } from '@/lib/geometry/polygon';
 
 import type { ClassifiedRegions } from './classify-regions';
 import { getEdgeSupport } from './edge-profile';
@@ -82,6 +82,15 @@ export function selectPieces(regions: ClassifiedRegions): Region[] {
   );
 }
 
+/** False also for the strip of table that runs around two sides of a mat. */
+function isMostlyInView({ graph }: Partition, region: Region): boolean {
+  const contour = traceContour(graph, region);
+  return (
+    region.borderLengthPx < MAX_CUT_OFF_BORDER_SHARE * contour.length &&
+    isPointInPolygon(getCentroid(contour), contour)
+  );
+}
+
 /** Returns the regions that cross the image border but otherwise look like one more of `pieces`. */
 export function findCutOffPieces(
   { partition, matRegions, discs, isBesideMat }: ClassifiedRegions,
@@ -98,8 +107,7 @@ export function findCutOffPieces(
       !getNeighbors(region).some(
         (surface) => isLyingOn(region, surface) && isShadowOn(region, surface),
       ) &&
-      region.borderLengthPx <
-        MAX_CUT_OFF_BORDER_SHARE * traceContour(partition.graph, region).length &&
+      isMostlyInView(partition, region) &&
       !isBesideMat(region) &&
       isPieceShaped(partition, region),
   );
