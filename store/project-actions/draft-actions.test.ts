@@ -64,6 +64,27 @@ test('an edit replaces its piece in the same frame and drawing order', () => {
   ]);
 });
 
+test.each(['undo', 'redo'])('%s never removes a newly saved piece', (action) => {
+  const context = openNewProject();
+  const { saveDraft, renamePiece, undo } = context.getState();
+  const { id } = saveDraft(createDraftPiece());
+  ['Yoke', 'Cuff'].forEach((name) => renamePiece(id, name));
+  undo();
+
+  saveDraft(createDraftPiece({ name: 'Back' }));
+  context.getState()[action]();
+
+  expect(reopenProject(context).pieces).toMatchObject([{ name: 'Yoke' }, { name: 'Back' }]);
+});
+
+test('a saved edit can be undone', () => {
+  const { getState } = openNewProject();
+  const piece = getState().saveDraft(createDraftPiece());
+  getState().saveDraft(createDraftPiece({ id: piece.id, outline: createRectangle(50, 50) }));
+  getState().undo();
+  expect(getState().pieces).toEqual([piece]);
+});
+
 test('the image is dropped when Keep image is off', async () => {
   const { getState } = openNewProject();
   const draft = await putDraftWithImage(getState, 'Front');

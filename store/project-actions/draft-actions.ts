@@ -16,7 +16,8 @@ export interface DraftActions {
   discardDraft: (draftId: string) => void;
   /**
    * Saves `draft` at a free position, or in place of the piece with its `id`, and removes the
-   * stored draft in the same commit. Undoable.
+   * stored draft in the same commit. An edit is undoable. A new piece clears the history instead,
+   * because every earlier snapshot lacks it and its draft is gone.
    */
   saveDraft: (draft: DraftPiece) => Piece;
 }
@@ -85,6 +86,7 @@ export function createDraftActions(dependencies: DraftDependencies): DraftAction
       const piece = createPieceFromDraft(draft, projectId, pieces);
       const updatedPieces = upsertById(pieces, piece);
       repository.removeDraft(draft.id, (patch) => history.pushPieces(updatedPieces, patch));
+      if (updatedPieces.length > pieces.length) history.clearHistory();
       removeFromState(draft.id);
       return piece;
     },
