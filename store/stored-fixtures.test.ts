@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { measureOutline } from '@/lib/piece/measure';
+import { parsePath } from '@/testing/outlines';
 import { createRectangle } from '@/testing/pieces';
 import { createPickedFile, createStorageServices, loadStorage } from '@/testing/storage';
 import { describeLibrary } from '@/testing/storage-inspection';
@@ -40,7 +41,7 @@ describe('version 1', () => {
           { kind: 'drill', x: -30, y: 40 },
           { kind: 'label', text: 'Cut 2 ✂️' },
         ],
-        image: expectedImage,
+        image: { ...expectedImage, clipPolygon: parsePath('0,0 10,0 10,30 0,30') },
       },
       { name: '前身頃', rotationDeg: 345, showImage: false, image: null },
     ],
@@ -58,7 +59,14 @@ describe('version 1', () => {
     expect(library.projects).toMatchObject([
       {
         ...expectedProject,
-        drafts: [{ name: 'Sleeve', image: expectedImage }],
+        drafts: [
+          {
+            name: 'Sleeve',
+            image: { ...expectedImage, clipPolygon: null },
+            isOutlineOpen: true,
+            capture: { pieceCount: 3, scaleFactor: 1.02 },
+          },
+        ],
         exportFiles: [btoa('<svg></svg>')],
       },
     ]);
@@ -76,7 +84,18 @@ describe('version 1', () => {
   test('the settings and the entitlement are read', async () => {
     const { stores } = await launchWithFixture();
     expect(stores.settings.getState()).toMatchObject({
-      settings: { defaultUnits: 'in', snapDeg: 5, hapticsOn: false, freeExportsUsed: 1 },
+      settings: {
+        defaultUnits: 'in',
+        snapDeg: 5,
+        hapticsOn: false,
+        freeExportsUsed: 1,
+        lastExportOptions: {
+          format: 'dxf',
+          includeImages: false,
+          pageSize: 'letter',
+          dxfVariant: 'aama',
+        },
+      },
       entitlement: { isPremium: true, expiresAt: '2027-02-08T00:00:00.000Z' },
     });
   });

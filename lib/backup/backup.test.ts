@@ -210,6 +210,7 @@ describe('readBackup', () => {
     ['a line of one point', { piece: { lines: [createLine({ points: [topEdge[0]] })] } }],
     ['a position out of range', { piece: { posX: 1e300 } }],
     ['a rotation out of range', { piece: { rotationDeg: 360 } }],
+    ['an empty image clip', { piece: { image: { ...PIECE_SECTION.image, clipPolygon: [] } } }],
     ['an image index out of range', { piece: { image: { ...IMAGE_GEOMETRY, imageIndex: 1 } } }],
     [
       'a singular image transform',
