@@ -6,43 +6,58 @@ import { formatSvgTransform } from '@/components/canvas/svg-transform';
 import { FIXED_COLORS } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { MIN_NAME_SCALE } from '@/lib/piece/display-detail';
+import { getImageClip } from '@/lib/piece/image-clip';
 import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
-import { layOutLabel, layOutName } from '@/lib/piece/text-layout';
+import { layOutLabel, layOutLegibleName } from '@/lib/piece/text-layout';
 import type { PieceImage, PieceShape } from '@/types/piece';
 
 import { getLineData, getMarkData, getOutlineData } from './piece-strokes';
 import { MIN_FONT_SIZE, PieceTextDrawing } from './piece-text';
 
-/** In points. A name is smaller where its piece is narrow, and left out where it is illegible. */
+/** In points. A name is smaller where its piece is narrow, and truncated at `MIN_FONT_SIZE`. */
 const NAME_FONT_SIZE = 12;
 
-interface ClippedPreviewProps {
-  image: PieceImage;
-  outlineData: string;
+interface ClipProps {
+  pathData: string;
+  children: ReactNode;
 }
 
-function ClippedPreview({ image, outlineData }: ClippedPreviewProps): ReactNode {
-  const { documentFiles } = useServices();
+/** Nest these to intersect clips: the native renderers ignore `clipPath` on a `ClipPath`. */
+function Clip({ pathData, children }: ClipProps): ReactNode {
   const clipId = useId();
   return (
     <>
       <Defs>
         <ClipPath id={clipId}>
-          <Path d={outlineData} />
+          <Path d={pathData} />
         </ClipPath>
       </Defs>
-      <G clipPath={`url(#${clipId})`}>
-        <G transform={formatSvgTransform(image.imageToPiece)}>
-          <Image
-            href={documentFiles.getUri(image.previewPath)}
-            width={image.widthPx}
-            height={image.heightPx}
-            preserveAspectRatio="none"
-          />
-        </G>
-      </G>
+      <G clipPath={`url(#${clipId})`}>{children}</G>
     </>
   );
+}
+
+interface ImagePreviewProps {
+  image: PieceImage;
+  /** View points per millimetre. */
+  scale: number;
+}
+
+function ImagePreview({ image, scale }: ImagePreviewProps): ReactNode {
+  const { documentFiles } = useServices();
+  const preview = (
+    <G transform={formatSvgTransform(image.imageToPiece)}>
+      <Image
+        href={documentFiles.getUri(image.previewPath)}
+        width={image.widthPx}
+        height={image.heightPx}
+        preserveAspectRatio="none"
+      />
+    </G>
+  );
+  const imageClip = getImageClip(image);
+  if (!imageClip) return preview;
+  return <Clip pathData={getOutlineData(imageClip, scale)}>{preview}</Clip>;
 }
 
 interface PieceLinesProps {
@@ -65,10 +80,11 @@ export function PieceLines({
 }: PieceLinesProps): ReactNode {
   const { ink, seam, markLine, white } = FIXED_COLORS;
   const lineData = getLineData(shape.lines, scale);
+  const nameSizes = { minFontSizeMm: MIN_FONT_SIZE / scale, maxFontSizeMm: NAME_FONT_SIZE / scale };
   const nameLayout =
     name === undefined || scale < MIN_NAME_SCALE
       ? null
-      : layOutName(name, shape, NAME_FONT_SIZE / scale, rotationDeg);
+      : layOutLegibleName(name, shape, nameSizes, rotationDeg);
   const commonProps = { scale, haloColor: isOverPhoto ? white : undefined };
   return (
     <>
@@ -88,9 +104,7 @@ export function PieceLines({
             <PieceTextDrawing key={mark.id} {...commonProps} layout={layOutLabel(mark)} />
           ),
       )}
-      {nameLayout && nameLayout.fontSizeMm * scale >= MIN_FONT_SIZE && (
-        <PieceTextDrawing {...commonProps} layout={nameLayout} />
-      )}
+      {nameLayout && <PieceTextDrawing {...commonProps} layout={nameLayout} />}
     </>
   );
 }
@@ -112,7 +126,11 @@ export function PieceDrawing({
   return (
     <>
       <Path d={outlineData} fill={isSelected ? FIXED_COLORS.pieceSelected : FIXED_COLORS.piece} />
-      {image && <ClippedPreview image={image} outlineData={outlineData} />}
+      {image && (
+        <Clip pathData={outlineData}>
+          <ImagePreview image={image} scale={linesProps.scale} />
+        </Clip>
+      )}
       <PieceLines shape={shape} isOverPhoto={image !== null} {...linesProps} />
     </>
   );

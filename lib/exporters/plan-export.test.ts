@@ -35,11 +35,26 @@ test.each([
   ['letter', 195.9, 259.4],
   ['a0', 821, 1169],
 ])('a %s tile shows %d × %d mm', (pageSize, width, height) => {
-  const [tile] = planPdf(createRectangle(100, 100), pageSize).tiles;
+  const [tile] = planPdf(createRectangle(width - 20, height - 20), pageSize).tiles;
   expect(getBoundsSize(tile.bounds)).toEqual({
     width: expect.closeTo(width),
     height: expect.closeTo(height),
   });
+});
+
+test.each([
+  [811, 1099, { width: 841, height: 1189 }],
+  [1159, 751, { width: 1189, height: 841 }],
+])('a drawing of %d × %d mm takes one A0 sheet and no cover', (width, height, pageSizeMm) => {
+  expect(planPdf(createRectangle(width, height), 'a0')).toMatchObject({
+    hasCover: false,
+    pageCount: 1,
+    pageSizeMm,
+  });
+});
+
+test('a drawing that leaves an A0 sheet no room for the test squares keeps the cover', () => {
+  expect(planPdf(createRectangle(811, 1100), 'a0')).toMatchObject({ hasCover: true, pageCount: 2 });
 });
 
 test('neighbouring tiles overlap by 10 mm', () => {

@@ -7,12 +7,7 @@ import { flattenLine } from '@/lib/piece/flatten-line';
 import { flattenOutline } from '@/lib/piece/measure';
 import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
 import { DRILL_RADIUS_MM, getGrainlineArrowheads, getNotchSegment } from '@/lib/piece/symbols';
-import {
-  layOutLabel,
-  layOutName,
-  MAX_NAME_FONT_SIZE_MM,
-  type PieceText,
-} from '@/lib/piece/text-layout';
+import { layOutLabel, layOutName, type PieceText } from '@/lib/piece/text-layout';
 import { estimateTextWidthEm } from '@/lib/piece/text-metrics';
 import { transformPath, transformShape } from '@/lib/piece/transform';
 import type { Bounds, PathPoint, Point } from '@/types/geometry';
@@ -110,10 +105,7 @@ export const createScenePiece = memoizeByIdentity((piece: ExportPiece): ScenePie
     .filter(({ points }) => points.length >= MIN_LINE_POINT_COUNT);
   const notches = world.marks.filter(({ kind }) => kind === 'notch');
   const drillHoles = world.marks.filter(({ kind }) => kind === 'drill');
-  const name = placeText(
-    layOutName(piece.name, piece, MAX_NAME_FONT_SIZE_MM, piece.rotationDeg),
-    piece,
-  );
+  const name = placeText(layOutName(piece.name, piece, piece.rotationDeg), piece);
   const labels = piece.marks
     .filter(({ kind }) => kind === 'label')
     .map((mark) => placeText(layOutLabel(mark), piece))

@@ -14,6 +14,9 @@ const MARK_COLOR = '#b3261e';
 
 export const TEXT_COLOR = '#2b2b2b';
 
+/** Over a black photo, every line keeps a contrast ratio of 3:1, and text more than 4.5:1. */
+export const IMAGE_OPACITY = 0.3;
+
 /** Laser software assigns operations by colour. Every colour is dark enough to print in greyscale. */
 export const STROKE_STYLES: Record<StrokeKind, StrokeStyle> = {
   outline: { color: '#000000', widthMm: 0.5 },

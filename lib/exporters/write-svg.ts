@@ -1,6 +1,7 @@
 import { applyAffine, composeAffine, createTranslation, invertAffine } from '@/lib/geometry/affine';
 import { expandBounds, getBoundsSize } from '@/lib/geometry/bounds';
-import { formatPathData } from '@/lib/geometry/path-data';
+import { formatPathData, formatPolylineData } from '@/lib/geometry/path-data';
+import { getImageClip } from '@/lib/piece/image-clip';
 import { DRILL_RADIUS_MM } from '@/lib/piece/symbols';
 import type { PieceText } from '@/lib/piece/text-layout';
 import { transformPath } from '@/lib/piece/transform';
@@ -11,7 +12,7 @@ import type { ExportJob } from './export-job';
 import { formatMatrix, formatNumber } from './format-number';
 import { createImageReader } from './image-reader';
 import type { ScenePiece, Stroke } from './scene';
-import { STROKE_STYLES, TEXT_COLOR, type StrokeKind } from './styles';
+import { IMAGE_OPACITY, STROKE_STYLES, TEXT_COLOR, type StrokeKind } from './styles';
 
 /** Half of the widest stroke, and the rounding of coordinates. */
 const CANVAS_MARGIN_MM = 0.3;
@@ -77,23 +78,32 @@ function formatShapes(piece: ScenePiece, worldToCanvas: AffineMatrix): string {
   ].join('');
 }
 
-/** Returns the markup up to the image's base64 data. */
-function formatImageStart(
-  { widthPx, heightPx, imageToPiece: imageToWorld }: PieceImage,
+/** Returns the markup before and after the image's base64 data. */
+function formatImage(
+  image: PieceImage,
   outline: Stroke,
-  clipId: string,
+  pieceId: string,
   worldToCanvas: AffineMatrix,
-): string {
+): { prefix: string; suffix: string } {
+  const { widthPx, heightPx, imageToPiece: imageToWorld } = image;
   const imageToCanvas = composeAffine(imageToWorld, worldToCanvas);
-  const clipData = formatPathData(transformPath(outline.points, worldToCanvas), true);
+  const outlineData = formatPathData(transformPath(outline.points, worldToCanvas), true);
   // A clip path is in the coordinates of the element that refers to it: here, image pixels.
   const clipMatrix = formatMatrix(invertAffine(imageToCanvas));
-  return (
-    `<clipPath id="${clipId}"><path transform="matrix(${clipMatrix})" d="${clipData}"/></clipPath>\n` +
+  const prefix =
+    `<clipPath id="${pieceId}-clip"><path transform="matrix(${clipMatrix})" d="${outlineData}"/></clipPath>\n` +
     `<image width="${widthPx}" height="${heightPx}" preserveAspectRatio="none"` +
-    ` transform="matrix(${formatMatrix(imageToCanvas)})"` +
-    ` clip-path="url(#${clipId})" xlink:href="data:image/jpeg;base64,`
-  );
+    ` transform="matrix(${formatMatrix(imageToCanvas)})" opacity="${IMAGE_OPACITY}"` +
+    ` clip-path="url(#${pieceId}-clip)" xlink:href="data:image/jpeg;base64,`;
+  const suffix = '"/>\n';
+
+  const imageClip = getImageClip(image);
+  if (!imageClip) return { prefix, suffix };
+  const clipData = formatPolylineData(transformPath(imageClip, worldToCanvas), true);
+  const groupStart =
+    `<clipPath id="${pieceId}-image-clip"><path d="${clipData}"/></clipPath>\n` +
+    `<g clip-path="url(#${pieceId}-image-clip)">\n`;
+  return { prefix: groupStart + prefix, suffix: `${suffix}</g>\n` };
 }
 
 export async function writeSvg(job: ExportJob): Promise<void> {
@@ -111,10 +121,11 @@ export async function writeSvg(job: ExportJob): Promise<void> {
     const id = `piece-${index + 1}`;
     let markup = `<g id="${id}" inkscape:groupmode="layer" inkscape:label="${escapeXml(name.text)}">\n`;
     if (options.includeImages && image) {
-      await io.appendOutput(markup + formatImageStart(image, outline, `${id}-clip`, worldToCanvas));
+      const { prefix, suffix } = formatImage(image, outline, id, worldToCanvas);
+      await io.appendOutput(markup + prefix);
       // A chunk of its own, because concatenation would copy megabytes.
       await io.appendOutput(await readImage(image.path, name.text));
-      markup = '"/>\n';
+      markup = suffix;
     }
     await io.appendOutput(`${markup}${formatShapes(piece, worldToCanvas)}</g>\n`);
   });

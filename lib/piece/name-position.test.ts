@@ -9,9 +9,10 @@ import { flattenOutline } from './measure';
 import { getNamePosition } from './name-position';
 
 /** Checks the corners of the free box, less the tolerance of the simplified outline. */
-function expectBoxInside(outline) {
+function expectBoxInside(outline, direction = 'horizontal') {
   const position = getNamePosition(createPiece({ outline }));
-  const { angleDeg, widthMm, radiusMm } = position;
+  const { radiusMm } = position;
+  const { angleDeg, widthMm } = position[direction];
   const corners = [-0.45, 0.45].flatMap((along) =>
     [-0.4, 0.4].map((across) =>
       offsetPoint(
@@ -30,7 +31,7 @@ function expectBoxInside(outline) {
 test('is the centre of a plain rectangle', () => {
   const position = getNamePosition(createPiece());
   expect(position).toEqual(matchPoint(0, 0));
-  expect(position).toMatchObject({ radiusMm: 100, widthMm: 200, angleDeg: 0 });
+  expect(position).toMatchObject({ radiusMm: 100, horizontal: { widthMm: 200, angleDeg: 0 } });
 });
 
 test('lies inside a crescent, whose centroid is outside it', () => {
@@ -39,8 +40,8 @@ test('lies inside a crescent, whose centroid is outside it', () => {
   );
 });
 
-test('lies inside any outline', () => {
-  fc.assert(fc.property(outlineArbitrary, expectBoxInside));
+test.each(['horizontal', 'lengthwise'])('its %s box lies inside any outline', (direction) => {
+  fc.assert(fc.property(outlineArbitrary, (outline) => expectBoxInside(outline, direction)));
 });
 
 test('is halfway between a central grainline and the edge', () => {
@@ -59,13 +60,15 @@ test.each([
   ['with', [createLine({ kind: 'grainline' })]],
 ])('reads up a narrow strip %s a grainline', (_title, lines) => {
   const position = getNamePosition(createPiece({ outline: createRectangle(39, 411), lines }));
-  expect(position.angleDeg).toBe(270);
-  expect(position.widthMm).toBeGreaterThan(150);
+  expect(position.lengthwise.angleDeg).toBe(270);
+  expect(position.lengthwise.widthMm).toBeGreaterThan(150);
 });
 
 test('is finite for an outline without area', () => {
-  const position = getNamePosition(createPiece({ outline: parsePath('0,0 50,0 100,0') }));
-  expect(Object.values(position).every(Number.isFinite)).toBe(true);
+  const { horizontal, lengthwise, ...center } = getNamePosition(
+    createPiece({ outline: parsePath('0,0 50,0 100,0') }),
+  );
+  expect([center, horizontal, lengthwise].flatMap(Object.values).every(Number.isFinite)).toBe(true);
 });
 
 test('is not recomputed when a piece is moved or renamed', () => {

@@ -21,21 +21,22 @@ const MIN_PRECISION_MM = 0.5;
 /** The fraction of the greatest clearance that is kept when centring the name along the piece. */
 const CENTERING_CLEARANCE_RATIO = 0.85;
 
-/** A name leaves the x axis only if it has less room than this, and gains `MIN_WIDTH_GAIN`. */
-const SUFFICIENT_WIDTH_MM = 60;
-const MIN_WIDTH_GAIN = 1.5;
-
 /** A near-vertical name reads upwards, whichever way it leans. */
 const MIN_BASELINE_ANGLE_DEG = -100;
 
-/** The centre of a piece's name, in the piece's frame. */
-interface NamePosition extends Point {
-  /** The distance to the nearest edge, line, drill hole or label. */
-  radiusMm: number;
-  /** The baseline direction: 0, or along the piece where it is narrow. */
+export interface NameBaseline {
   angleDeg: number;
   /** The free length along the baseline, for text that is at most `radiusMm` high. */
   widthMm: number;
+}
+
+/** The centre of a piece's name, in the piece's frame. */
+export interface NamePosition extends Point {
+  /** The distance to the nearest edge, line, drill hole or label. */
+  radiusMm: number;
+  horizontal: NameBaseline;
+  /** Along the clear area. */
+  lengthwise: NameBaseline;
 }
 
 type Geometry = Pick<PieceShape, 'outline' | 'lines' | 'marks'>;
@@ -137,10 +138,9 @@ function computeNamePosition({ outline, lines, marks }: Geometry): NamePosition 
   const radiusMm = getClearanceMm(center, obstacles);
   const [horizontal, lengthwise] = [0, directionDeg].map((angleDeg) => {
     const { backwardMm, forwardMm } = measureFreeBand(obstacles, center, angleDeg, radiusMm / 2);
-    return { ...center, radiusMm, angleDeg, widthMm: 2 * Math.min(backwardMm, forwardMm) };
+    return { angleDeg, widthMm: 2 * Math.min(backwardMm, forwardMm) };
   });
-  const requiredWidthMm = Math.min(SUFFICIENT_WIDTH_MM, lengthwise.widthMm / MIN_WIDTH_GAIN);
-  return horizontal.widthMm >= requiredWidthMm ? horizontal : lengthwise;
+  return { ...center, radiusMm, horizontal, lengthwise };
 }
 
 // Keyed by the three arrays, which keep their identity when a piece is moved or renamed.

@@ -6,7 +6,7 @@ export const CAP_HEIGHT_EM = 0.714;
 /** Generous advance widths of a sans-serif font. The first matching class applies. */
 const CHARACTER_CLASSES = [
   { pattern: /[ !'(),./:;Ifijlrt-]/, widthEm: 0.42 },
-  { pattern: /[%@MWmw]/, widthEm: 1 },
+  { pattern: /[%@MWmw…]/, widthEm: 1 },
   { pattern: /[0-9a-z]/, widthEm: 0.64 },
   // The rest of Latin, with Greek and Cyrillic.
   { pattern: /[!-\u052f]/, widthEm: 0.8 },

@@ -29,8 +29,9 @@ export function renderPdfPage(bytes, pageNumber, pixelsPerMm) {
   return callWorker({ bytes, rendering: { pageNumber, pixelsPerMm } });
 }
 
-/** Returns the pages that carry a tile label, each with its offset in the assembled sheet. */
+/** Returns the pages other than the cover, each with its offset in the assembled sheet. */
 export function assemblePages(pages) {
+  if (pages.length === 1) return [{ ...pages[0], label: 'A1', offset: { x: 0, y: 0 } }];
   return pages.flatMap((page) => {
     const match = /([A-Z])(\d+) · (Page|Print)/.exec(page.text);
     if (!match) return [];

@@ -10,6 +10,10 @@ test('numbers names that repeat once case and accents are ignored', () => {
   ]);
 });
 
+test('omits emoji', () => {
+  expect(createAamaNames(['Top 👚'])).toEqual([{ pieceName: 'Top', blockName: 'TOP_BASE' }]);
+});
+
 test('gives any names, duplicates included, distinct and legal block names', () => {
   fc.assert(
     fc.property(fc.array(fc.string({ unit: 'grapheme', size: 'medium' })), (names) => {

@@ -1,10 +1,12 @@
-import anyAscii from 'any-ascii';
+import { transliterateUnsupported } from '../transliterate';
 
 /** The longest string value in DXF R12. */
 const MAX_VALUE_LENGTH = 255;
 
-/** A `\U+XXXX` escape has four digits, so it cannot express these. */
-const SUPPLEMENTARY_CHARACTERS = /[\u{10000}-\u{10ffff}]/gu;
+/** A `\U+XXXX` escape has four digits, so it expresses one UTF-16 code unit. */
+function isEscapable(character: string): boolean {
+  return character.length === 1;
+}
 
 /** A caret starts a control character unless a space follows it, and `%%` starts a symbol code. */
 function neutralizeControlCodes(text: string): string {
@@ -27,7 +29,7 @@ function splitIntoValues(encodedText: string): string[] {
 
 /** Returns `text` as one or more TEXT values, with `\U+XXXX` escapes for non-ASCII characters. */
 export function encodeUnicodeText(text: string): string[] {
-  const basicText = text.replace(SUPPLEMENTARY_CHARACTERS, (character) => anyAscii(character));
+  const basicText = transliterateUnsupported(text, isEscapable);
   return splitIntoValues(neutralizeControlCodes(basicText).replace(/[^ -~]|\\/g, escapeCharacter));
 }
 
@@ -35,7 +37,9 @@ export function encodeUnicodeText(text: string): string[] {
 export function transliterateText(text: string): string {
   // Without the space, "1⅝" would become "15/8".
   const spacedText = text.replace(/(\d)([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+⁄)/g, '$1 $2');
-  return anyAscii(spacedText).replace(/\\/g, '/').trim();
+  return transliterateUnsupported(spacedText, () => false)
+    .replace(/\\/g, '/')
+    .trim();
 }
 
 /** Returns `text` as one or more TEXT values, for readers that decode no escapes. */

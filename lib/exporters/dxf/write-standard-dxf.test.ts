@@ -57,7 +57,7 @@ test.each([
   ['a symbol code', '5%%d', '5% %d'],
   ['a typed escape', '\\U+0041', '\\U+0041'],
   ['a newline', 'Front\n0\nEOF', 'Front 0 EOF'],
-  ['an emoji', '🧵', ':thread:'],
+  ['an emoji', 'Front 🧵', 'Front'],
 ])('neutralizes %s in text', async (_title, name, expected) => {
   expect(getTexts(await exportDxf(createPiece({ name })), 'MARK')).toEqual([expected]);
 });

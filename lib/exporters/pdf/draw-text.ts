@@ -59,8 +59,8 @@ export function drawCenteredText(
 export function truncateText(font: EmbeddedFont, text: string, maxWidthEm: number): string {
   let prefix = '';
   let widthEm = 0;
-  for (const character of text) {
-    widthEm += font.encodeText(font.toDrawableText(character)).widthEm;
+  for (const character of font.toDrawableText(text)) {
+    widthEm += font.encodeText(character).widthEm;
     if (widthEm > maxWidthEm) return `${prefix.trimEnd()}…`;
     prefix += character;
   }

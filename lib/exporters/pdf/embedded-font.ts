@@ -1,7 +1,7 @@
 import fontkit, { type Font, type Glyph } from '@pdf-lib/fontkit';
-import anyAscii from 'any-ascii';
 import { PDFString, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
 
+import { transliterateUnsupported } from '../transliterate';
 import { registerStream } from './register-stream';
 
 const PDF_UNITS_PER_EM = 1000;
@@ -49,9 +49,9 @@ export class EmbeddedFont {
 
   /** Transliterates the characters that the font cannot draw. */
   toDrawableText(text: string): string {
-    return text.replace(/[^ -~]/gu, (character) => {
+    return transliterateUnsupported(text, (character) => {
       const hasGlyph = this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
-      return hasGlyph && !COMPLEX_SCRIPT.test(character) ? character : anyAscii(character);
+      return hasGlyph && !COMPLEX_SCRIPT.test(character);
     });
   }
 

@@ -5,6 +5,7 @@ import type { Bounds, Size } from '@/types/geometry';
 
 import { EmbeddedFont } from './embedded-font';
 import { registerLayers } from './layers';
+import { registerOpacities } from './opacity';
 import { transformContent } from './operators';
 import { registerStream } from './register-stream';
 
@@ -22,6 +23,7 @@ export interface PdfBuilder {
   pdf: PDFDocument;
   font: EmbeddedFont;
   layers: PDFRef;
+  opacities: PDFRef;
 }
 
 interface PdfSettings {
@@ -38,7 +40,8 @@ export async function createPdfBuilder(settings: PdfSettings): Promise<PdfBuilde
   pdf.setCreationDate(settings.createdAt);
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
   const font = new EmbeddedFont(pdf.context, settings.fontBytes);
-  return { pdf, font, layers: registerLayers(pdf, settings.hasImages) };
+  const layers = registerLayers(pdf, settings.hasImages);
+  return { pdf, font, layers, opacities: registerOpacities(pdf.context, settings.hasImages) };
 }
 
 export function createXObject(ref: PDFRef): XObject {
@@ -49,8 +52,12 @@ function roundToThousandths(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
-function createResources({ pdf, font, layers }: PdfBuilder, xObjects: readonly XObject[]): PDFDict {
+function createResources(
+  { pdf, font, layers, opacities }: PdfBuilder,
+  xObjects: readonly XObject[],
+): PDFDict {
   return pdf.context.obj({
+    ExtGState: opacities,
     Font: { font: font.ref },
     Properties: layers,
     XObject: Object.fromEntries(xObjects.map(({ name, ref }) => [name, ref])),

@@ -1,5 +1,6 @@
 import { composeAffine } from '@/lib/geometry/affine';
 import { expandBounds } from '@/lib/geometry/bounds';
+import { getImageClip } from '@/lib/piece/image-clip';
 import { DRILL_RADIUS_MM } from '@/lib/piece/symbols';
 import type { PieceText } from '@/lib/piece/text-layout';
 import { estimateTextWidthEm } from '@/lib/piece/text-metrics';
@@ -11,6 +12,7 @@ import { STROKE_STYLES, type StrokeKind } from '../styles';
 import { drawText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
 import { assignLayer, type Layer } from './layers';
+import { applyOpacity } from './opacity';
 import {
   clipContent,
   constructCircle,
@@ -77,18 +79,21 @@ export function addLineworkForm(
   return { ...addForm(builder, bounds, content), bounds };
 }
 
-/** Draws `jpeg` at the position of `image`, clipped to the piece's outline. */
+/** Draws `jpeg` faded at the position of `image`, inside the outline and the image's own clip. */
 export function addImageForm(
   builder: PdfBuilder,
   { outline, bounds }: ScenePiece,
-  { widthPx, heightPx, imageToPiece: imageToWorld }: PieceImage,
+  image: PieceImage,
   jpeg: XObject,
 ): PieceForm {
+  const { widthPx, heightPx, imageToPiece: imageToWorld } = image;
   // A PDF image fills the unit square, with its first row at y = 1.
   const unitSquareToWorld = composeAffine([widthPx, 0, 0, -heightPx, 0, heightPx], imageToWorld);
+  const photo = applyOpacity('image', transformContent(unitSquareToWorld, drawXObjects([jpeg])));
+  const imageClip = getImageClip(image);
   const content = clipContent(
     constructPolygon(outline.vertices),
-    transformContent(unitSquareToWorld, drawXObjects([jpeg])),
+    imageClip ? clipContent(constructPolygon(imageClip), photo) : photo,
   );
   return { ...addForm(builder, bounds, assignLayer('images', content), [jpeg]), bounds };
 }

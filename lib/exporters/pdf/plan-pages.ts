@@ -18,7 +18,7 @@ const TOTAL_BORDER_MM = 2 * (PAGE_MARGIN_MM + HALF_OVERLAP_MM);
 /** 14,400 points, the largest page that PDF readers show whole. */
 const MAX_PAGE_SIDE_MM = 5080;
 
-/** The strip above a single sheet's drawing, for the title and the test squares. */
+/** Without a cover, the title and the test squares are in this strip above the drawing. */
 const SHEET_HEADER_SIZE_MM: Size = { width: 250, height: 60 };
 const SHEET_PADDING_MM = 5;
 
@@ -82,6 +82,26 @@ function createSheetGrid(scene: Scene): TileGrid {
   return createCenteredTileGrid(scene, cellSize);
 }
 
+/** Returns one cell that fills `paper` below a header, or null if the drawing does not fit in it. */
+function findSinglePageGrid(scene: Scene, paper: Size): TileGrid | null {
+  const layoutSize = getBoundsSize(scene.bounds);
+  const cellSize = [paper, { width: paper.height, height: paper.width }]
+    .map(({ width, height }) => ({
+      width: width - TOTAL_BORDER_MM,
+      height: height - TOTAL_BORDER_MM - SHEET_HEADER_SIZE_MM.height,
+    }))
+    .find(({ width, height }) => layoutSize.width <= width && layoutSize.height <= height);
+  return cellSize ? createCenteredTileGrid(scene, cellSize) : null;
+}
+
+function selectGrid(scene: Scene, pageSize: PageSize): { grid: TileGrid; hasCover: boolean } {
+  if (pageSize === 'single_sheet') return { grid: createSheetGrid(scene), hasCover: false };
+  // A cover would double what a copy shop charges for a pattern on one A0 sheet.
+  const singlePageGrid = pageSize === 'a0' ? findSinglePageGrid(scene, PAPERS.a0) : null;
+  if (singlePageGrid) return { grid: singlePageGrid, hasCover: false };
+  return { grid: createPaperGrid(scene, PAPERS[pageSize]), hasCover: true };
+}
+
 function createTiles(grid: TileGrid): Tile[] {
   const { origin, cellSize, rowCount, columnCount, occupiedIndices } = grid;
   return Array.from({ length: rowCount * columnCount }, (_, index) => {
@@ -109,8 +129,7 @@ export function planPages(scene: Scene, pageSize: PageSize): PagePlan {
     );
   }
 
-  const hasCover = pageSize !== 'single_sheet';
-  const grid = hasCover ? createPaperGrid(scene, PAPERS[pageSize]) : createSheetGrid(scene);
+  const { grid, hasCover } = selectGrid(scene, pageSize);
   const pageCount = grid.occupiedIndices.size + (hasCover ? 1 : 0);
   if (pageCount > MAX_PDF_PAGE_COUNT) {
     throw new UserFacingError(

@@ -2,8 +2,10 @@ import { expandBounds, getBoundsCenter, getBoundsCorners } from '@/lib/geometry/
 import { interpolatePoints, offsetPoint } from '@/lib/geometry/point';
 import type { Bounds, Point } from '@/types/geometry';
 
+import { TEXT_COLOR } from '../styles';
 import { drawCenteredText, drawText } from './draw-text';
 import type { EmbeddedFont } from './embedded-font';
+import { applyOpacity } from './opacity';
 import { constructCircle, constructPath, constructRectangle, strokePath } from './operators';
 import { FINE_STROKE, GUIDE_STROKE, MUTED_COLOR, PALE_COLOR } from './page-styles';
 import { HALF_OVERLAP_MM, type PagePlan, type Tile } from './plan-pages';
@@ -85,10 +87,20 @@ export function drawNeighborLabels(font: EmbeddedFont, plan: PagePlan, tile: Til
   return labels.join('');
 }
 
-/** Draws the tile's label large and pale, for sorting pages on the floor. */
-export function drawWatermark(font: EmbeddedFont, plan: PagePlan, tile: Tile): string {
-  const style = { fontSizeMm: WATERMARK_FONT_SIZE_MM, color: PALE_COLOR };
-  return drawCenteredText(font, tile.label, getBoundsCenter(plan.viewport), style);
+/**
+ * Draws the tile's label large and pale, for sorting pages on the floor. Over an image it is
+ * translucent, so that it shows on any tone and hides no photographed marking.
+ */
+export function drawWatermark(
+  font: EmbeddedFont,
+  plan: PagePlan,
+  tile: Tile,
+  isOverImage: boolean,
+): string {
+  const color = isOverImage ? TEXT_COLOR : PALE_COLOR;
+  const style = { fontSizeMm: WATERMARK_FONT_SIZE_MM, color };
+  const content = drawCenteredText(font, tile.label, getBoundsCenter(plan.viewport), style);
+  return isOverImage ? applyOpacity('watermark', content) : content;
 }
 
 /** Draws `title` and `pageLabel` at the two ends of the top margin. */

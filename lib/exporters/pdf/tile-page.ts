@@ -5,7 +5,7 @@ import type { ExportJob } from '../export-job';
 import type { EmbeddedFont } from './embedded-font';
 import { assignLayer } from './layers';
 import { clipContent, constructRectangle, drawXObjects, transformContent } from './operators';
-import { PROJECTOR_STROKE_WIDTH_FACTOR } from './page-styles';
+import { getStrokeWidthFactor } from './page-styles';
 import { addForm, addPage, type PdfBuilder, type XObject } from './pdf-builder';
 import type { PieceForms } from './piece-forms';
 import { HALF_OVERLAP_MM, PAGE_MARGIN_MM, type PagePlan, type Tile } from './plan-pages';
@@ -42,24 +42,26 @@ export function createTileTemplate(
   return { job, plan, pieceForms, frameForms };
 }
 
-function drawPaperGuides(
+function drawPageCaption(
   font: EmbeddedFont,
   { job, plan }: TileTemplate,
   tile: Tile,
   pageNumber: number,
 ): string {
   const pageLabel = `${tile.label}  ·  Page ${pageNumber} of ${plan.pageCount}`;
-  return drawWatermark(font, plan, tile) + drawCaption(font, plan, job.projectName, pageLabel);
+  return drawCaption(font, plan, job.projectName, pageLabel);
 }
 
-/** A large sheet has no cover, so it carries the title and the test squares itself. */
+/** A sheet without a cover carries the title and the test squares itself. */
 function drawSheetHeader(font: EmbeddedFont, { job, plan }: TileTemplate, tile: Tile): string {
   const { minX, maxX } = getJoinFrame(plan);
   const y = PAGE_MARGIN_MM + HALF_OVERLAP_MM;
   const titleX = minX + TEST_SQUARES_SIZE_MM.width + SHEET_TITLE_GAP_MM;
-  const summary = `${plan.pageCount > 1 ? `Sheet ${tile.label}  ·  ` : ''}Print or project at 100%`;
+  const { pageSize } = job.options;
+  const instruction = pageSize === 'a0' ? 'Print on A0 at 100%' : 'Print or project at 100%';
+  const summary = plan.pageCount > 1 ? `Sheet ${tile.label}  ·  ${instruction}` : instruction;
   return (
-    drawTestSquares(font, { x: minX, y }, PROJECTOR_STROKE_WIDTH_FACTOR) +
+    drawTestSquares(font, { x: minX, y }, getStrokeWidthFactor(pageSize)) +
     drawTitleBlock(font, job, summary, { x: titleX, y }, maxX - titleX)
   );
 }
@@ -84,14 +86,17 @@ export function addTilePage(builder: PdfBuilder, template: TileTemplate, tile: T
   const [images, linework] = [pieceForms.images, pieceForms.linework].map((forms) =>
     forms.filter(({ bounds }) => doBoundsOverlap(bounds, tile.bounds)),
   );
-  const background = plan.hasCover
-    ? drawPaperGuides(font, template, tile, pdf.getPageCount() + 1)
+  const heading = plan.hasCover
+    ? drawWatermark(font, plan, tile, images.length > 0) +
+      drawPageCaption(font, template, tile, pdf.getPageCount() + 1)
     : drawSheetHeader(font, template, tile);
   // Linework comes last, so that neither a join line nor another piece's image covers it.
   const content =
-    assignLayer('guides', background) +
     drawInViewport(plan, tile, images) +
-    assignLayer('guides', drawXObjects(frameForms) + drawNeighborLabels(font, plan, tile)) +
+    assignLayer(
+      'guides',
+      heading + drawXObjects(frameForms) + drawNeighborLabels(font, plan, tile),
+    ) +
     drawInViewport(plan, tile, linework);
   addPage(builder, plan.pageSizeMm, content, [...images, ...linework, ...frameForms]);
 }

@@ -1,12 +1,13 @@
 import { getBounds, getBoundsCenter, getBoundsSize } from '@/lib/geometry/bounds';
 import { getDistance } from '@/lib/geometry/point';
+import { findPixels } from '@/testing/exports/find-pixels';
 import {
   createBodice,
   createPhotographedPiece,
   MIXED_SCRIPT_NAME,
   readPhotoBytes,
 } from '@/testing/exports/fixtures';
-import { assemblePages, readPdf } from '@/testing/exports/read-pdf';
+import { assemblePages, readPdf, renderPdfPage } from '@/testing/exports/read-pdf';
 import { createOptions, runExport } from '@/testing/exports/run-export';
 import { createPiece, createRectangle } from '@/testing/pieces';
 
@@ -117,6 +118,30 @@ test('transliterates characters that the font lacks, and records the original', 
   const bytes = await runExport([createPiece({ name: '袖' })], { pageSize: 'single_sheet' });
   expect((await readPdf(bytes)).pages[0].text).toContain('Xiu');
   expect(bytes.includes('/ActualText <FEFF8896>')).toBe(true);
+});
+
+test('draws names without their emoji', async () => {
+  const { pages } = await exportPdf([createPiece({ name: 'Left 🧵 front' })], {
+    projectName: 'Summer 👚 top',
+  });
+  expect(pages[0].text).toMatch(/Summer top.*Left front/);
+});
+
+test('the tile label shows above an image that fills the tile', async () => {
+  const piece = createPhotographedPiece({ outline: createRectangle(350, 500) });
+  const image = { ...piece.image, imageToPiece: [2, 0, 0, 2, -1000, -500] };
+  const io = { readImageBytes: readPhotoBytes };
+  const bytes = await runExport([{ ...piece, image }], { includeImages: true }, io);
+  const shadedPixels = findPixels(
+    await renderPdfPage(bytes, 2, 1),
+    (red, green) => green > red + 50 && green < 240,
+  );
+  const centralPixels = shadedPixels.filter((pixel) => getDistance(pixel, { x: 105, y: 148 }) < 40);
+  expect(centralPixels.length).toBeGreaterThan(300);
+});
+
+test('has no transparency without images', async () => {
+  expect((await runExport([createPhotographedPiece()])).includes('/ca ')).toBe(false);
 });
 
 test('stores an image once, however many pages show it', async () => {

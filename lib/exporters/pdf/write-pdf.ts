@@ -6,7 +6,7 @@ import type { ExportJob } from '../export-job';
 import { createImageReader } from '../image-reader';
 import type { ScenePiece } from '../scene';
 import { drawCover } from './cover';
-import { PROJECTOR_STROKE_WIDTH_FACTOR } from './page-styles';
+import { getStrokeWidthFactor } from './page-styles';
 import {
   addPage,
   createPdfBuilder,
@@ -34,7 +34,7 @@ async function addPieceForms(
   { scene, options, runStage }: ExportJob,
   images: readonly PendingImage[],
 ): Promise<PieceForms> {
-  const strokeWidthFactor = options.pageSize === 'single_sheet' ? PROJECTOR_STROKE_WIDTH_FACTOR : 1;
+  const strokeWidthFactor = getStrokeWidthFactor(options.pageSize);
   const forms: PieceForms = { images: [], linework: [] };
   await runStage(images, STAGE_ENDS.imageForms, ({ piece, image, jpeg }) => {
     forms.images.push(addImageForm(builder, piece, image, jpeg));
@@ -52,7 +52,7 @@ async function addPages(
   pieceForms: PieceForms,
 ): Promise<void> {
   const { pageSize } = job.options;
-  if (pageSize !== 'single_sheet') {
+  if (plan.hasCover && pageSize !== 'single_sheet') {
     addPage(builder, plan.pageSizeMm, drawCover(builder.font, job, plan, PAPERS[pageSize].name));
   }
   const template = createTileTemplate(builder, job, plan, pieceForms);

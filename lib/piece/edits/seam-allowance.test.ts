@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { flattenPath } from '@/lib/geometry/path';
+import { getImageClip } from '@/lib/piece/image-clip';
 import { getOutlineBounds } from '@/lib/piece/measure';
 import { findShapeViolation } from '@/lib/piece/validate';
 import {
@@ -15,9 +16,12 @@ import {
 import { createDraftPiece, createMark, createRectangle } from '@/testing/pieces';
 
 import { addMark } from './marks';
-import { addInnerSeamLine, addSeamAllowance } from './seam-allowance';
+import { addInnerSeamLine, addSeamAllowance, changeSeamAllowance } from './seam-allowance';
 
 const rectangle = createDraftPiece();
+const photographed = createDraftPiece({
+  image: { imageToPiece: [0.25, 0, 0, 0.25, -125, -175], clipPolygon: null },
+});
 const darted = createDraftPiece({
   outline: parsePath('0,0 200,0 200,300 110,300 100,150 90,300 0,300'),
 });
@@ -92,6 +96,10 @@ describe('addSeamAllowance', () => {
     expect(addSeamAllowance({ ...rectangle, marks }, 15).marks).toEqual(marks);
   });
 
+  test('the image stays inside the traced line', () => {
+    expect(getImageClip(addSeamAllowance(photographed, 15).image)).toEqual(photographed.outline);
+  });
+
   test('any outline gets a valid cut line at the width, within 0.15 mm', () => {
     fc.assert(
       fc.property(outlineArbitrary, fc.integer({ min: 1, max: 50 }), (outline, widthMm) => {
@@ -101,6 +109,43 @@ describe('addSeamAllowance', () => {
       }),
       { numRuns: 30 },
     );
+  });
+});
+
+describe('changeSeamAllowance', () => {
+  const changeWidth = (shape, firstMm, secondMm) =>
+    changeSeamAllowance(addSeamAllowance(shape, firstMm), secondMm);
+
+  test.each([6, 15, 25])('the cut line is as if %d mm had been added at first', (widthMm) => {
+    const { outline } = changeWidth(createDraftPiece({ outline: HALF_BODICE }), 15, widthMm);
+    expect(outline).toEqual(getCutLine(HALF_BODICE, widthMm));
+  });
+
+  test('no second seam line is added', () => {
+    expect(changeWidth(rectangle, 15, 10).lines).toHaveLength(1);
+  });
+
+  test.each([6, 25])('a notch moves straight to the cut line at %d mm', (widthMm) => {
+    const notched = addMark(rectangle, 'notch', { x: 100, y: 148 });
+    expect(getFirstMarkPose(changeWidth(notched, 15, widthMm))).toEqual([100 + widthMm, 148, 180]);
+  });
+
+  test('a notch in a dart that closes up returns to its seam', () => {
+    const notched = addMark(darted, 'notch', { x: 109, y: 280 });
+    expect(getFirstMarkPose(changeWidth(notched, 3, 15))).toEqual(getFirstMarkPose(notched));
+  });
+
+  test('the image stays inside the photographed cut line', () => {
+    const { image } = changeSeamAllowance(addInnerSeamLine(photographed, 10), 20);
+    expect(getImageClip(image)).toEqual(photographed.outline);
+  });
+
+  test('a piece without an allowance is refused', () => {
+    expect(() => changeSeamAllowance(rectangle, 10)).toThrow('no seam allowance');
+  });
+
+  test('a width out of range is refused', () => {
+    expect(() => changeWidth(rectangle, 15, 0)).toThrow('from 1 mm to 15 cm');
   });
 });
 

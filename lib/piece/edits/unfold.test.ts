@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createRotation } from '@/lib/geometry/affine';
 import { flattenPath } from '@/lib/geometry/path';
+import { getImageClip } from '@/lib/piece/image-clip';
 import { getOutlineBounds, measureOutline } from '@/lib/piece/measure';
 import { transformPath } from '@/lib/piece/transform';
 import { UserFacingError } from '@/lib/user-facing-error';
@@ -221,8 +222,26 @@ describe('marks and the image', () => {
     expect(unfoldMark({ kind: 'label', x: 100, y: 200, text: 'Front' }).marks).toHaveLength(1);
   });
 
+  const image = { imageToPiece: [0.2, 0, 0, 0.2, 0, 0], clipPolygon: null };
+  const getUnfoldedClip = (shape) => getImageClip(unfoldFirstEdge(shape).image);
+
   test('the image stays on its half', () => {
-    const image = { imageToPiece: [0.2, 0, 0, 0.2, 0, 0] };
-    expect(unfoldFirstEdge({ ...bodice, image }).image).toBe(image);
+    expect(getPathDistance(getUnfoldedClip({ ...bodice, image }), HALF_BODICE)).toBeLessThan(0.2);
+  });
+
+  test('the image stays out of an allowance that was added before', () => {
+    const clip = getUnfoldedClip(addSeamAllowance({ ...bodice, image }, 15));
+    expect(getPathDistance(clip, HALF_BODICE)).toBeLessThan(0.2);
+  });
+
+  test.each([
+    ['an unclipped', null],
+    ['a clipped', parsePath('0,0 1200,0 1200,2200 0,2200')],
+  ])('%s image ends at a fold on a seam line', (_title, clipPolygon) => {
+    const shape = addInnerSeamLine({ ...bodice, image: { ...image, clipPolygon } }, 15);
+    expect(getOutlineBounds(getUnfoldedClip(shape))).toMatchObject({
+      minX: expect.closeTo(15),
+      maxX: expect.closeTo(240),
+    });
   });
 });
