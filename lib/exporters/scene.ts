@@ -69,10 +69,10 @@ function createSymbolStrokes(lines: readonly Line[], notches: readonly Mark[]): 
 
 function placeText(text: PieceText, placement: Placement): PieceText {
   return {
+    ...text,
     text: normalizeText(text.text),
     anchor: applyAffine(getPieceToWorld(placement), text.anchor),
     angleDeg: normalizeDegrees(text.angleDeg + placement.rotationDeg),
-    fontSizeMm: text.fontSizeMm,
   };
 }
 

@@ -31,6 +31,8 @@ export interface PieceText {
   anchor: Point;
   angleDeg: number;
   fontSizeMm: number;
+  /** For a name, the clear length of its baseline, which a longer transliteration may fill. */
+  clearWidthMm?: number;
 }
 
 /** Selects the baseline for `name`, with the largest font size up to `maxFontSizeMm` that it holds. */
@@ -67,7 +69,8 @@ export function layOutName(name: string, shape: PieceShape, rotationDeg = 0): Pi
   const position = getNamePosition(shape);
   const baseline = fitBaseline(name, position, MAX_NAME_FONT_SIZE_MM);
   const fontSizeMm = Math.max(baseline.fontSizeMm, MIN_NAME_FONT_SIZE_MM);
-  return centerText({ ...baseline, text: name, fontSizeMm }, position, rotationDeg);
+  const layout = centerText({ ...baseline, text: name, fontSizeMm }, position, rotationDeg);
+  return { ...layout, clearWidthMm: baseline.widthMm - NAME_PADDING_EM * fontSizeMm };
 }
 
 /** Returns `name`, or its start with an ellipsis, within `maxWidthEm`. Null if too little fits. */

@@ -49,10 +49,10 @@ export interface PieceForms {
 
 function drawPieceText(
   font: EmbeddedFont,
-  { text, anchor, angleDeg, fontSizeMm }: PieceText,
+  { text, anchor, angleDeg, fontSizeMm, clearWidthMm = 0 }: PieceText,
 ): string {
   // A transliteration can be wider than the space that the scene reserved.
-  const maxWidthMm = estimateTextWidthEm(text) * fontSizeMm;
+  const maxWidthMm = Math.max(clearWidthMm, estimateTextWidthEm(text) * fontSizeMm);
   return drawText(font, text, anchor, { fontSizeMm, angleDeg, maxWidthMm, align: 'center' });
 }
 

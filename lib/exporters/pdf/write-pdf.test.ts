@@ -1,6 +1,6 @@
 import { getBounds, getBoundsCenter, getBoundsSize } from '@/lib/geometry/bounds';
 import { getDistance } from '@/lib/geometry/point';
-import { findPixels } from '@/testing/exports/find-pixels';
+import { findInk, findPixels } from '@/testing/exports/find-pixels';
 import {
   createBodice,
   createPhotographedPiece,
@@ -125,6 +125,13 @@ test('draws names without their emoji', async () => {
     projectName: 'Summer 👚 top',
   });
   expect(pages[0].text).toMatch(/Summer top.*Left front/);
+});
+
+test('spells out a name of only emoji across its piece', async () => {
+  const piece = createPiece({ name: '👚', outline: createRectangle(100, 100) });
+  const ink = findInk(await renderPdfPage(await runExport([piece]), 2, 2));
+  const nameInk = ink.filter((pixel) => getDistance(pixel, { x: 105, y: 148.5 }) < 48);
+  expect(getBoundsSize(getBounds(nameInk)).width).toBeCloseTo(86, -1);
 });
 
 test('the tile label shows above an image that fills the tile', async () => {
