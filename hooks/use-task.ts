@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { showError } from './toasts';
 
-export interface Task {
+interface Task {
   isRunning: boolean;
   /** Starts `operation` unless one is running. A failure is shown as a toast. */
   run: (operation: (signal: AbortSignal) => Promise<void>) => void;

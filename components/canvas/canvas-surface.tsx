@@ -6,7 +6,7 @@ import { getAccessibilityActionProps } from '@/components/ui/accessibility-actio
 import type { Action } from '@/components/ui/notice';
 
 import { type CanvasHandlers, useCanvasGesture } from './use-canvas-gesture';
-import type { ViewportController } from './use-viewport';
+import { type ViewportController, ZOOM_STEP } from './use-viewport';
 
 interface CanvasSurfaceProps extends CanvasHandlers {
   /** The accessibility label. */
@@ -28,8 +28,8 @@ export function CanvasSurface({
   const gesture = useCanvasGesture(controller, handlers).withTestId(label);
   const actionProps = getAccessibilityActionProps([
     ...accessibilityActions,
-    { label: 'Zoom in', onPress: () => controller.zoomBy(2) },
-    { label: 'Zoom out', onPress: () => controller.zoomBy(0.5) },
+    { label: 'Zoom in', onPress: () => controller.zoomBy(ZOOM_STEP) },
+    { label: 'Zoom out', onPress: () => controller.zoomBy(1 / ZOOM_STEP) },
   ]);
   return (
     <GestureDetector gesture={gesture}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { FIXED_COLORS, GAP, SHADOWS } from '@/constants/theme';
+import { FIXED_COLORS, GAP, MIN_TOUCH_SIZE, SHADOWS } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 import { anchorViewport, getContentToView, toViewPoint } from '@/lib/viewport/viewport';
 import type { Point } from '@/types/geometry';
@@ -42,7 +42,7 @@ export function Magnifier({ controller, center, renderContent, photo }: Magnifie
       style={[
         styles.lens,
         { backgroundColor: colors.canvas },
-        isFingerOnLeft ? { right: GAP } : { left: GAP },
+        isFingerOnLeft ? { right: GAP + MIN_TOUCH_SIZE } : { left: GAP },
       ]}
     >
       {photo && <PhotoLayer photo={photo} liveViewport={photoViewport} />}

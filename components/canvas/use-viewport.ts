@@ -17,6 +17,9 @@ export const OVERSCAN = 80;
 /** Leaves room for the content to grow a little through edits. */
 const ZOOMED_IN_RATIO = 1.15;
 
+/** The factor by which a button or a screen-reader action zooms. */
+export const ZOOM_STEP = 2;
+
 const IDENTITY_VIEWPORT: Viewport = { x: 0, y: 0, scale: 1 };
 
 export interface ViewportController {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
 
 import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
 import { useTheme } from '@/context/theme-context';
 
 import { Row, type RowProps } from './row';
@@ -23,6 +24,7 @@ export function CheckboxRow({
   const toggle = (): void => onChange(!isChecked);
   return (
     <BouncyCheckbox
+      TouchableComponent={Touchable}
       role="checkbox"
       aria-label={rowProps.label}
       aria-checked={isChecked}
@@ -32,13 +34,13 @@ export function CheckboxRow({
       onLongPress={toggle}
       disabled={disabled}
       size={24}
-      fillColor={disabled ? colors.border : colors.text}
+      fillColor={colors.text}
       iconComponent={isChecked && <Icon name="check-bold" size={15} color="onPrimary" />}
       innerIconStyle={styles.circle}
       style={styles.checkbox}
       textComponent={
         <View style={styles.label}>
-          <Row {...rowProps} color={disabled ? 'textSecondary' : 'text'} />
+          <Row {...rowProps} />
         </View>
       }
     />

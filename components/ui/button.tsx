@@ -20,7 +20,7 @@ const VARIANT_COLORS = {
 
 export type ButtonVariant = keyof typeof VARIANT_COLORS;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
   icon?: IconName;

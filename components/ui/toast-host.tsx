@@ -43,7 +43,9 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  return (
+    <Toast config={TOAST_CONFIG} swipeable={false} topOffset={insets.top + HEADER_CLEARANCE} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -57,5 +59,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     backgroundColor: GRAPHITE_GRADIENT[1],
     boxShadow: SHADOWS.floating,
+    pointerEvents: 'none',
   },
 });

@@ -7,15 +7,26 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { usePressGuard } from '@/hooks/use-press-guard';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** A button without a look of its own, except for its pressed and disabled feedback. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const isDeliberate = usePressGuard();
   return (
     <Pressable
       role="button"
+      onPress={(event) => {
+        if (isDeliberate(event)) onPress?.(event);
+      }}
       disabled={disabled}
       // Otherwise Android dims each stacked fill separately, and the sum looks enabled.
       needsOffscreenAlphaCompositing={Boolean(disabled)}

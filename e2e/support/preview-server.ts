@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop: () => void;
 }

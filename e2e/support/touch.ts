@@ -15,7 +15,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
  * Sends real touch events. `getTouches` returns the fingers' positions at a fraction of the
  * gesture, and `beforeRelease` runs while they are still down.
  */
-export async function performGesture(
+async function performGesture(
   page: Page,
   getTouches: (fraction: number) => Point[],
   beforeRelease?: () => Promise<void>,

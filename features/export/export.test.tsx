@@ -5,6 +5,7 @@ import { MAX_EXPORT_IMAGE_BYTES } from '@/lib/exporters/limits';
 import { readDxf } from '@/testing/exports/read-dxf';
 import { advanceTime, delayMethod } from '@/testing/screens/clock';
 import {
+  closeSheet,
   enterText,
   getButton,
   getCheckbox,
@@ -41,6 +42,26 @@ describe('options', () => {
       screen.queryByText(label, { includeHiddenElements: true }),
     );
     expect(labels).toEqual(expected);
+  });
+
+  test('the sheet opens with the options of the latest export', async () => {
+    await openExportSheet('SVG');
+    await pressButton('Export');
+    await closeSheet();
+
+    await pressButton('Export');
+
+    expect(screen.getByRole('radio', { name: 'SVG' })).toBeChecked();
+  });
+
+  test('an image that is hidden on the Workspace is not exported', async () => {
+    const fixture = await createFixtureWithImage();
+    fixture.getState().setImageVisibility(fixture.getState().pieces[0].id, false);
+    const { sharing } = await openExportSheet('SVG', fixture);
+
+    await pressButton('Export');
+
+    expect(new TextDecoder().decode(sharing.sharedFiles[0].bytes)).not.toContain('<image');
   });
 
   test('Include images is off and disabled for DXF only', async () => {

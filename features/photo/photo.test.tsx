@@ -145,6 +145,41 @@ describe('with a mat', () => {
     expect(reopenProject(fixture).pieces[0].image).not.toBeNull();
   });
 
+  describe('while tracing by hand', () => {
+    beforeEach(async () => {
+      await selectRadio('1 cm');
+      await pressButton('Find pieces');
+      await pressButton('Trace by hand');
+      await reviewCanvas.tapAt(...createRectangle(150, 400));
+    });
+
+    test('the ticked pieces are kept as drafts', () => {
+      expect(screen.getByText('2 pieces to save')).toBeOnTheScreen();
+    });
+
+    test('the stored outline stays open', () => {
+      expect(reopenProject(fixture).drafts[0].isOutlineOpen).toBe(true);
+    });
+
+    test('Undo reopens a closed outline', async () => {
+      await pressButton('Close Shape');
+
+      await pressButton('Undo');
+
+      expect(getButton('Close Shape')).toBeEnabled();
+    });
+
+    test('another piece can be traced on the same photo', async () => {
+      await pressButton('Close Shape');
+
+      await pressButton('More');
+      await pressButton('Trace another piece');
+
+      const { drafts } = reopenProject(fixture);
+      expect(drafts.at(-1)).toMatchObject({ outline: [], image: { path: drafts[0].image.path } });
+    });
+  });
+
   testOnAndroid('Back returns one step at a time', async () => {
     await selectRadio('1 cm');
     await pressButton('Find pieces');

@@ -76,15 +76,55 @@ describe('the scale', () => {
     expect(screen.getByText('Sized from your mat’s ½ in grid')).toBeOnTheScreen();
   });
 
-  test('another grid size also rescales the other unsaved pieces from that mat', async () => {
-    const matScale = { scaleSource: 'mat_grid', gridPitchMm: 10 };
-    await openReview(matScale, { ...matScale, name: 'Sleeve' });
+  test('a change of over 10% takes a second tap', async () => {
+    await correctLongSide('76');
+    expect(screen.getByRole('alert')).toHaveTextContent(/153% larger/);
 
+    await pressButton('Resize piece');
+
+    expect(getDisplayedSize()).toBe('50.7 cm × 76.0 cm');
+  });
+});
+
+describe('a grid size that is changed for one piece of a capture', () => {
+  const matScale = { scaleSource: 'mat_grid', gridPitchMm: 10 };
+  const capture = { id: 'first', pieceCount: 2, scaleFactor: 1 };
+
+  beforeEach(async () => {
+    await openReview(
+      { ...matScale, capture },
+      { ...matScale, capture, name: 'Sleeve' },
+      { ...matScale, capture: { ...capture, id: 'second' }, name: 'Cuff' },
+    );
     await pressButton('Change');
     await selectRadio('½ in');
+  });
+
+  test('applies to its other pieces', async () => {
     await selectRadio('Sleeve');
 
     expect(getDisplayedSize()).toBe('25.4 cm × 38.1 cm');
+  });
+
+  test('does not apply to another capture', async () => {
+    await selectRadio('Cuff');
+
+    expect(getDisplayedSize()).toBe('20.0 cm × 30.0 cm');
+  });
+
+  test('is undone for its other pieces too', async () => {
+    await pressButton('Undo');
+    await selectRadio('Sleeve');
+
+    expect(getDisplayedSize()).toBe('20.0 cm × 30.0 cm');
+  });
+
+  test('can be undone after a look at another piece', async () => {
+    await selectRadio('Sleeve');
+    await selectRadio('Front');
+    await pressButton('Undo');
+
+    expect(getDisplayedSize()).toBe('20.0 cm × 30.0 cm');
   });
 });
 
@@ -100,6 +140,18 @@ describe('seam allowance', () => {
     expect(readDraft(fixture).lines).toMatchObject([
       { kind: 'seam', points: createRectangle(200, 300), closed: true },
     ]);
+  });
+
+  test('a second allowance replaces the first', async () => {
+    await openReview({ lines: [] });
+    await chooseEdit('Add seam allowance');
+    await pressButton('Add allowance');
+
+    await chooseEdit('Change seam allowance');
+    await enterText('Seam allowance', '1');
+    await pressButton('Change allowance');
+
+    expect(getDisplayedSize()).toBe('22.0 cm × 32.0 cm');
   });
 
   test('a project in inches takes a fraction', async () => {

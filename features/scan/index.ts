@@ -1,5 +1,5 @@
 export { ScanProgress, type ProgressStage } from './components/scan-progress';
 export { ScanResult } from './components/scan-result';
-export { createDraftIdentity } from './create-drafts';
+
 export { useDisposable } from './hooks/use-disposable';
 export { PIECE_NOT_FOUND_STATUS } from './piece-not-found';

@@ -67,9 +67,9 @@ export const PROJECT_FLOWS: Record<string, Flow> = {
     await saveScreenshot('review-unfold');
     await app.tapButton('On seam line');
     await app.tapButton('More');
-    await app.tapButton('Add seam allowance');
+    await app.tapButton('Change seam allowance');
     await saveScreenshot('review-seam-allowance');
-    await app.tapButton('Add allowance');
+    await app.tapButton('Change allowance');
     await saveScreenshot('review-unfolded');
     await app.tapButton('Seam');
     await saveScreenshot('review-seam');

@@ -8,7 +8,7 @@ import type { SettingsStore } from '@/store/settings-store';
 
 const BILLING_TIMEOUT_MS = 15_000;
 
-export type BillingMethod = 'getEntitlement' | 'purchaseMonthly' | 'restore';
+type BillingMethod = 'getEntitlement' | 'purchaseMonthly' | 'restore';
 export type BillingStatus =
   'idle' | 'pending' | 'succeeded' | 'timeout' | 'failed' | BillingFailure;
 

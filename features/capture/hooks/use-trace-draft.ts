@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { canFinish } from '@/lib/trace/selectors';
 import { useProjectStore } from '@/context/project-context';
-import { createDraftIdentity } from '@/features/scan';
 import { navigateBack } from '@/hooks/navigation';
 import { tryAction } from '@/hooks/toasts';
 import { useProjectHref } from '@/hooks/use-project-href';
+import { createDraftIdentity } from '@/lib/piece/draft';
 import { orientUpright } from '@/lib/piece/upright';
+import { canFinish } from '@/lib/trace/selectors';
 import type { Trace } from '@/lib/trace/trace';
 import { getTraceShape } from '@/lib/trace/trace-shape';
 

@@ -14,6 +14,7 @@ import { getBoundsCorners, mergeBounds } from '@/lib/geometry/bounds';
 import { formatPathData } from '@/lib/geometry/path-data';
 import { formatCount } from '@/lib/text/format-count';
 import { formatSize } from '@/lib/units/format';
+import type { Piece } from '@/types/piece';
 import type { Units } from '@/types/project';
 
 /** The preview's share of the window's height. */
@@ -24,6 +25,7 @@ const PAGE_EDGE_COLOR = '#C7C7CC';
 const LINE_WEIGHT = 0.55;
 
 interface ExportPreviewProps {
+  pieces: readonly Piece[];
   plan: ExportPlan;
   includeImages: boolean;
 }
@@ -40,11 +42,12 @@ function formatTileData(tiles: readonly Tile[]): string {
 }
 
 export const ExportPreview = memo(function ExportPreview({
+  pieces,
   plan,
   includeImages,
 }: ExportPreviewProps): ReactNode {
   const { colors } = useTheme();
-  const pieces = useProject((state) => state.pieces);
+
   const units = useProject((state) => state.project.units);
   const height = useWindowDimensions().height * HEIGHT_FRACTION;
   const pages = plan.pdf?.tiles.filter((tile) => tile.isPrinted) ?? [];

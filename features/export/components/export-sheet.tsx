@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -12,9 +11,7 @@ import { ChipGroup, type Option } from '@/components/ui/chip-group';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useProject } from '@/context/project-context';
-import { useServices } from '@/context/services-context';
 import { findOverlappingPieces } from '@/lib/exporters/find-overlapping-pieces';
-import { MAX_EXPORT_IMAGE_BYTES } from '@/lib/exporters/limits';
 import { planExport } from '@/lib/exporters/plan-export';
 import type { DxfVariant, PageSize, ExportFormat } from '@/types/export';
 
@@ -22,6 +19,7 @@ import { ExportButton } from './export-button';
 import { ExportPreview } from './export-preview';
 import { RecentExports } from './recent-exports';
 import { useExport } from '../hooks/use-export';
+import { useExportOptions } from '../hooks/use-export-options';
 
 const FORMAT_OPTIONS: readonly Option<ExportFormat>[] = [
   { value: 'pdf', label: 'PDF' },
@@ -39,39 +37,21 @@ const DXF_VARIANT_OPTIONS: readonly Option<DxfVariant>[] = [
   { value: 'aama', label: 'Apparel (AAMA)' },
 ];
 
-/** Returns why this export cannot include images, or undefined if it can. */
-function findImageRestriction(format: ExportFormat, imageByteCount: number): string | undefined {
-  if (format === 'dxf') return 'DXF files hold lines only';
-  if (imageByteCount === 0) return 'These pieces have no images';
-  if (imageByteCount > MAX_EXPORT_IMAGE_BYTES)
-    return `Over the ${MAX_EXPORT_IMAGE_BYTES / 1e6} MB limit for one file`;
-  return undefined;
-}
-
 export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { documentFiles } = useServices();
   const projectName = useProject((state) => state.project.name);
-  const pieces = useProject((state) => state.pieces);
+  const { pieces, options, imageRestriction, updateOptions, storeOptions } = useExportOptions();
+  const { format, pageSize, dxfVariant, includeImages } = options;
   const { progress, startExport, cancelExport, shareAgain } = useExport();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [format, setFormat] = useState<ExportFormat>('pdf');
-  const [pageSize, setPageSize] = useState<PageSize>('a4');
-  const [dxfVariant, setDxfVariant] = useState<DxfVariant>('standard');
-  const [areImagesRequested, setAreImagesRequested] = useState(true);
   const [fileName, setFileName] = useState(projectName);
 
-  const imageByteCount = useMemo(
-    () => sum(pieces, ({ image }) => image && documentFiles.getFileSize(image.path)),
-    [pieces, documentFiles],
-  );
-  const imageRestriction = findImageRestriction(format, imageByteCount);
-  const includeImages = areImagesRequested && imageRestriction === undefined;
-  const options = useMemo(
-    () => ({ format, pageSize, dxfVariant, includeImages }),
-    [format, pageSize, dxfVariant, includeImages],
-  );
   const plan = useMemo(() => planExport(pieces, options), [pieces, options]);
   const overlapCount = useMemo(() => findOverlappingPieces(pieces).length, [pieces]);
+
+  function exportFile(): void {
+    storeOptions();
+    startExport({ pieces, options, typedName: fileName });
+  }
 
   return (
     <Sheet
@@ -83,11 +63,13 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
         label="Format"
         options={FORMAT_OPTIONS}
         value={format}
-        onChange={setFormat}
+        onChange={(value) => updateOptions({ format: value })}
         disabled={progress !== null}
         hasEqualWidths
       />
-      {!isKeyboardVisible && <ExportPreview plan={plan} includeImages={includeImages} />}
+      {!isKeyboardVisible && (
+        <ExportPreview pieces={pieces} plan={plan} includeImages={includeImages} />
+      )}
       {overlapCount > 0 && (
         <Notice
           tone="warning"
@@ -101,7 +83,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
             label="Page size"
             options={PAGE_SIZE_OPTIONS}
             value={pageSize}
-            onChange={setPageSize}
+            onChange={(value) => updateOptions({ pageSize: value })}
           />
         )}
         {format === 'dxf' && (
@@ -109,14 +91,14 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
             label="DXF form"
             options={DXF_VARIANT_OPTIONS}
             value={dxfVariant}
-            onChange={setDxfVariant}
+            onChange={(value) => updateOptions({ dxfVariant: value })}
           />
         )}
         <CheckboxRow
           label="Include images"
           description={imageRestriction}
           isChecked={includeImages}
-          onChange={setAreImagesRequested}
+          onChange={(value) => updateOptions({ includeImages: value })}
           disabled={imageRestriction !== undefined}
         />
         <InputRow
@@ -129,10 +111,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
         />
       </RowGroup>
       {progress === null ? (
-        <ExportButton
-          onExport={() => startExport(options, fileName)}
-          disabled={plan.limitMessage !== null}
-        />
+        <ExportButton onExport={exportFile} disabled={plan.limitMessage !== null} />
       ) : (
         <>
           <Button label="Cancel export" variant="secondary" onPress={cancelExport} />

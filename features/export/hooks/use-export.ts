@@ -8,12 +8,19 @@ import { useTask } from '@/hooks/use-task';
 import { createFileName, MIME_TYPES } from '@/lib/exporters/file-name';
 import { writeExport } from '@/lib/exporters/write-export';
 import type { ExportOptions, ExportRecord } from '@/types/export';
+import type { Piece } from '@/types/piece';
+
+interface FileRequest {
+  pieces: readonly Piece[];
+  options: ExportOptions;
+  typedName: string;
+}
 
 interface Exporter {
   /** From 0 to 1 while a file is being written, otherwise null. */
   progress: number | null;
   /** Writes the file, then opens the share sheet. */
-  startExport: (options: ExportOptions, typedName: string) => void;
+  startExport: (request: FileRequest) => void;
   cancelExport: () => void;
   shareAgain: (record: ExportRecord) => void;
 }
@@ -35,11 +42,10 @@ export function useExport(): Exporter {
   }
 
   function writeFile(
-    options: ExportOptions,
-    typedName: string,
+    { pieces, options, typedName }: FileRequest,
     signal: AbortSignal,
   ): Promise<ExportRecord> {
-    const { project, pieces, saveExport } = projectStore.getState();
+    const { project, saveExport } = projectStore.getState();
     const { format, includeImages } = options;
     const fileName = createFileName(typedName, format);
     return saveExport(
@@ -59,10 +65,10 @@ export function useExport(): Exporter {
     );
   }
 
-  function startExport(options: ExportOptions, typedName: string): void {
+  function startExport(request: FileRequest): void {
     task.run(async (signal) => {
       setProgress(0);
-      const record = await writeFile(options, typedName, signal).finally(() => setProgress(null));
+      const record = await writeFile(request, signal).finally(() => setProgress(null));
       playHaptic('success');
       await shareRecord(record);
     });

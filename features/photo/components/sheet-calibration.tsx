@@ -105,7 +105,7 @@ export function SheetCalibration({
         <Notice tone="error" message="These four points don’t make a rectangle" />
       ) : (
         <AppText variant="detail" color="textSecondary">
-          {sizeMm
+          {sizeMm && areCornersPlaced
             ? `The sheet is ${formatSize(sizeMm, units)}.`
             : 'Drag a ring onto each, then choose its size.'}
         </AppText>

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { BACKUP_MIME_TYPE } from '@/lib/backup/format';
 import { ActionRow, RowGroup } from '@/components/form/row';
 import { Sheet } from '@/components/sheet/sheet';
 import { Button } from '@/components/ui/button';
@@ -11,6 +10,9 @@ import { useStores } from '@/context/stores-context';
 import { useTheme } from '@/context/theme-context';
 import { showToast } from '@/hooks/toasts';
 import { useTask } from '@/hooks/use-task';
+import { BACKUP_MIME_TYPE } from '@/lib/backup/format';
+import { formatCount } from '@/lib/text/format-count';
+import type { Omissions } from '@/store/library-actions/read-intact-pieces';
 import type { Project } from '@/types/project';
 
 import { ProjectSheet } from './project-sheet';
@@ -18,6 +20,12 @@ import { ProjectSheet } from './project-sheet';
 interface ProjectActionsProps {
   project: Project;
   onClose: () => void;
+}
+
+function reportOmissions({ omittedPieceCount, omittedImageCount }: Omissions): void {
+  if (omittedPieceCount + omittedImageCount === 0) return;
+  const omitted = `${formatCount(omittedPieceCount, 'piece')} and ${formatCount(omittedImageCount, 'image')}`;
+  showToast('error', `${omitted} couldn’t be read, and were left out.`);
 }
 
 function DeleteProjectDialog({ project, onClose }: ProjectActionsProps): ReactNode {
@@ -59,16 +67,18 @@ export function ProjectActions({ project, onClose }: ProjectActionsProps): React
   async function createDuplicate(): Promise<void> {
     const copy = await duplicateProject(project.id);
     showToast('success', `Created “${copy.name}”`);
+    reportOmissions(copy);
     onClose();
   }
 
   async function shareBackup(): Promise<void> {
-    const { filePath, fileName } = await writeBackup(project.id);
+    const { filePath, fileName, ...omissions } = await writeBackup(project.id);
     await sharing.shareFile({
       uri: cacheFiles.getUri(filePath),
       fileName,
       mimeType: BACKUP_MIME_TYPE,
     });
+    reportOmissions(omissions);
     onClose();
   }
 

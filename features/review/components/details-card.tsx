@@ -61,13 +61,16 @@ interface DetailsCardProps {
 export function DetailsCard({ editor, tool, violation }: DetailsCardProps): ReactNode {
   const { draft, updateDetails } = editor;
   useAnnouncement(tool.hint);
+  const nameError = findNameError(draft.name);
+  const isNameShown = tool.controls === undefined;
+  const blockingMessage = violation?.message ?? (isNameShown ? null : nameError);
   return (
     <ControlPanel style={styles.card}>
-      {editor.state.toolName !== 'trace' && (
+      {!draft.isOutlineOpen && (
         <>
           <MeasurementRow editor={editor} />
-          {violation ? (
-            <Notice tone="error" message={violation.message} />
+          {blockingMessage ? (
+            <Notice tone="error" message={blockingMessage} />
           ) : (
             <ScaleNotice
               scaleSource={draft.scaleSource}
@@ -78,14 +81,14 @@ export function DetailsCard({ editor, tool, violation }: DetailsCardProps): Reac
         </>
       )}
       <View style={styles.lowerSection}>
-        {tool.controls === undefined ? (
+        {isNameShown ? (
           <RowGroup>
             <InputRow
               label="Name"
               placeholder="Front bodice"
               value={draft.name}
               onChangeText={(name) => updateDetails({ name })}
-              error={findNameError(draft.name)}
+              error={nameError}
             />
             <CheckboxRow
               label="Keep image"

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Path } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 
 import { ViewportLayer } from '@/components/canvas/canvas-layer';
@@ -8,27 +7,22 @@ import { Magnifier } from '@/components/canvas/magnifier';
 import { PhotoLayer } from '@/components/canvas/photo-layer';
 import { PointMarkers, RingMarkers } from '@/components/canvas/point-markers';
 import { PieceDrawing, PieceLines } from '@/components/piece/piece-drawing';
-import { getOutlineData } from '@/components/piece/piece-strokes';
 import { createMoveActions } from '@/components/ui/accessibility-actions';
 import type { Action } from '@/components/ui/notice';
 import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/theme-context';
 import { tryAction } from '@/hooks/toasts';
-import { getBoundsCorners } from '@/lib/geometry/bounds';
-import { formatPathData } from '@/lib/geometry/path-data';
 import { selectMarkerPoints } from '@/lib/piece/display-detail';
 import type { Handle } from '@/lib/piece/edits/handles';
 import { moveHandle } from '@/lib/piece/edits/move-handle';
 import type { Point } from '@/types/geometry';
 
+import { PhotoMask } from './photo-mask';
 import { useEditorDrag } from '../hooks/use-editor-drag';
 import type { EditorSession } from '../hooks/use-piece-editor';
 import type { EditorTool, PieceEditor } from '../tools/editor-tool';
 
 const MOVE_ACTION_STEP_MM = 1;
-
-/** During close work the photo shows outside the outline too, so that the real edge can be seen. */
-const CLOSE_WORK_MASK_OPACITY = 0.55;
 
 interface EditorCanvasProps {
   editor: EditorSession;
@@ -60,7 +54,7 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
   const { dragTarget, shape, handles, editablePaths, highlightedPoints, magnifiedPoint } =
     useEditorDrag(editor, tool);
 
-  const isTracing = editor.state.toolName === 'trace';
+  const isTracing = draft.isOutlineOpen;
   const image = draft.keepImage || isTracing ? draft.image : null;
   const photo = image && {
     ...image,
@@ -78,9 +72,6 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
   }
 
   const { scale } = controller.viewport;
-  const outsideData =
-    formatPathData(getBoundsCorners(controller.visibleBounds), true) +
-    getOutlineData(shape.outline, scale);
   return (
     <CanvasSurface
       label="Piece"
@@ -92,11 +83,11 @@ export function EditorCanvas({ editor, tool, violationPoint }: EditorCanvasProps
       {photo && <PhotoLayer photo={photo} liveViewport={controller.liveViewport} />}
       <ViewportLayer controller={controller}>
         {image && !isTracing && (
-          <Path
-            d={outsideData}
-            fillRule="evenodd"
-            fill={colors.canvas}
-            fillOpacity={controller.isZoomedIn || magnifiedPoint ? CLOSE_WORK_MASK_OPACITY : 1}
+          <PhotoMask
+            controller={controller}
+            outline={shape.outline}
+            image={image}
+            isDragging={magnifiedPoint !== null}
           />
         )}
         {renderPiece(scale)}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActionRow, RowGroup } from '@/components/form/row';
 import { Sheet } from '@/components/sheet/sheet';
 import { createRotation } from '@/lib/geometry/affine';
+import { findSeamAllowance } from '@/lib/piece/edits/find-seam-allowance';
 import { flipShape } from '@/lib/piece/edits/flip';
 import { transformShape } from '@/lib/piece/transform';
 import { orientUpright } from '@/lib/piece/upright';
@@ -11,6 +12,7 @@ import type { PieceEditor } from '../tools/editor-tool';
 
 export function MoreSheet({ editor }: { editor: PieceEditor }): ReactNode {
   const { draft, commitTransform, selectTool, showSheet } = editor;
+  const hasAllowance = findSeamAllowance(draft) !== null;
   return (
     <Sheet title="Edit piece" onClose={() => showSheet(null)}>
       <RowGroup>
@@ -22,8 +24,10 @@ export function MoreSheet({ editor }: { editor: PieceEditor }): ReactNode {
         />
         <ActionRow
           icon="arrow-expand-all"
-          label="Add seam allowance"
-          description="The outline becomes the seam line"
+          label={hasAllowance ? 'Change seam allowance' : 'Add seam allowance'}
+          description={
+            hasAllowance ? 'The seam line stays where it is' : 'The outline becomes the seam line'
+          }
           onPress={() => showSheet({ name: 'seam_allowance' })}
         />
         <ActionRow
@@ -56,6 +60,14 @@ export function MoreSheet({ editor }: { editor: PieceEditor }): ReactNode {
           description="Change which way is up"
           onPress={() => commitTransform(transformShape(draft, createRotation(90)))}
         />
+        {draft.image && (
+          <ActionRow
+            icon="vector-polyline-plus"
+            label="Trace another piece"
+            description="On this piece’s photo"
+            onPress={editor.traceAnotherPiece}
+          />
+        )}
       </RowGroup>
     </Sheet>
   );

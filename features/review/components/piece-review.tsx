@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { CanvasFrame } from '@/components/canvas/canvas-frame';
+import { ZOOM_STEP } from '@/components/canvas/use-viewport';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -14,7 +15,6 @@ import { navigateBack } from '@/hooks/navigation';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { findShapeViolation } from '@/lib/piece/validate';
 import { findNameError } from '@/lib/text/name';
-import type { DraftPiece } from '@/types/piece';
 
 import { DetailsCard } from './details-card';
 import { EditorCanvas } from './editor-canvas';
@@ -22,29 +22,30 @@ import { EditorSheetView } from './editor-sheet-view';
 import { HandleBar } from './handle-bar';
 import { LeaveDialog } from './leave-dialog';
 import { ToolTiles } from './tool-tiles';
+import type { DraftHistory } from '../hooks/use-draft-history';
 import { usePieceEditor } from '../hooks/use-piece-editor';
 import { createActiveTool } from '../tools/create-tool';
 import type { ToolName } from '../tools/editor-tool';
 
 interface PieceReviewProps {
-  initialDraft: DraftPiece;
+  history: DraftHistory;
   initialTool: ToolName;
   subtitle?: string;
   /** The strip of unsaved pieces, when there are several. */
   queueStrip: ReactNode;
-  onSave: (draft: DraftPiece) => void;
+  onSave: () => void;
   onDiscard: () => void;
 }
 
 export function PieceReview({
-  initialDraft,
+  history,
   initialTool,
   subtitle,
   queueStrip,
   onSave,
   onDiscard,
 }: PieceReviewProps): ReactNode {
-  const editor = usePieceEditor(initialDraft, initialTool);
+  const editor = usePieceEditor(history, initialTool);
   const { draft, state, sheet } = editor;
   const isSavedPiece = useProject(({ pieces }) => pieces.some(({ id }) => id === draft.id));
   const hasStoredDraft = useProject(({ drafts }) => drafts.some(({ id }) => id === draft.id));
@@ -52,7 +53,7 @@ export function PieceReview({
   const [isLeaving, setIsLeaving] = useState(false);
 
   function handleBack(): void {
-    if (hasStoredDraft || draft !== initialDraft) setIsLeaving(true);
+    if (hasStoredDraft || editor.previousDraft) setIsLeaving(true);
     else navigateBack();
   }
   useBackHandler(handleBack);
@@ -70,7 +71,7 @@ export function PieceReview({
   }
 
   const tool = createActiveTool(editor);
-  const isTracing = state.toolName === 'trace';
+  const isTracing = draft.isOutlineOpen;
   const violation = isTracing ? null : findShapeViolation(draft);
   const canSave = !isTracing && violation === null && findNameError(draft.name) === null;
   return (
@@ -79,7 +80,7 @@ export function PieceReview({
         <IconButton
           icon="undo-variant"
           label="Undo"
-          disabled={!editor.canUndo}
+          disabled={!editor.previousDraft}
           onPress={editor.undo}
         />
         <IconButton
@@ -90,7 +91,7 @@ export function PieceReview({
         <Button
           label="Save"
           disabled={!canSave}
-          onPress={() => onSave(draft)}
+          onPress={onSave}
           style={styles.saveButton}
           pillStyle={styles.savePill}
           isSmall
@@ -98,6 +99,14 @@ export function PieceReview({
       </ScreenHeader>
       <CanvasFrame sidebar={queueStrip}>
         <EditorCanvas editor={editor} tool={tool} violationPoint={violation?.point ?? null} />
+        <View style={styles.zoomButton}>
+          <IconButton
+            icon="magnify-plus-outline"
+            label="Zoom in"
+            background="card"
+            onPress={() => editor.controller.zoomBy(ZOOM_STEP)}
+          />
+        </View>
         <View style={styles.canvasFooter}>
           {state.selection && <HandleBar editor={editor} handle={state.selection} />}
           {!state.selection && tool.controls === undefined && (
@@ -125,6 +134,7 @@ const styles = StyleSheet.create({
   saveButton: { marginLeft: 6, marginRight: 10 },
   savePill: { paddingHorizontal: 20 },
   details: { flexShrink: 1 },
+  zoomButton: { position: 'absolute', top: 4, right: 4 },
   canvasFooter: {
     position: 'absolute',
     left: 8,

@@ -14,6 +14,8 @@ import type { ProjectState } from '@/store/project-store';
 import type { DraftPiece } from '@/types/piece';
 
 import { PieceReview } from './piece-review';
+import { useDraftHistory } from '../hooks/use-draft-history';
+import type { ToolName } from '../tools/editor-tool';
 
 function findInitialDraft(
   { drafts, pieces }: ProjectState,
@@ -24,58 +26,49 @@ function findInitialDraft(
   return drafts.find(({ id }) => id === pieceId) ?? (piece && createDraftFromPiece(piece));
 }
 
-/** Opens the draft or saved piece `pieceId`, then steps through the project's other drafts. */
-export function ReviewScreen(): ReactNode {
-  const { pieceId, tool } = useLocalSearchParams<{ pieceId?: string; tool?: string }>();
-  const projectStore = useProjectStore();
+interface ReviewQueueProps {
+  initialDraft: DraftPiece;
+  initialTool: ToolName;
+}
+
+function ReviewQueue({ initialDraft, initialTool }: ReviewQueueProps): ReactNode {
   const { drafts, saveDraft, discardDraft } = useProject((state) => state);
   const playHaptic = useHaptics();
-  const [current, setCurrent] = useState(() => findInitialDraft(projectStore.getState(), pieceId));
-  // A saved piece that is opened for editing is reviewed alone.
-  const [isQueued] = useState(() => drafts.some(({ id }) => id === current?.id));
-
-  if (!current) {
-    return (
-      <Screen>
-        <MessageCard
-          icon="check"
-          title="Nothing to review"
-          message="Every piece in this project is saved."
-        >
-          <Button label="Go back" onPress={navigateBack} />
-        </MessageCard>
-      </Screen>
-    );
-  }
-
-  const queue = isQueued ? drafts : [];
-  const nextDraft = queue.find(({ id }) => id !== current.id);
+  const history = useDraftHistory(initialDraft);
+  const { draft, openDraft } = history;
+  // A saved piece that is opened for editing is reviewed without the drafts that were waiting.
+  const [excludedIds] = useState(() => {
+    const draftIds = drafts.map(({ id }) => id);
+    return draftIds.includes(initialDraft.id) ? [] : draftIds;
+  });
+  const queue = drafts.filter(({ id }) => !excludedIds.includes(id));
+  const nextDraft = queue.find(({ id }) => id !== draft.id);
 
   function showNextDraft(): void {
-    if (nextDraft) setCurrent(nextDraft);
+    if (nextDraft) openDraft(nextDraft);
     else navigateBack();
   }
 
-  function handleSave(draft: DraftPiece): void {
+  function handleSave(): void {
     if (!tryAction(() => saveDraft(draft))) return;
     playHaptic('success');
     showNextDraft();
   }
 
-  function handleDiscard(draftId: string): void {
-    if (tryAction(() => discardDraft(draftId))) showNextDraft();
+  function handleDiscard(): void {
+    if (tryAction(() => discardDraft(draft.id))) showNextDraft();
   }
 
   const stripItems = queue.map(({ id, name, outline }) => ({
     label: name,
     outline,
-    isSelected: id === current.id,
+    isSelected: id === draft.id,
   }));
   return (
     <PieceReview
-      key={current.id}
-      initialDraft={current}
-      initialTool={tool === 'seam' ? 'seam' : 'points'}
+      key={draft.id}
+      history={history}
+      initialTool={initialTool}
       subtitle={nextDraft && `${queue.length} pieces to save`}
       queueStrip={
         nextDraft && (
@@ -83,12 +76,35 @@ export function ReviewScreen(): ReactNode {
             role="radio"
             isVertical
             items={stripItems}
-            onPress={(index) => setCurrent(queue[index])}
+            onPress={(index) => openDraft(queue[index])}
           />
         )
       }
       onSave={handleSave}
-      onDiscard={() => handleDiscard(current.id)}
+      onDiscard={handleDiscard}
     />
+  );
+}
+
+/** Opens the draft or saved piece `pieceId`, then steps through the project's other drafts. */
+export function ReviewScreen(): ReactNode {
+  const { pieceId, tool } = useLocalSearchParams<{ pieceId?: string; tool?: string }>();
+  const projectStore = useProjectStore();
+  const [initialDraft] = useState(() => findInitialDraft(projectStore.getState(), pieceId));
+
+  if (initialDraft)
+    return (
+      <ReviewQueue initialDraft={initialDraft} initialTool={tool === 'seam' ? 'seam' : 'points'} />
+    );
+  return (
+    <Screen>
+      <MessageCard
+        icon="check"
+        title="Nothing to review"
+        message="Every piece in this project is saved."
+      >
+        <Button label="Go back" onPress={navigateBack} />
+      </MessageCard>
+    </Screen>
   );
 }

@@ -1,53 +1,72 @@
 import { useState } from 'react';
 
 import { useProjectStore } from '@/context/project-context';
-import { tryAction } from '@/hooks/toasts';
+import { showToast, tryAction } from '@/hooks/toasts';
 import type { DraftPiece } from '@/types/piece';
 
-import { shareGridPitch } from '../share-grid-pitch';
-
-export type DraftDetails = Partial<Pick<DraftPiece, 'name' | 'keepImage'>>;
+import { describeSiblingRescale, rescaleSiblings } from '../capture-scale';
 
 export interface DraftHistory {
   draft: DraftPiece;
-  canUndo: boolean;
+  /** What `undo` would restore, or undefined if there is nothing to undo. */
+  previousDraft: DraftPiece | undefined;
+  /** Switches to another draft. Each draft keeps its own undo steps. */
+  openDraft: (draft: DraftPiece) => void;
   commitDraft: (draft: DraftPiece) => void;
   /** Changes the fields that undo leaves alone. */
-  updateDetails: (details: DraftDetails) => void;
+  updateDetails: (details: Partial<Pick<DraftPiece, 'name' | 'keepImage'>>) => void;
   undo: () => void;
 }
 
 /** Holds the draft that is being edited, and stores every change so that it survives a kill. */
 export function useDraftHistory(initialDraft: DraftPiece): DraftHistory {
   const projectStore = useProjectStore();
+  const { putDraft } = projectStore.getState();
   const [draft, setDraft] = useState(initialDraft);
-  const [undoStack, setUndoStack] = useState<DraftPiece[]>([]);
+  const [undoStacks, setUndoStacks] = useState<Partial<Record<string, DraftPiece[]>>>({});
+  const undoStack = undoStacks[draft.id] ?? [];
+  const previousDraft = undoStack.at(-1);
+
+  function setUndoStack(draftId: string, stack: DraftPiece[]): void {
+    setUndoStacks((stacks) => ({ ...stacks, [draftId]: stack }));
+  }
+
+  function shareScale(source: DraftPiece): void {
+    const siblings = rescaleSiblings(source, projectStore.getState().drafts);
+    for (const sibling of siblings) {
+      putDraft(sibling);
+      // Its earlier states are at the old scale.
+      setUndoStack(sibling.id, []);
+    }
+    const message = describeSiblingRescale(source, siblings.length);
+    if (message !== '') showToast('info', message);
+  }
 
   function replaceDraft(nextDraft: DraftPiece): void {
     setDraft(nextDraft);
     // On a full disk the edit stays on screen, and can be saved once there is room.
     tryAction(() => {
-      projectStore.getState().putDraft(nextDraft);
-      shareGridPitch(projectStore.getState(), draft, nextDraft);
+      putDraft(nextDraft);
+      if (nextDraft.capture?.scaleFactor !== draft.capture?.scaleFactor) shareScale(nextDraft);
     });
   }
 
   function commitDraft(nextDraft: DraftPiece): void {
     if (nextDraft === draft) return;
-    setUndoStack([...undoStack, draft]);
+    setUndoStack(draft.id, [...undoStack, draft]);
     replaceDraft(nextDraft);
   }
 
   function undo(): void {
-    const previousDraft = undoStack.at(-1);
     if (!previousDraft) return;
-    setUndoStack(undoStack.slice(0, -1));
+    setUndoStack(draft.id, undoStack.slice(0, -1));
     replaceDraft({ ...previousDraft, name: draft.name, keepImage: draft.keepImage });
   }
 
   return {
     draft,
-    canUndo: undoStack.length > 0,
+    previousDraft,
+    openDraft: setDraft,
     commitDraft,
     updateDetails: (details) => replaceDraft({ ...draft, ...details }),
     undo,

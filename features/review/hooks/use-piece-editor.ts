@@ -3,17 +3,20 @@ import { useState } from 'react';
 import { TOUCH_RADIUS } from '@/components/canvas/use-point-drag';
 import { useViewport, type ViewportController } from '@/components/canvas/use-viewport';
 import { MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
-import { useProject } from '@/context/project-context';
+import { useProject, useProjectStore } from '@/context/project-context';
+import { tryAction } from '@/hooks/toasts';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
+import { createDraftIdentity } from '@/lib/piece/draft';
 import { getOutlineBounds } from '@/lib/piece/measure';
 import { getImageBounds } from '@/lib/viewport/image-bounds';
 import type { Bounds } from '@/types/geometry';
 import type { DraftPiece } from '@/types/piece';
 
-import { type DraftHistory, useDraftHistory } from './use-draft-history';
+import type { DraftHistory } from './use-draft-history';
 import {
   createToolState,
   type EditorSheet,
+  EMPTY_SHAPE,
   NO_SELECTION,
   type PieceEditor,
   type ToolName,
@@ -30,32 +33,27 @@ export interface EditorSession extends PieceEditor, DraftHistory {
   sheet: EditorSheet | null;
 }
 
-function hasOutline(draft: DraftPiece): boolean {
-  return draft.outline.length >= MIN_OUTLINE_POINT_COUNT;
-}
-
-function getContentBounds(draft: DraftPiece, isTracing: boolean): Bounds {
-  const { outline, image } = draft;
-  if (isTracing && image) return getImageBounds(image, image.imageToPiece);
-  if (hasOutline(draft)) return getOutlineBounds(outline);
+function getContentBounds({ outline, image, isOutlineOpen }: DraftPiece): Bounds {
+  if (!isOutlineOpen) return getOutlineBounds(outline);
+  if (image) return getImageBounds(image, image.imageToPiece);
   return expandBounds(getBounds([{ x: 0, y: 0 }, ...outline]), UNFINISHED_TRACE_MARGIN_MM);
 }
 
-export function usePieceEditor(initialDraft: DraftPiece, initialTool: ToolName): EditorSession {
+/** An edit of the whole piece replaces every point, and any other edit keeps most of them. */
+function isWholePieceEdit(before: DraftPiece, after: DraftPiece): boolean {
+  const keptPoints = new Set(before.outline);
+  return (
+    before.outline.length >= MIN_OUTLINE_POINT_COUNT &&
+    !after.outline.some((point) => keptPoints.has(point))
+  );
+}
+
+export function usePieceEditor(history: DraftHistory, initialTool: ToolName): EditorSession {
+  const projectStore = useProjectStore();
   const units = useProject((projectState) => projectState.project.units);
-  const history = useDraftHistory(initialDraft);
   const [state, setState] = useState(() => createToolState(initialTool));
   const [sheet, showSheet] = useState<EditorSheet | null>(null);
-
-  // Every other tool needs an outline.
-  const mustTrace = !hasOutline(history.draft) && state.toolName !== 'trace';
-  const currentState = mustTrace ? createToolState('trace') : state;
-  if (mustTrace) setState(currentState);
-
-  const controller = useViewport(
-    getContentBounds(history.draft, currentState.toolName === 'trace'),
-    VIEW_PADDING,
-  );
+  const controller = useViewport(getContentBounds(history.draft), VIEW_PADDING);
 
   function updateState(patch: Partial<ToolState>): void {
     setState((previousState) => ({ ...previousState, ...patch }));
@@ -73,13 +71,32 @@ export function usePieceEditor(initialDraft: DraftPiece, initialTool: ToolName):
   }
 
   function undo(): void {
+    const { draft, previousDraft } = history;
+    if (previousDraft && isWholePieceEdit(previousDraft, draft)) {
+      controller.zoomToBounds(getOutlineBounds(previousDraft.outline));
+    }
     history.undo();
     updateState({ ...NO_SELECTION, openLineId: state.openLineId });
   }
 
+  function traceAnotherPiece(): void {
+    const project = projectStore.getState();
+    const { draft } = history;
+    const newDraft = {
+      ...draft,
+      ...createDraftIdentity(project),
+      ...EMPTY_SHAPE,
+      image: draft.image && { ...draft.image, clipPolygon: null },
+      keepImage: true,
+      isOutlineOpen: true,
+    };
+    if (tryAction(() => project.putDraft(newDraft))) history.openDraft(newDraft);
+  }
+
   return {
     ...history,
-    state: currentState,
+    traceAnotherPiece,
+    state,
     units,
     touchRadiusMm: TOUCH_RADIUS / controller.viewport.scale,
     controller,

@@ -13,9 +13,10 @@ const TOOL_FACTORIES: Record<ToolName, (editor: PieceEditor) => EditorTool> = {
   measure: createMeasureTool,
   correct_size: createCorrectSizeTool,
   unfold: createUnfoldTool,
-  trace: createTraceTool,
 };
 
 export function createActiveTool(editor: PieceEditor): EditorTool {
+  // Every other tool needs a closed outline.
+  if (editor.draft.isOutlineOpen) return createTraceTool(editor);
   return TOOL_FACTORIES[editor.state.toolName](editor);
 }

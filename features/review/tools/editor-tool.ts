@@ -5,8 +5,7 @@ import type { Point } from '@/types/geometry';
 import type { DraftPiece, MarkKind, PieceShape } from '@/types/piece';
 import type { Units } from '@/types/project';
 
-export type ToolName =
-  'points' | 'seam' | 'marks' | 'measure' | 'correct_size' | 'unfold' | 'trace';
+export type ToolName = 'points' | 'seam' | 'marks' | 'measure' | 'correct_size' | 'unfold';
 
 /** What the user is in the middle of. It is reset when the tool changes. */
 export interface ToolState {
@@ -39,6 +38,8 @@ export interface PieceEditor {
   /** Records an edit of the whole piece, returns to the Points tool, and fits the piece in view. */
   commitTransform: (draft: DraftPiece) => void;
   updateState: (patch: Partial<ToolState>) => void;
+  /** Opens a new draft that has this one's image and no outline yet. */
+  traceAnotherPiece: () => void;
   selectTool: (toolName: ToolName) => void;
   showSheet: (sheet: EditorSheet | null) => void;
 }

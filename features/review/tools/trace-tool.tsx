@@ -18,7 +18,7 @@ export function createTraceTool(editor: PieceEditor): EditorTool {
   const { draft, state, touchRadiusMm, commitDraft, commitTransform, updateState } = editor;
 
   function closeShape(): void {
-    commitTransform(orientUpright(draft));
+    commitTransform({ ...orientUpright(draft), isOutlineOpen: false });
   }
 
   function handleTap(point: Point): void {

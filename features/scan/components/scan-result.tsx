@@ -20,14 +20,15 @@ import { useTask } from '@/hooks/use-task';
 import { getBoundsCorners } from '@/lib/geometry/bounds';
 import { formatCount } from '@/lib/text/format-count';
 import { getImageBounds } from '@/lib/viewport/image-bounds';
+import type { Point } from '@/types/geometry';
 import type { CaptureMethod } from '@/types/piece';
 import type { DetectedPiece, RectifiedImage, Scan } from '@/types/vision';
 
 import { ProgressCard } from './progress-card';
 import { ScanCanvas } from './scan-canvas';
-import { createDetectedDrafts, createTracingDraft, type DraftSource } from '../create-drafts';
+import { createDrafts } from '../create-drafts';
 import { useOverview } from '../hooks/use-overview';
-import { usePieceSelection } from '../hooks/use-piece-selection';
+import { type Candidate, usePieceSelection } from '../hooks/use-piece-selection';
 import { PIECE_NOT_FOUND_STATUS } from '../piece-not-found';
 
 interface ScanResultProps {
@@ -39,11 +40,13 @@ interface ScanResultProps {
   onRetake: () => void;
 }
 
-function getStatus(scan: Scan, candidateCount: number, isDetecting: boolean): Status {
+function getStatus(scan: Scan, candidates: readonly Candidate[], isDetecting: boolean): Status {
   if (isDetecting) return { message: 'Looking there…' };
   if (scan.hasCutOffPiece)
     return { tone: 'warning', message: 'A piece that ran out of view was left out' };
-  if (candidateCount === 0) return PIECE_NOT_FOUND_STATUS;
+  if (candidates.length === 0) return PIECE_NOT_FOUND_STATUS;
+  if (candidates.every(({ isSelected }) => !isSelected))
+    return { message: 'Nothing is ticked. Tap a piece, or trace it.' };
   return { message: 'Tap to untick, or to add a missed piece' };
 }
 
@@ -75,31 +78,21 @@ export function ScanResult({
   const isScaleKnown = scan.grid === null || gridPitchMm !== null;
   const canAccept = isScaleKnown && selectedPieces.length > 0;
 
-  function openReview(
-    tool: 'points' | 'seam',
-    createDrafts: (source: DraftSource) => Promise<string>,
-  ): void {
+  function acceptPieces(tool: 'points' | 'seam', tracingArea?: readonly Point[]): void {
     preparation.run(async (signal) => {
-      const draftId = await createDrafts({
+      const request = { scan, captureMethod, gridPitchMm, pieces: selectedPieces, tracingArea };
+      const draftId = await createDrafts(request, {
         projectStore,
-        scan,
-        captureMethod,
-        gridPitchMm,
         signal,
+        onProgress: setProgress,
       });
       router.replace(`${projectHref}/review?pieceId=${draftId}&tool=${tool}`);
     });
   }
 
-  function acceptPieces(tool: 'points' | 'seam'): void {
-    openReview(tool, (source) => createDetectedDrafts(source, selectedPieces, setProgress));
-  }
-
+  /** The ticked pieces are kept too, and follow the traced one in Review. */
   function traceOnPhoto(image: RectifiedImage): void {
-    setProgress(0.5);
-    openReview('points', (source) =>
-      createTracingDraft(source, getBoundsCorners(getImageBounds(image, image.imageToPlane))),
-    );
+    acceptPieces('points', getBoundsCorners(getImageBounds(image, image.imageToPlane)));
   }
 
   function confirmPitch(pitchMm: number): void {
@@ -149,12 +142,18 @@ export function ScanResult({
       </ScreenHeader>
       <CanvasFrame>
         {overview ? (
-          <ScanCanvas scan={scan} overview={overview} candidates={candidates} onTap={handleTap} />
+          <ScanCanvas
+            scan={scan}
+            overview={overview}
+            candidates={candidates}
+            isSquareMagnified={!isScaleKnown || isPitchSheetOpen}
+            onTap={handleTap}
+          />
         ) : (
           <ActivityIndicator color={colors.text} style={styles.fill} />
         )}
         <View style={styles.status}>
-          <StatusPill {...getStatus(scan, candidates.length, isDetecting)} />
+          <StatusPill {...getStatus(scan, candidates, isDetecting)} />
         </View>
       </CanvasFrame>
       {candidates.length > 0 && (
