@@ -14,6 +14,7 @@ import {
   queryHeading,
   selectRadio,
   testOnAndroid,
+  toggleCheckbox,
 } from '@/testing/screens/controls';
 import { createProjectFixture, openProjectRoute } from '@/testing/screens/project';
 import { reopenProject } from '@/testing/storage';
@@ -134,6 +135,8 @@ describe('with a mat', () => {
   test('an outline is traced by hand on the rectified photo', async () => {
     await selectRadio('1 cm');
     await pressButton('Find pieces');
+
+    await toggleCheckbox('Piece 1');
 
     await pressButton('Trace by hand');
     expect(getButton('Save')).toBeDisabled();
