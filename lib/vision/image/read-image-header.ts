@@ -12,7 +12,7 @@ const PNG_END_CHUNK_TYPE = [0x49, 0x45, 0x4e, 0x44];
 
 const MIN_HEADER_LENGTH = 24;
 
-export interface ImageHeader extends Size {
+interface ImageHeader extends Size {
   /** Skia decodes a truncated file without an error, and fills in the missing rows. */
   isTruncated: boolean;
 }
