@@ -6,7 +6,7 @@ import type {} from '@/dev/preview/dev-controls';
 import type { PreviewOptions } from '@/dev/preview/preview-options';
 import type { Point } from '@/types/geometry';
 
-/** Longer than the pose delay of `hitTest`, and than a sheet's or a zoom's animation. */
+/** Longer than a double tap, the pose delay of `hitTest`, and a sheet's or a zoom's animation. */
 const SETTLE_DELAY_MS = 500;
 
 /** Drives the browser preview as a user would, and its simulated phone through the dev controls. */
@@ -23,6 +23,7 @@ export class PreviewApp {
     await this.page.goto('/');
     await this.getButton('New Project').waitFor();
     await this.setOptions({ isPanelHidden: true, ...options });
+    await this.waitUntilSettled();
   }
 
   /** Reloads at Home, as after the app was killed. */
@@ -54,10 +55,12 @@ export class PreviewApp {
 
   async tapButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).tap();
+    await this.waitUntilSettled();
   }
 
   async tapChip(name: string): Promise<void> {
     await this.page.getByRole('radio', { name, exact: true }).tap();
+    await this.waitUntilSettled();
   }
 
   async tapPoint({ x, y }: Point): Promise<void> {

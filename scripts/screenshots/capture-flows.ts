@@ -47,7 +47,6 @@ export const CAPTURE_FLOWS: Record<string, Flow> = {
     await saveScreenshot('review-zoomed');
     while (await app.getButton('Save').isVisible()) {
       await app.tapButton('Save');
-      await app.waitUntilSettled();
     }
     await saveScreenshot('workspace-images');
   },

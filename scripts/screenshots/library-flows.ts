@@ -49,9 +49,14 @@ export const LIBRARY_FLOWS: Record<string, Flow> = {
   },
 
   paywall: async (app, saveScreenshot) => {
+    await app.setOptions({ billingMode: 'unavailable' });
+    await app.tapButton('Upgrade');
+    await saveScreenshot('paywall-unavailable');
+    await app.tapButton('Close');
+    await app.setOptions({ billingMode: 'ok' });
     await app.tapButton('Upgrade');
     await saveScreenshot('paywall');
-    for (const billingMode of ['offline', 'unavailable', 'slow'] as const) {
+    for (const billingMode of ['offline', 'slow'] as const) {
       await app.setOptions({ billingMode });
       await app.tapButton('Restore purchases');
       await saveScreenshot(`paywall-${billingMode}`);

@@ -22,7 +22,6 @@ export const PROJECT_FLOWS: Record<string, Flow> = {
     await saveScreenshot('workspace-rename-piece');
     await app.tapButton('Save');
     await app.tapButton('Sleeve');
-    await app.waitUntilSettled();
     const sleeve = await getCenter(app.getText('Sleeve'));
     await twistFingers(app.page, sleeve, 32);
     await saveScreenshot('workspace-selected');
@@ -51,7 +50,6 @@ export const PROJECT_FLOWS: Record<string, Flow> = {
     await app.fillField('Label text', 'Cut 2');
     await saveScreenshot('review-label');
     await app.tapButton('Add label');
-    await app.waitUntilSettled();
     await app.tapPoint({ x: x + 22, y: y - 14 });
     await saveScreenshot('review-mark-selected');
     await app.tapButton('Measure');
@@ -75,7 +73,6 @@ export const PROJECT_FLOWS: Record<string, Flow> = {
     await saveScreenshot('review-seam');
     await app.tapButton('More');
     await app.tapButton('Correct the size');
-    await app.waitUntilSettled();
     await app.tapPoint({ x: x - 60, y });
     await app.tapPoint({ x: x + 60, y });
     await saveScreenshot('review-correct-size');
