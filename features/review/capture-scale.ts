@@ -3,7 +3,12 @@ import { measureOutline } from '@/lib/piece/measure';
 import { formatCount } from '@/lib/text/format-count';
 import type { DraftPiece } from '@/types/piece';
 
-// The drafts from one capture share its scale, so a correction to one applies to all.
+// Siblings are drafts from one capture. They share its scale, so a correction to one applies to all.
+
+/** Returns the product of the corrections that were made to `draft` since its capture. */
+export function getScaleFactor(draft: DraftPiece): number {
+  return draft.capture?.scaleFactor ?? 1;
+}
 
 /** Returns `rescaled`, which is `draft` at another size, with that correction recorded. */
 export function recordRescale(draft: DraftPiece, rescaled: DraftPiece): DraftPiece {
@@ -16,24 +21,33 @@ export function recordRescale(draft: DraftPiece, rescaled: DraftPiece): DraftPie
   };
 }
 
-/** Returns the other `drafts` from the capture of `source`, at the scale of `source`. */
-export function rescaleSiblings(
-  { id, capture, scaleSource, gridPitchMm }: DraftPiece,
-  drafts: readonly DraftPiece[],
-): DraftPiece[] {
-  return drafts.flatMap((draft) => {
-    if (!capture || draft.capture?.id !== capture.id || draft.id === id) return [];
-    const rescaled = scaleAboutCentroid(draft, capture.scaleFactor / draft.capture.scaleFactor);
-    return { ...rescaled, capture, scaleSource, gridPitchMm };
-  });
+function listSiblings({ id, capture }: DraftPiece, drafts: readonly DraftPiece[]): DraftPiece[] {
+  if (!capture) return [];
+  return drafts.filter((draft) => draft.capture?.id === capture.id && draft.id !== id);
+}
+
+/** Returns those siblings of `source` that are at another scale, resized to its scale. */
+export function rescaleSiblings(source: DraftPiece, drafts: readonly DraftPiece[]): DraftPiece[] {
+  const { capture, scaleSource, gridPitchMm } = source;
+  return listSiblings(source, drafts)
+    .filter((sibling) => getScaleFactor(sibling) !== getScaleFactor(source))
+    .map((sibling) => ({
+      ...scaleAboutCentroid(sibling, getScaleFactor(source) / getScaleFactor(sibling)),
+      capture,
+      scaleSource,
+      gridPitchMm,
+    }));
 }
 
 /** Returns what to tell the user about the rest of the capture, or an empty string. */
-export function describeSiblingRescale({ capture }: DraftPiece, siblingCount: number): string {
+export function describeSiblingRescale(source: DraftPiece, drafts: readonly DraftPiece[]): string {
+  const siblingCount = listSiblings(source, drafts).length;
   const sentences: string[] = [];
-  if (siblingCount > 0)
+  if (siblingCount > 0) {
     sentences.push(`Also resized ${formatCount(siblingCount, 'other piece')} from this capture.`);
-  if (capture && capture.pieceCount > siblingCount + 1)
+  }
+  if (source.capture && source.capture.pieceCount > siblingCount + 1) {
     sentences.push('Pieces you already saved keep their size, so correct them too.');
+  }
   return sentences.join(' ');
 }

@@ -128,6 +128,21 @@ describe('a grid size that is changed for one piece of a capture', () => {
   });
 });
 
+test('a grid size that was changed on a full disk reaches the other pieces at Save', async () => {
+  const capture = { id: 'first', pieceCount: 2, scaleFactor: 1 };
+  const draft = { scaleSource: 'mat_grid', gridPitchMm: 10, capture };
+  const { services } = await openReview(draft, { ...draft, name: 'Sleeve' });
+  services.keyValueStorage.setFull(true);
+  await pressButton('Change');
+  await selectRadio('½ in');
+  services.keyValueStorage.setFull(false);
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sleeve');
+  expect(getDisplayedSize()).toBe('25.4 cm × 38.1 cm');
+});
+
 describe('seam allowance', () => {
   test('the outline grows, and the traced line becomes the seam line', async () => {
     const fixture = await openReview({ lines: [] });

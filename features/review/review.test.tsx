@@ -131,6 +131,16 @@ describe('an unsaved piece', () => {
 
     expect(screen.getByLabelText('Width 23.0 cm')).toBeOnTheScreen();
   });
+
+  test('stays on screen while its latest edit cannot be stored', async () => {
+    const { services } = await openReview({ name: 'Front' }, { name: 'Sleeve' });
+    services.keyValueStorage.setFull(true);
+    await reviewCanvas.dragBetween(TOP_RIGHT, { x: 130, y: -150 });
+
+    await selectRadio('Sleeve');
+
+    expect(screen.getByLabelText('Width 23.0 cm')).toBeOnTheScreen();
+  });
 });
 
 describe('a saved piece', () => {

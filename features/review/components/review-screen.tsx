@@ -5,16 +5,15 @@ import { ThumbnailStrip } from '@/components/piece/thumbnail-strip';
 import { Button } from '@/components/ui/button';
 import { MessageCard } from '@/components/ui/message-card';
 import { Screen } from '@/components/ui/screen';
-import { useProject, useProjectStore } from '@/context/project-context';
+import { useProjectStore } from '@/context/project-context';
 import { navigateBack } from '@/hooks/navigation';
-import { tryAction } from '@/hooks/toasts';
-import { useHaptics } from '@/hooks/use-haptics';
 import { createDraftFromPiece } from '@/lib/piece/draft';
 import type { ProjectState } from '@/store/project-store';
 import type { DraftPiece } from '@/types/piece';
 
 import { PieceReview } from './piece-review';
 import { useDraftHistory } from '../hooks/use-draft-history';
+import { useReviewQueue } from '../hooks/use-review-queue';
 import type { ToolName } from '../tools/editor-tool';
 
 function findInitialDraft(
@@ -26,62 +25,33 @@ function findInitialDraft(
   return drafts.find(({ id }) => id === pieceId) ?? (piece && createDraftFromPiece(piece));
 }
 
-interface ReviewQueueProps {
+interface ReviewFlowProps {
   initialDraft: DraftPiece;
   initialTool: ToolName;
 }
 
-function ReviewQueue({ initialDraft, initialTool }: ReviewQueueProps): ReactNode {
-  const { drafts, saveDraft, discardDraft } = useProject((state) => state);
-  const playHaptic = useHaptics();
+function ReviewFlow({ initialDraft, initialTool }: ReviewFlowProps): ReactNode {
   const history = useDraftHistory(initialDraft);
-  const { draft, openDraft } = history;
-  // A saved piece that is opened for editing is reviewed without the drafts that were waiting.
-  const [excludedIds] = useState(() => {
-    const draftIds = drafts.map(({ id }) => id);
-    return draftIds.includes(initialDraft.id) ? [] : draftIds;
-  });
-  const queue = drafts.filter(({ id }) => !excludedIds.includes(id));
-  const nextDraft = queue.find(({ id }) => id !== draft.id);
-
-  function showNextDraft(): void {
-    if (nextDraft) openDraft(nextDraft);
-    else navigateBack();
-  }
-
-  function handleSave(): void {
-    if (!tryAction(() => saveDraft(draft))) return;
-    playHaptic('success');
-    showNextDraft();
-  }
-
-  function handleDiscard(): void {
-    if (tryAction(() => discardDraft(draft.id))) showNextDraft();
-  }
-
-  const stripItems = queue.map(({ id, name, outline }) => ({
+  const { queuedDrafts, hasNextDraft, selectDraft, saveAndContinue, discardAndContinue } =
+    useReviewQueue(history);
+  const stripItems = queuedDrafts.map(({ id, name, outline }) => ({
     label: name,
     outline,
-    isSelected: id === draft.id,
+    isSelected: id === history.draft.id,
   }));
   return (
     <PieceReview
-      key={draft.id}
+      key={history.draft.id}
       history={history}
       initialTool={initialTool}
-      subtitle={nextDraft && `${queue.length} pieces to save`}
+      subtitle={hasNextDraft ? `${queuedDrafts.length} pieces to save` : undefined}
       queueStrip={
-        nextDraft && (
-          <ThumbnailStrip
-            role="radio"
-            isVertical
-            items={stripItems}
-            onPress={(index) => openDraft(queue[index])}
-          />
+        hasNextDraft && (
+          <ThumbnailStrip role="radio" isVertical items={stripItems} onPress={selectDraft} />
         )
       }
-      onSave={handleSave}
-      onDiscard={handleDiscard}
+      onSave={saveAndContinue}
+      onDiscard={discardAndContinue}
     />
   );
 }
@@ -94,7 +64,7 @@ export function ReviewScreen(): ReactNode {
 
   if (initialDraft)
     return (
-      <ReviewQueue initialDraft={initialDraft} initialTool={tool === 'seam' ? 'seam' : 'points'} />
+      <ReviewFlow initialDraft={initialDraft} initialTool={tool === 'seam' ? 'seam' : 'points'} />
     );
   return (
     <Screen>

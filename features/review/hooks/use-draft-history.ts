@@ -4,14 +4,16 @@ import { useProjectStore } from '@/context/project-context';
 import { showToast, tryAction } from '@/hooks/toasts';
 import type { DraftPiece } from '@/types/piece';
 
-import { describeSiblingRescale, rescaleSiblings } from '../capture-scale';
+import { describeSiblingRescale, getScaleFactor, rescaleSiblings } from '../capture-scale';
 
 export interface DraftHistory {
   draft: DraftPiece;
   /** What `undo` would restore, or undefined if there is nothing to undo. */
   previousDraft: DraftPiece | undefined;
-  /** Switches to another draft. Each draft keeps its own undo steps. */
-  openDraft: (draft: DraftPiece) => void;
+  /** Switches to another stored draft. Each draft keeps its own undo steps. */
+  openDraft: (draftId: string) => void;
+  /** Retries the latest write if it failed, and returns whether every edit is now stored. */
+  flushEdits: () => boolean;
   commitDraft: (draft: DraftPiece) => void;
   /** Changes the fields that undo leaves alone. */
   updateDetails: (details: Partial<Pick<DraftPiece, 'name' | 'keepImage'>>) => void;
@@ -24,6 +26,7 @@ export function useDraftHistory(initialDraft: DraftPiece): DraftHistory {
   const { putDraft } = projectStore.getState();
   const [draft, setDraft] = useState(initialDraft);
   const [undoStacks, setUndoStacks] = useState<Partial<Record<string, DraftPiece[]>>>({});
+  const [hasUnstoredEdit, setHasUnstoredEdit] = useState(false);
   const undoStack = undoStacks[draft.id] ?? [];
   const previousDraft = undoStack.at(-1);
 
@@ -31,24 +34,34 @@ export function useDraftHistory(initialDraft: DraftPiece): DraftHistory {
     setUndoStacks((stacks) => ({ ...stacks, [draftId]: stack }));
   }
 
-  function shareScale(source: DraftPiece): void {
-    const siblings = rescaleSiblings(source, projectStore.getState().drafts);
-    for (const sibling of siblings) {
-      putDraft(sibling);
-      // Its earlier states are at the old scale.
-      setUndoStack(sibling.id, []);
-    }
-    const message = describeSiblingRescale(source, siblings.length);
-    if (message !== '') showToast('info', message);
+  function storeDraft(nextDraft: DraftPiece): boolean {
+    const isStored = tryAction(() => {
+      putDraft(nextDraft);
+      for (const sibling of rescaleSiblings(nextDraft, projectStore.getState().drafts)) {
+        putDraft(sibling);
+        // Its earlier states are at the old scale.
+        setUndoStack(sibling.id, []);
+      }
+    });
+    setHasUnstoredEdit(!isStored);
+    return isStored;
   }
 
   function replaceDraft(nextDraft: DraftPiece): void {
-    setDraft(nextDraft);
     // On a full disk the edit stays on screen, and can be saved once there is room.
-    tryAction(() => {
-      putDraft(nextDraft);
-      if (nextDraft.capture?.scaleFactor !== draft.capture?.scaleFactor) shareScale(nextDraft);
-    });
+    setDraft(nextDraft);
+    const isStored = storeDraft(nextDraft);
+    if (isStored && getScaleFactor(nextDraft) !== getScaleFactor(draft)) {
+      const message = describeSiblingRescale(nextDraft, projectStore.getState().drafts);
+      if (message !== '') showToast('info', message);
+    }
+  }
+
+  function openDraft(draftId: string): void {
+    const storedDraft = projectStore.getState().drafts.find(({ id }) => id === draftId);
+    if (!storedDraft) throw new Error(`No stored draft has draftId "${draftId}"`);
+    setDraft(storedDraft);
+    setHasUnstoredEdit(false);
   }
 
   function commitDraft(nextDraft: DraftPiece): void {
@@ -66,7 +79,8 @@ export function useDraftHistory(initialDraft: DraftPiece): DraftHistory {
   return {
     draft,
     previousDraft,
-    openDraft: setDraft,
+    openDraft,
+    flushEdits: () => !hasUnstoredEdit || storeDraft(draft),
     commitDraft,
     updateDetails: (details) => replaceDraft({ ...draft, ...details }),
     undo,

@@ -80,6 +80,7 @@ export function usePieceEditor(history: DraftHistory, initialTool: ToolName): Ed
   }
 
   function traceAnotherPiece(): void {
+    if (!history.flushEdits()) return;
     const project = projectStore.getState();
     const { draft } = history;
     const newDraft = {
@@ -90,7 +91,7 @@ export function usePieceEditor(history: DraftHistory, initialTool: ToolName): Ed
       keepImage: true,
       isOutlineOpen: true,
     };
-    if (tryAction(() => project.putDraft(newDraft))) history.openDraft(newDraft);
+    if (tryAction(() => project.putDraft(newDraft))) history.openDraft(newDraft.id);
   }
 
   return {
