@@ -2,7 +2,7 @@ import { showError } from '@/hooks/toasts';
 import { yieldToEventLoop } from '@/lib/async';
 import { createId } from '@/lib/create-id';
 import { createDraftIdentity } from '@/lib/piece/draft';
-import { changeGridPitch } from '@/lib/piece/edits/rescale';
+import { scaleAboutCentroid } from '@/lib/piece/edits/rescale';
 import { createShapeFromDetection } from '@/lib/piece/from-detection';
 import { orientUpright } from '@/lib/piece/upright';
 import type { ProjectStore } from '@/store/project-store';
@@ -10,7 +10,7 @@ import type { Point } from '@/types/geometry';
 import type { CaptureMethod, DraftPiece, PieceShape } from '@/types/piece';
 import type { DetectedPiece, Scan } from '@/types/vision';
 
-interface DraftRequest {
+export interface DraftRequest {
   scan: Scan;
   captureMethod: CaptureMethod;
   /** The side of a mat square as the user confirmed it, which may differ from the scan's. */
@@ -52,27 +52,34 @@ async function createShapes(
   return shapes;
 }
 
-/** Stores the requested drafts, or none if it is cancelled, and returns the first one's id. */
+/** Throws `UserFacingError` if the confirmed square size gives `shape` an implausible size. */
+function applyConfirmedPitch(shape: PieceShape, { scan, gridPitchMm }: DraftRequest): PieceShape {
+  if (!scan.grid || gridPitchMm === null || gridPitchMm === scan.grid.pitchMm) return shape;
+  return scaleAboutCentroid(shape, gridPitchMm / scan.grid.pitchMm);
+}
+
+/** Stores the requested drafts and returns the first one's id. A cancellation or refusal stores none. */
 export async function createDrafts(request: DraftRequest, context: DraftContext): Promise<string> {
   const { scan, captureMethod, gridPitchMm } = request;
-  const shapes = await createShapes(request, context);
+  const planeShapes = await createShapes(request, context);
   await yieldToEventLoop(context.signal);
 
+  const shapes = planeShapes.map((shape) => applyConfirmedPitch(orientUpright(shape), request));
   const capture = { id: createId(), pieceCount: shapes.length, scaleFactor: 1 };
   const draftIds: string[] = [];
   for (const shape of shapes) {
     const project = context.projectStore.getState();
     const draft: DraftPiece = {
       ...createDraftIdentity(project),
-      ...orientUpright(shape),
+      ...shape,
       captureMethod,
       scaleSource: scan.scaleSource,
-      gridPitchMm: scan.grid?.pitchMm ?? null,
+      gridPitchMm,
       keepImage: true,
       isOutlineOpen: shape.outline.length === 0,
       capture,
     };
-    project.putDraft(gridPitchMm === null ? draft : changeGridPitch(draft, gridPitchMm));
+    project.putDraft(draft);
     draftIds.push(draft.id);
   }
   return draftIds[0];

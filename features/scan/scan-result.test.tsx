@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDetectedRectangle } from '@/dev/fakes/fake-contour-service';
+import { createRectangle } from '@/testing/pieces';
 import { scanCanvas } from '@/testing/screens/canvas';
 import { openCamera } from '@/testing/screens/capture';
 import { advanceTime, delayMethod } from '@/testing/screens/clock';
@@ -137,6 +138,20 @@ describe('the scale', () => {
 
     expect(screen.getByLabelText('Width 50.0 cm')).toBeOnTheScreen();
     expect(screen.getByText('Sized from your mat’s 25 mm grid')).toBeOnTheScreen();
+  });
+
+  test('a square size that makes one piece too long stores no draft', async () => {
+    const longPiece = { ...createDetectedRectangle(), outline: createRectangle(200, 1100) };
+    contours.setPieces([createDetectedRectangle(SECOND_CENTER), longPiece]);
+    contours.setGrid({ pitchMm: 10, needsConfirmation: true });
+    await captureScene();
+    await pressButton('Set size');
+    await selectRadio('5 cm');
+
+    await pressButton('Accept 2 pieces');
+
+    expect(screen.getByText(/over 5 m/)).toBeOnTheScreen();
+    expect(reopenProject(fixture).drafts).toEqual([]);
   });
 });
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -12,21 +11,17 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { type Status, StatusPill } from '@/components/ui/status-pill';
-import { useProjectStore } from '@/context/project-context';
 import { useTheme } from '@/context/theme-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { useProjectHref } from '@/hooks/use-project-href';
-import { useTask } from '@/hooks/use-task';
 import { getBoundsCorners } from '@/lib/geometry/bounds';
 import { formatCount } from '@/lib/text/format-count';
 import { getImageBounds } from '@/lib/viewport/image-bounds';
-import type { Point } from '@/types/geometry';
 import type { CaptureMethod } from '@/types/piece';
 import type { DetectedPiece, RectifiedImage, Scan } from '@/types/vision';
 
 import { ProgressCard } from './progress-card';
 import { ScanCanvas } from './scan-canvas';
-import { createDrafts } from '../create-drafts';
+import { useDraftCreation } from '../hooks/use-draft-creation';
 import { useOverview } from '../hooks/use-overview';
 import { type Candidate, usePieceSelection } from '../hooks/use-piece-selection';
 import { PIECE_NOT_FOUND_STATUS } from '../piece-not-found';
@@ -59,8 +54,6 @@ export function ScanResult({
   onRetake,
 }: ScanResultProps): ReactNode {
   const { colors } = useTheme();
-  const projectStore = useProjectStore();
-  const projectHref = useProjectHref();
   const overview = useOverview(scan);
   const { candidates, isDetecting, toggleCandidate, handleTap } = usePieceSelection(
     scan,
@@ -70,29 +63,18 @@ export function ScanResult({
     scan.grid && !scan.grid.needsConfirmation ? scan.grid.pitchMm : null,
   );
   const [isPitchSheetOpen, setIsPitchSheetOpen] = useState(false);
-  const [progress, setProgress] = useState(0);
-  const preparation = useTask();
+  const { progress, startCreation, cancelCreation } = useDraftCreation();
   useBackHandler(onBack);
 
   const selectedPieces = candidates.filter(({ isSelected }) => isSelected);
   const isScaleKnown = scan.grid === null || gridPitchMm !== null;
   const canAccept = isScaleKnown && selectedPieces.length > 0;
-
-  function acceptPieces(tool: 'points' | 'seam', tracingArea?: readonly Point[]): void {
-    preparation.run(async (signal) => {
-      const request = { scan, captureMethod, gridPitchMm, pieces: selectedPieces, tracingArea };
-      const draftId = await createDrafts(request, {
-        projectStore,
-        signal,
-        onProgress: setProgress,
-      });
-      router.replace(`${projectHref}/review?pieceId=${draftId}&tool=${tool}`);
-    });
-  }
+  const request = { scan, captureMethod, gridPitchMm, pieces: selectedPieces };
 
   /** The ticked pieces are kept too, and follow the traced one in Review. */
   function traceOnPhoto(image: RectifiedImage): void {
-    acceptPieces('points', getBoundsCorners(getImageBounds(image, image.imageToPlane)));
+    const tracingArea = getBoundsCorners(getImageBounds(image, image.imageToPlane));
+    startCreation({ ...request, tracingArea }, 'points');
   }
 
   function confirmPitch(pitchMm: number): void {
@@ -101,12 +83,12 @@ export function ScanResult({
   }
 
   function renderOverlay(): ReactNode {
-    if (preparation.isRunning)
+    if (progress !== null)
       return (
         <ProgressCard
           message="Flattening the photo"
           fraction={progress}
-          onCancel={preparation.cancel}
+          onCancel={cancelCreation}
         />
       );
     return (
@@ -187,7 +169,7 @@ export function ScanResult({
             label="Add lines and marks"
             variant="secondary"
             disabled={!canAccept}
-            onPress={() => acceptPieces('seam')}
+            onPress={() => startCreation(request, 'seam')}
             style={styles.fill}
             isSmall
           />
@@ -203,7 +185,7 @@ export function ScanResult({
         <Button
           label={selectedPieces.length > 1 ? `Accept ${selectedPieces.length} pieces` : 'Accept'}
           disabled={!canAccept}
-          onPress={() => acceptPieces('points')}
+          onPress={() => startCreation(request, 'points')}
         />
       </ControlPanel>
     </Screen>
