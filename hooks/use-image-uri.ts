@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services-context';
-import { createId } from '@/lib/create-id';
+import { createTemporaryImagePath } from '@/store/maintenance/temporary-images';
 
 import { showError } from './toasts';
 
@@ -11,7 +11,7 @@ export function useImageUri(imageBytes: Uint8Array): string | null {
   const [uri, setUri] = useState<string | null>(null);
 
   useEffect(() => {
-    const path = `previews/${createId()}.jpg`;
+    const path = createTemporaryImagePath();
     const write = cacheFiles
       .writeFile(path, imageBytes)
       .then(() => setUri(cacheFiles.getUri(path)), showError);

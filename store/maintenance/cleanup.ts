@@ -8,6 +8,7 @@ import type { Units } from '@/types/project';
 import { groupByProject, listInventory } from './inventory';
 import { removeProjectOrphans } from './orphans';
 import { recoverProject } from './recover-project';
+import { removeEarlierTemporaryImages } from './temporary-images';
 import { refreshThumbnail } from './thumbnail';
 
 type IsProjectOpen = (projectId: string) => boolean;
@@ -46,6 +47,7 @@ export async function cleanLibrary(
   defaultUnits: Units,
 ): Promise<void> {
   await removeEarlierBackups(persistence);
+  await removeEarlierTemporaryImages(persistence.cacheFiles);
   await cleanProjects(persistence, PROJECTS_DIRECTORY, isProjectOpen);
   for (const projectId of persistence.projects.listUnreadableIds()) {
     await awaitBestEffort(
