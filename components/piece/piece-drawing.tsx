@@ -5,17 +5,14 @@ import { Stroke } from '@/components/canvas/stroke';
 import { formatSvgTransform } from '@/components/canvas/svg-transform';
 import { FIXED_COLORS } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
-import { MIN_NAME_SCALE } from '@/lib/piece/display-detail';
 import { getImageClip } from '@/lib/piece/image-clip';
 import { getPieceToWorld, type PlacedShape } from '@/lib/piece/placement';
-import { layOutLabel, layOutLegibleName } from '@/lib/piece/text-layout';
+import { layOutLabel } from '@/lib/piece/text-layout';
 import type { PieceImage, PieceShape } from '@/types/piece';
 
+import { layOutDisplayName } from './name-layout';
 import { getLineData, getMarkData, getOutlineData } from './piece-strokes';
-import { MIN_FONT_SIZE, PieceTextDrawing } from './piece-text';
-
-/** In points. A name is smaller where its piece is narrow, and truncated at `MIN_FONT_SIZE`. */
-const NAME_FONT_SIZE = 12;
+import { PieceTextDrawing } from './piece-text';
 
 interface ClipProps {
   pathData: string;
@@ -80,11 +77,7 @@ export function PieceLines({
 }: PieceLinesProps): ReactNode {
   const { ink, seam, markLine, white } = FIXED_COLORS;
   const lineData = getLineData(shape.lines, scale);
-  const nameSizes = { minFontSizeMm: MIN_FONT_SIZE / scale, maxFontSizeMm: NAME_FONT_SIZE / scale };
-  const nameLayout =
-    name === undefined || scale < MIN_NAME_SCALE
-      ? null
-      : layOutLegibleName(name, shape, nameSizes, rotationDeg);
+  const nameLayout = name === undefined ? null : layOutDisplayName(name, shape, scale, rotationDeg);
   const commonProps = { scale, haloColor: isOverPhoto ? white : undefined };
   return (
     <>

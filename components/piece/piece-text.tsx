@@ -5,8 +5,7 @@ import { FIXED_COLORS } from '@/constants/theme';
 import { FONT_FAMILIES } from '@/constants/typography';
 import type { PieceText } from '@/lib/piece/text-layout';
 
-/** Smaller text cannot be read, in points. */
-export const MIN_FONT_SIZE = 6.5;
+import { MIN_FONT_SIZE } from './name-layout';
 
 interface PieceTextDrawingProps {
   layout: PieceText;
