@@ -113,17 +113,24 @@ describe('Capture', () => {
     expect(getButton('Capture')).toBeEnabled();
   });
 
-  test('shows the stage of the scan, and Cancel returns to the camera', async () => {
-    contours.setDurationMs(1000);
-    await openCamera(fixture, 'auto');
-    await pressButton('Capture');
-    await advanceTime(400);
-    expect(screen.getByText('Looking for a mat grid')).toBeOnTheScreen();
+  describe('during a slow scan', () => {
+    beforeEach(async () => {
+      contours.setDurationMs(1000);
+      await openCamera(fixture, 'auto');
+      await pressButton('Capture');
+      await advanceTime(400);
+    });
 
-    await pressButton('Cancel');
-    await waitForSurfaceSetup();
+    test('the current stage is shown', () => {
+      expect(screen.getByText('Looking for a mat grid')).toBeOnTheScreen();
+    });
 
-    expect(getButton('Capture')).toBeEnabled();
+    test('Cancel returns to the camera', async () => {
+      await pressButton('Cancel');
+      await waitForSurfaceSetup();
+
+      expect(getButton('Capture')).toBeEnabled();
+    });
   });
 
   test('reports a failed scan and starts a new session', async () => {

@@ -135,7 +135,6 @@ describe('with a mat', () => {
   test('an outline is traced by hand on the rectified photo', async () => {
     await selectRadio('1 cm');
     await pressButton('Find pieces');
-
     await toggleCheckbox('Piece 1');
 
     await pressButton('Trace by hand');

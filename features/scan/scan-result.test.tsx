@@ -61,11 +61,14 @@ describe('several pieces', () => {
     expect(reopenProject(fixture).drafts).toMatchObject([{ marks: [{ kind: 'drill' }] }]);
   });
 
-  test('a tap on a piece unticks it, and Accept needs a ticked piece', async () => {
+  test('a tap on a piece unticks it', async () => {
     await scanCanvas.tapAt(SECOND_CENTER);
-    expect(getCheckbox('Piece 2')).not.toBeChecked();
 
-    await scanCanvas.tapAt({ x: 0, y: 0 });
+    expect(getCheckbox('Piece 2')).not.toBeChecked();
+  });
+
+  test('Accept needs a ticked piece', async () => {
+    await scanCanvas.tapAt(SECOND_CENTER, { x: 0, y: 0 });
 
     expect(getButton('Accept')).toBeDisabled();
   });
