@@ -1,59 +1,33 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { FIXED_COLORS, RADII } from '@/constants/theme';
-import { useProject } from '@/context/project-context';
-import { useServices } from '@/context/services-context';
-import { useHaptics } from '@/hooks/use-haptics';
-import { useSubscription } from '@/hooks/use-subscription';
-import { applyHomography } from '@/lib/geometry/homography';
-import { getDirectionDeg, getDistance } from '@/lib/geometry/point';
-import { findSnapTarget, getLastPoint } from '@/lib/trace/selectors';
 import type { Trace } from '@/lib/trace/trace';
-import { formatLength } from '@/lib/units/format';
+
+import { useReticle } from '../hooks/use-reticle';
 
 /** The segment is a scaled view. At this width, rounding to pixels does not show in its length. */
 const SEGMENT_LAYOUT_WIDTH = 320;
 
 const SIZE = 68;
+const RING_RADIUS = 30;
+const RING_GAP = 10;
 const RING = {
   cx: SIZE / 2,
   cy: SIZE / 2,
-  r: 30,
+  r: RING_RADIUS,
   fill: 'none',
-  strokeDasharray: [37.1, 10],
-  strokeDashoffset: -5,
+  // Four arcs, with a gap centred on each axis.
+  strokeDasharray: [(Math.PI * RING_RADIUS) / 2 - RING_GAP, RING_GAP],
+  strokeDashoffset: -RING_GAP / 2,
 };
 
 /** The aiming mark at the centre of the view, with the segment that a tap would add and its length. */
 export function Reticle({ trace }: { trace: Trace }): ReactNode {
-  const { ar } = useServices();
-  const units = useProject((state) => state.project.units);
-  const playHaptic = useHaptics();
-  const [lengthLabel, setLengthLabel] = useState<string | null>(null);
-  const [isSnapped, setIsSnapped] = useState(false);
-  const segment = useSharedValue({ length: 0, directionDeg: 0 });
-  const lastPoint = trace.strokeStartIndex === null ? getLastPoint(trace) : null;
-
-  useSubscription(ar.onCameraPose, ({ planeToView, reticlePoint }) => {
-    const isOnFirstPoint = reticlePoint !== null && findSnapTarget(trace, reticlePoint) !== null;
-    if (isOnFirstPoint && !isSnapped) playHaptic('selection');
-    setIsSnapped(isOnFirstPoint);
-    setLengthLabel(
-      lastPoint && reticlePoint && formatLength(getDistance(lastPoint, reticlePoint), units),
-    );
-    if (!lastPoint || !reticlePoint) return;
-    const [center, start] = [reticlePoint, lastPoint].map((point) =>
-      applyHomography(planeToView, point),
-    );
-    segment.set({
-      length: getDistance(center, start),
-      directionDeg: getDirectionDeg(center, start),
-    });
-  });
+  const { isSnapped, segment, lengthLabel } = useReticle(trace);
   const segmentStyle = useAnimatedStyle(() => {
     const { length, directionDeg } = segment.get();
     return {
@@ -66,7 +40,7 @@ export function Reticle({ trace }: { trace: Trace }): ReactNode {
   });
 
   const { white, backdrop, confirmed, highlight } = FIXED_COLORS;
-  const hasSegment = lastPoint !== null && lengthLabel !== null;
+  const hasSegment = lengthLabel !== null;
   return (
     <View style={styles.center}>
       {hasSegment && <Animated.View style={[styles.segment, segmentStyle]} />}

@@ -1,11 +1,10 @@
-import { router, useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useEntitlementRefresh, useExportAllowance } from '@/features/billing';
+import { useEntitlementRefresh, useExportAllowance, usePaywall } from '@/features/billing';
 
 /** Exports if the user may, and otherwise opens the Paywall and exports after a purchase. */
 export function ExportButton({
@@ -17,21 +16,9 @@ export function ExportButton({
 }): ReactNode {
   const { canExport, summary } = useExportAllowance();
   const refresh = useEntitlementRefresh();
-  const isFocused = useIsFocused();
-  const isPaywallOpen = useRef(false);
-
-  const resumeAfterPaywall = useEffectEvent(() => {
-    if (isPaywallOpen.current && canExport) onExport();
-    isPaywallOpen.current = false;
+  const openPaywall = usePaywall(() => {
+    if (canExport) onExport();
   });
-  useEffect(() => {
-    if (isFocused) resumeAfterPaywall();
-  }, [isFocused]);
-
-  function openPaywall(): void {
-    isPaywallOpen.current = true;
-    router.navigate('/paywall');
-  }
 
   function handlePress(): void {
     Keyboard.dismiss();

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IllustratedMessage } from '@/components/illustrations/illustrated-message';
@@ -8,55 +8,25 @@ import { MessageBlock } from '@/components/ui/message-block';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SCREEN_PADDING } from '@/constants/theme';
-import { useServices } from '@/context/services-context';
 import { CameraDeniedMessage } from '@/features/capture';
 import { ScanProgress } from '@/features/scan';
-import { useTask } from '@/hooks/use-task';
-import type { PickedPhoto } from '@/services/photo-picker';
-import type { ScanStage } from '@/types/vision';
 
-import { type LoadedPhoto, loadPhoto } from '../load-photo';
+import { usePhotoLoader } from '../hooks/use-photo-loader';
+import type { LoadedPhoto } from '../load-photo';
 
 export function PhotoSource({ onLoad }: { onLoad: (photo: LoadedPhoto) => void }): ReactNode {
-  const { cameraPermission, contours, photoPicker } = useServices();
-  const task = useTask();
-  const [stage, setStage] = useState<ScanStage | null>(null);
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
-
-  function loadFrom(getPhoto: () => Promise<PickedPhoto | null>): void {
-    setIsCameraDenied(false);
-    task.run(async (signal) => {
-      const photo = await getPhoto();
-      if (!photo) return;
-      setStage('decoding');
-      onLoad(
-        await loadPhoto(photo, contours, { signal, onStage: setStage }).finally(() =>
-          setStage(null),
-        ),
-      );
-    });
-  }
-
-  async function takePhoto(): Promise<PickedPhoto | null> {
-    if ((await cameraPermission.requestAccess()) === 'granted') return photoPicker.takePhoto();
-    setIsCameraDenied(true);
-    return null;
-  }
+  const { stage, isCameraDenied, takePhoto, pickPhoto, cancelLoading, dismissDenial } =
+    usePhotoLoader(onLoad);
 
   const libraryButton = (
-    <Button
-      label="Choose a photo"
-      icon="image-outline"
-      variant="secondary"
-      onPress={() => loadFrom(photoPicker.pickPhoto)}
-    />
+    <Button label="Choose a photo" icon="image-outline" variant="secondary" onPress={pickPhoto} />
   );
 
   function renderOverlay(): ReactNode {
-    if (stage) return <ScanProgress stage={stage} onCancel={task.cancel} />;
+    if (stage) return <ScanProgress stage={stage} onCancel={cancelLoading} />;
     return (
       isCameraDenied && (
-        <Sheet title="Take a photo" onClose={() => setIsCameraDenied(false)}>
+        <Sheet title="Take a photo" onClose={dismissDenial}>
           <CameraDeniedMessage Container={MessageBlock}>{libraryButton}</CameraDeniedMessage>
         </Sheet>
       )
@@ -72,7 +42,7 @@ export function PhotoSource({ onLoad }: { onLoad: (photo: LoadedPhoto) => void }
         message="Lay the pieces on a cutting mat, or beside an A4 or Letter sheet. That is how Oaktag knows their true size."
       />
       <View style={styles.actions}>
-        <Button label="Take a photo" icon="camera-outline" onPress={() => loadFrom(takePhoto)} />
+        <Button label="Take a photo" icon="camera-outline" onPress={takePhoto} />
         {libraryButton}
       </View>
     </Screen>

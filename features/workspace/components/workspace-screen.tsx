@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,7 @@ import { WorkspaceCanvas } from './workspace-canvas';
 import { WorkspaceHeader } from './workspace-header';
 import { WorkspaceNotices } from './workspace-notices';
 import { type WorkspaceSheet, WorkspaceToolbar } from './workspace-toolbar';
+import { usePieceAddedEffect } from '../hooks/use-piece-added-effect';
 
 const EMPTY_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 600, maxY: 800 };
 
@@ -36,13 +37,8 @@ export function WorkspaceScreen(): ReactNode {
     horizontal: 22,
   });
 
-  // A new piece lands at a free spot, which is usually out of view.
-  const previousPieceCount = useRef(pieces.length);
-  const zoomToFit = useEffectEvent(controller.zoomToFit);
-  useEffect(() => {
-    if (pieces.length > previousPieceCount.current) zoomToFit();
-    previousPieceCount.current = pieces.length;
-  }, [pieces.length]);
+  // A new piece is put at a free position, which is usually out of view.
+  usePieceAddedEffect(controller.zoomToFit);
 
   const closeSheet = (): void => setOpenSheet(null);
   const sheets: Record<WorkspaceSheet, ReactNode> = {
