@@ -7,8 +7,10 @@ import { StorageFullError } from '@/services/storage-full-error';
 
 export type ToastType = 'success' | 'info' | 'error';
 
+const DURATIONS_MS: Record<ToastType, number> = { success: 2500, info: 5000, error: 5000 };
+
 export function showToast(type: ToastType, message: string): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'success' ? 2500 : 5000 });
+  Toast.show({ type, text1: message, visibilityTime: DURATIONS_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -28,10 +28,9 @@ export function PhotoLayer({ photo, liveViewport }: PhotoLayerProps): ReactNode 
   const [a, b, , , x, y] = photo.imageToContent;
   const unitsPerPixel = Math.hypot(a, b);
   const rotate = `${Math.atan2(b, a)}rad`;
+  const reflectionSign = Math.sign(getDeterminant(photo.imageToContent));
   const scaleX = (unitsPerPixel * photo.widthPx) / LAYOUT_SIDE;
-  const scaleY =
-    (Math.sign(getDeterminant(photo.imageToContent)) * unitsPerPixel * photo.heightPx) /
-    LAYOUT_SIDE;
+  const scaleY = (reflectionSign * unitsPerPixel * photo.heightPx) / LAYOUT_SIDE;
 
   const liveStyle = useAnimatedStyle(() => {
     const viewport = liveViewport.get();

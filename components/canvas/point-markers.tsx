@@ -6,6 +6,12 @@ import type { PathPoint } from '@/types/geometry';
 import { formatCircleData, formatSquareData } from './figure-data';
 import { Stroke } from './stroke';
 
+// In view points.
+const CURVE_POINT_RADIUS = 3.75;
+const CORNER_SIDE = 8.5;
+const RING_RADIUS = 11;
+const RING_DOT_RADIUS = 1.5;
+
 interface MarkersProps {
   points: readonly PathPoint[];
   /** View points per content unit. */
@@ -17,10 +23,10 @@ export function PointMarkers({ points, scale }: MarkersProps): ReactNode {
   const { ink, white } = FIXED_COLORS;
   const circles = points
     .filter((point) => point.isCurve)
-    .map((point) => formatCircleData(point, 3.75 / scale));
+    .map((point) => formatCircleData(point, CURVE_POINT_RADIUS / scale));
   const squares = points
     .filter((point) => !point.isCurve)
-    .map((point) => formatSquareData(point, 8.5 / scale));
+    .map((point) => formatSquareData(point, CORNER_SIDE / scale));
   return (
     <>
       <Stroke pathData={circles.join('')} scale={scale} color={ink} fill={white} width={1.25} />
@@ -35,8 +41,8 @@ export function RingMarkers({
   scale,
   color = FIXED_COLORS.highlight,
 }: MarkersProps & { color?: string }): ReactNode {
-  const rings = points.map((point) => formatCircleData(point, 11 / scale));
-  const dots = points.map((point) => formatCircleData(point, 1.5 / scale));
+  const rings = points.map((point) => formatCircleData(point, RING_RADIUS / scale));
+  const dots = points.map((point) => formatCircleData(point, RING_DOT_RADIUS / scale));
   return (
     <>
       <Stroke

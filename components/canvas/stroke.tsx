@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
+// In view points.
+const HALO_MARGIN = 1;
+const DASH_LENGTH = 4;
+const DASH_GAP = 3.5;
+
 interface StrokeProps {
   pathData: string;
   /** View points per content unit. */
@@ -35,7 +40,7 @@ export function Stroke({
           fill="none"
           stroke={haloColor}
           strokeOpacity={0.6}
-          strokeWidth={(width + 2) / scale}
+          strokeWidth={(width + 2 * HALO_MARGIN) / scale}
         />
       )}
       <Path
@@ -44,7 +49,7 @@ export function Stroke({
         fillOpacity={fillOpacity}
         stroke={color}
         strokeWidth={width / scale}
-        strokeDasharray={isDashed ? [4 / scale, 3.5 / scale] : undefined}
+        strokeDasharray={isDashed ? [DASH_LENGTH / scale, DASH_GAP / scale] : undefined}
       />
     </>
   );

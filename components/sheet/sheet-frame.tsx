@@ -103,7 +103,7 @@ export function SheetFrame({ title, onClose, isProtected, children }: SheetProps
         {...props}
         accessible={false}
         appearsOnIndex={0}
-        disappearsOnIndex={-1}
+        disappearsOnIndex={CLOSED_INDEX}
         pressBehavior={isProtected ? 'none' : 'close'}
       />
     ),

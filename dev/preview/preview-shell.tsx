@@ -17,7 +17,7 @@ function SafeAreaOverride({ top, bottom }: typeof PHONE_FRAME_INSETS): ReactNode
 /** Shows the app in a phone frame beside the panel, or alone in a phone-sized window. */
 export function PreviewShell({ children }: PropsWithChildren): ReactNode {
   const { isPanelHidden, safeAreaInsets } = usePreviewOptions();
-  const [isDrawerOpen, setDrawerOpen] = useState(false);
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
   const insets = safeAreaInsets ?? (isFramed ? PHONE_FRAME_INSETS : null);
 
@@ -32,7 +32,7 @@ export function PreviewShell({ children }: PropsWithChildren): ReactNode {
               className="drawer-tab"
               aria-label="Simulator"
               aria-expanded={isDrawerOpen}
-              onClick={() => setDrawerOpen(!isDrawerOpen)}
+              onClick={() => setIsDrawerOpen(!isDrawerOpen)}
             />
           )}
           {(isFramed || isDrawerOpen) && <DevPanel />}

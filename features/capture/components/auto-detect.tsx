@@ -85,10 +85,11 @@ export function AutoDetect({
   }
 
   const closeGuide = (): void => setIsGuideOpen(false);
-  const detectionStatus = getDetectionStatus(result, hasTimedOut);
+  // A tilt must not hide the not-found message.
+  const warning = trackingWarning ?? (hasTimedOut ? null : tiltWarning);
   return (
     <CameraChrome
-      status={trackingWarning ?? (hasTimedOut ? detectionStatus : (tiltWarning ?? detectionStatus))}
+      status={warning ?? getDetectionStatus(result, hasTimedOut)}
       topAction={
         <IconButton
           icon="information-outline"

@@ -47,7 +47,6 @@ export const ExportPreview = memo(function ExportPreview({
   includeImages,
 }: ExportPreviewProps): ReactNode {
   const { colors } = useTheme();
-
   const units = useProject((state) => state.project.units);
   const height = useWindowDimensions().height * HEIGHT_FRACTION;
   const pages = plan.pdf?.tiles.filter((tile) => tile.isPrinted) ?? [];

@@ -29,6 +29,7 @@ function getSheetKind(sizeMm: Size): SheetKind {
   return sizeMm === PAPER_SIZES_MM.letter ? 'letter' : 'other';
 }
 
+/** A rectangle in the middle of the photo, for the user to drag onto an undetected sheet. */
 function getDefaultCorners({ width, height }: Size): Quadrilateral {
   return getBoundsCorners({
     minX: 0.3 * width,

@@ -21,14 +21,14 @@ interface CorrectSizeSheetProps {
 
 export function CorrectSizeSheet({ editor, first, second }: CorrectSizeSheetProps): ReactNode {
   const { draft, units, commitTransform, showSheet } = editor;
-  const [queriedLengthMm, setQueriedLengthMm] = useState<number | null>(null);
+  const [warnedLengthMm, setWarnedLengthMm] = useState<number | null>(null);
   const currentLengthMm = getDistance(first, second);
 
   function resizePiece(lengthMm: number): void {
     const corrected = correctSize(draft, first, second, lengthMm);
     const changePercent = Math.round(100 * (lengthMm / currentLengthMm - 1));
-    if (Math.abs(changePercent) > MAX_UNCONFIRMED_CHANGE_PERCENT && lengthMm !== queriedLengthMm) {
-      setQueriedLengthMm(lengthMm);
+    if (Math.abs(changePercent) > MAX_UNCONFIRMED_CHANGE_PERCENT && lengthMm !== warnedLengthMm) {
+      setWarnedLengthMm(lengthMm);
       const change = `${Math.abs(changePercent)}% ${changePercent > 0 ? 'larger' : 'smaller'}`;
       throw new UserFacingError(
         `That makes the piece ${change}. Check the units, and tap again if it’s right.`,

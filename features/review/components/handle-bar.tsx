@@ -27,7 +27,7 @@ function canBeCurve(shape: PieceShape, handle: Handle): boolean {
 /** The actions for the selected point, line or mark. */
 export function HandleBar({ editor, handle }: { editor: PieceEditor; handle: Handle }): ReactNode {
   const { draft, commitDraft, updateState, showSheet } = editor;
-  const mark = draft.marks.find(({ id }) => handle.kind === 'mark' && id === handle.markId);
+  const mark = handle.kind === 'mark' ? draft.marks.find(({ id }) => id === handle.markId) : null;
 
   function deleteSelection(): void {
     commitDraft(deleteHandle(draft, handle));

@@ -53,7 +53,7 @@ export interface EditorTool {
   editableShape: PieceShape;
   /** Returns where a picked point goes when it is dragged to `point`. By default, there. */
   constrainPoint?: (point: Point) => Point;
-  /** Shown below the hint, in place of the name and image rows. */
+  /** Shown below the hint, in place of the name and image rows. Null shows the hint alone there. */
   controls?: ReactNode;
   /** Returns SVG elements to draw above the piece. */
   renderOverlay?: (scale: number) => ReactNode;

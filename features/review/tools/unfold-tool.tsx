@@ -13,6 +13,12 @@ import type { Point } from '@/types/geometry';
 import { ControlRow } from './control-row';
 import { type EditorTool, EMPTY_SHAPE, type PieceEditor } from './editor-tool';
 
+/** `listFoldEdges` puts a seam edge directly before the cut edge that it runs along. */
+function findSeamEdge(edges: readonly FoldEdge[], cutEdge: FoldEdge): FoldEdge | null {
+  const index = edges.indexOf(cutEdge) - 1;
+  return index >= 0 && edges[index].source === 'seam' ? edges[index] : null;
+}
+
 export function createUnfoldTool({
   draft,
   state,
@@ -46,8 +52,7 @@ export function createUnfoldTool({
   }
 
   // Either line can be the fold, and the results differ by two allowances, so the user chooses.
-  const precedingEdge = edges.at(edges.indexOf(cutEdge) - 1);
-  const seamEdge = precedingEdge?.source === 'seam' ? precedingEdge : null;
+  const seamEdge = findSeamEdge(edges, cutEdge);
   return {
     hint: seamEdge
       ? 'Tap the side on the fold. Is the fold its seam line, or the cut edge itself?'

@@ -63,7 +63,6 @@ export function SelectedPiece({ piece, controller, livePlacement }: SelectedPiec
           scale={scale}
           isSelected
         />
-
         <Stroke
           pathData={ringData + stemData}
           scale={scale}
