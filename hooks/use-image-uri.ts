@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services-context';
 import { createTemporaryImagePath } from '@/store/maintenance/temporary-images';
-
-import { showError } from './toasts';
+import { showError } from '@/utils/toasts';
 
 /** Returns the URI of a cache file that holds `imageBytes` while the component is mounted. */
 export function useImageUri(imageBytes: Uint8Array): string | null {

@@ -1,6 +1,5 @@
 import { useProject } from '@/context/project-context';
-
-import { getProjectHref } from './navigation';
+import { getProjectHref } from '@/utils/navigation';
 
 /** Returns the route of the open project's Workspace, below which its other screens are. */
 export function useProjectHref(): string {

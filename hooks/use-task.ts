@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { showError } from './toasts';
+import { showError } from '@/utils/toasts';
 
 interface Task {
   isRunning: boolean;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/hooks/toasts';
+import { getErrorMessage } from '@/utils/toasts';
 
 interface Submission {
   submit: () => void;

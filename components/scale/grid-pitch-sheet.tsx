@@ -6,9 +6,9 @@ import { Sheet } from '@/components/sheet/sheet';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
-import { tryAction } from '@/hooks/toasts';
 import { formatGridPitch } from '@/lib/units/format';
 import { UserFacingError } from '@/lib/user-facing-error';
+import { tryAction } from '@/utils/toasts';
 
 const PITCH_ROWS = [
   { label: 'Metric squares', pitchesMm: [5, 10, 50] },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/context/theme-context';
-import { navigateBack } from '@/hooks/navigation';
+import { navigateBack } from '@/utils/navigation';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';

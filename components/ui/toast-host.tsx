@@ -10,7 +10,7 @@ import {
   SCREEN_PADDING,
   SHADOWS,
 } from '@/constants/theme';
-import type { ToastType } from '@/hooks/toasts';
+import type { ToastType } from '@/utils/toasts';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';

@@ -1,4 +1,3 @@
-import { showError } from '@/hooks/toasts';
 import { yieldToEventLoop } from '@/lib/async';
 import { createId } from '@/lib/create-id';
 import { createDraftIdentity } from '@/lib/piece/draft';
@@ -9,6 +8,7 @@ import type { ProjectStore } from '@/store/project-store';
 import type { Point } from '@/types/geometry';
 import type { CaptureMethod, DraftPiece, PieceShape } from '@/types/piece';
 import type { DetectedPiece, Scan } from '@/types/vision';
+import { showError } from '@/utils/toasts';
 
 export interface DraftRequest {
   scan: Scan;

@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { FREE_EXPORT_COUNT } from '@/constants/limits';
 import { GAP } from '@/constants/theme';
-import { navigateBack } from '@/hooks/navigation';
-import { showToast } from '@/hooks/toasts';
+import { navigateBack } from '@/utils/navigation';
+import { showToast } from '@/utils/toasts';
 
 import { PaywallHero } from './paywall-hero';
 import { PurchaseActions } from './purchase-actions';

@@ -1,6 +1,6 @@
 import { useServices } from '@/context/services-context';
-import { showError, showToast } from '@/hooks/toasts';
 import { BillingError } from '@/services/billing-service';
+import { showError, showToast } from '@/utils/toasts';
 
 import { BILLING_MESSAGES } from '../billing-messages';
 

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FIXED_COLORS } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
-import { navigateBack } from '@/hooks/navigation';
 import { useProjectHref } from '@/hooks/use-project-href';
+import { navigateBack } from '@/utils/navigation';
 
 import { SurfaceSetup } from './surface-setup';
 import { type ArStatus, useArStatus } from '../hooks/use-ar-status';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { type Status, StatusPill } from '@/components/ui/status-pill';
 import { FIXED_COLORS, RADII, SCREEN_PADDING } from '@/constants/theme';
-import { navigateBack } from '@/hooks/navigation';
+import { navigateBack } from '@/utils/navigation';
 
 interface CameraChromeProps {
   status: Status;

@@ -3,7 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import type { MessageBlockProps } from '@/components/ui/message-block';
 import { useServices } from '@/context/services-context';
-import { showError } from '@/hooks/toasts';
+import { showError } from '@/utils/toasts';
 
 interface CameraDeniedMessageProps {
   /** `MessageCard` on a screen, or `MessageBlock` in a sheet. */

@@ -6,9 +6,9 @@ import { MessageCard } from '@/components/ui/message-card';
 import { Screen } from '@/components/ui/screen';
 import { CaptureGuide } from '@/features/help';
 import { ScanResult, useDisposable } from '@/features/scan';
-import { navigateBack } from '@/hooks/navigation';
-import { showError } from '@/hooks/toasts';
 import type { Scan } from '@/types/vision';
+import { navigateBack } from '@/utils/navigation';
+import { showError } from '@/utils/toasts';
 
 import { ArCapture } from './ar-capture';
 import { AutoDetect } from './auto-detect';

@@ -2,8 +2,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/services-context';
-import { showError } from '@/hooks/toasts';
 import type { PermissionStatus } from '@/services/camera-permission';
+import { showError } from '@/utils/toasts';
 
 interface CaptureAccess {
   /** Null until it is known. */

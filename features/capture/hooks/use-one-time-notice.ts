@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useSettings } from '@/context/stores-context';
-import { tryAction } from '@/hooks/toasts';
+import { tryAction } from '@/utils/toasts';
 
 interface OneTimeNotice {
   isPending: boolean;

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useProjectStore } from '@/context/project-context';
-import { navigateBack } from '@/hooks/navigation';
-import { tryAction } from '@/hooks/toasts';
 import { useProjectHref } from '@/hooks/use-project-href';
 import { createDraftIdentity } from '@/lib/piece/draft';
 import { orientUpright } from '@/lib/piece/upright';
 import { canFinish } from '@/lib/trace/selectors';
 import type { Trace } from '@/lib/trace/trace';
 import { getTraceShape } from '@/lib/trace/trace-shape';
+import { navigateBack } from '@/utils/navigation';
+import { tryAction } from '@/utils/toasts';
 
 interface TraceDraft {
   finishTrace: () => void;

@@ -1,7 +1,6 @@
 import { type Dispatch, type SetStateAction, useRef, useState } from 'react';
 
 import { useServices } from '@/context/services-context';
-import { tryAction } from '@/hooks/toasts';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useSubscription } from '@/hooks/use-subscription';
 import { addTappedPoint } from '@/lib/trace/actions';
@@ -9,6 +8,7 @@ import { getOpenPath } from '@/lib/trace/selectors';
 import { beginStroke, endStroke, extendStroke } from '@/lib/trace/stroke';
 import { EMPTY_TRACE, type Trace } from '@/lib/trace/trace';
 import type { Point } from '@/types/geometry';
+import { tryAction } from '@/utils/toasts';
 
 import { type HoldPressHandlers, useHoldPress } from './use-hold-press';
 

@@ -4,11 +4,11 @@ import { useMemo, useState } from 'react';
 import { useProject } from '@/context/project-context';
 import { useServices } from '@/context/services-context';
 import { useSettings } from '@/context/stores-context';
-import { tryAction } from '@/hooks/toasts';
 import { MAX_EXPORT_IMAGE_BYTES } from '@/lib/exporters/limits';
 import type { ExportFormat, ExportOptions } from '@/types/export';
 import type { Piece } from '@/types/piece';
 import type { Units } from '@/types/project';
+import { tryAction } from '@/utils/toasts';
 
 interface ExportOptionsState {
   /** The project's pieces, without the images that are hidden on the Workspace. */

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SCREEN_PADDING } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
-import { navigateBack } from '@/hooks/navigation';
+import { navigateBack } from '@/utils/navigation';
 
 const PAGES: readonly IllustratedMessageProps[] = [
   {

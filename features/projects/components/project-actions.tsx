@@ -8,12 +8,12 @@ import { Dialog } from '@/components/ui/dialog';
 import { useServices } from '@/context/services-context';
 import { useStores } from '@/context/stores-context';
 import { useTheme } from '@/context/theme-context';
-import { showToast } from '@/hooks/toasts';
 import { useTask } from '@/hooks/use-task';
 import { BACKUP_MIME_TYPE } from '@/lib/backup/format';
 import { formatCount } from '@/lib/text/format-count';
 import type { Omissions } from '@/store/library-actions/read-intact-pieces';
 import type { Project } from '@/types/project';
+import { showToast } from '@/utils/toasts';
 
 import { ProjectSheet } from './project-sheet';
 

@@ -11,11 +11,11 @@ import { Touchable } from '@/components/ui/touchable';
 import { GAP, RADII } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/theme-context';
-import { getProjectHref } from '@/hooks/navigation';
 import { useHaptics } from '@/hooks/use-haptics';
 import { formatCount } from '@/lib/text/format-count';
 import { formatRelativeDate } from '@/lib/text/format-date';
 import type { Project } from '@/types/project';
+import { getProjectHref } from '@/utils/navigation';
 
 interface ProjectCardProps {
   project: Project;

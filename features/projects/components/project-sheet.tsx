@@ -5,8 +5,8 @@ import { PickerRow } from '@/components/form/picker-row';
 import { UNIT_OPTIONS } from '@/components/form/unit-options';
 import { NameSheet } from '@/components/sheet/name-sheet';
 import { useLibrary, useSettings } from '@/context/stores-context';
-import { getProjectHref } from '@/hooks/navigation';
 import type { Project } from '@/types/project';
+import { getProjectHref } from '@/utils/navigation';
 
 interface ProjectSheetProps {
   /** The project to rename, or null to create one. */

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { useServices } from '@/context/services-context';
 import { useLibrary } from '@/context/stores-context';
-import { showToast } from '@/hooks/toasts';
 import { useTask } from '@/hooks/use-task';
+import { showToast } from '@/utils/toasts';
 
 interface BackupRestoration {
   isRestoring: boolean;

@@ -11,11 +11,11 @@ import { createMoveActions } from '@/components/ui/accessibility-actions';
 import type { Action } from '@/components/ui/notice';
 import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/theme-context';
-import { tryAction } from '@/hooks/toasts';
 import { selectMarkerPoints } from '@/lib/piece/display-detail';
 import type { Handle } from '@/lib/piece/edits/handles';
 import { moveHandle } from '@/lib/piece/edits/move-handle';
 import type { Point } from '@/types/geometry';
+import { tryAction } from '@/utils/toasts';
 
 import { PhotoMask } from './photo-mask';
 import { useEditorDrag } from '../hooks/use-editor-drag';

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { PointTypeChips } from '@/components/piece/point-type-chips';
 import { Button } from '@/components/ui/button';
 import { FloatingBar } from '@/components/ui/card';
-import { tryAction } from '@/hooks/toasts';
 import { deleteHandle } from '@/lib/piece/edits/delete-handle';
 import { findLine, type Handle } from '@/lib/piece/edits/handles';
 import { isCurveHandle, setPointCurve } from '@/lib/piece/edits/points';
 import type { PieceShape } from '@/types/piece';
+import { tryAction } from '@/utils/toasts';
 
 import { NO_SELECTION, type PieceEditor } from '../tools/editor-tool';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { navigateBack } from '@/hooks/navigation';
+import { navigateBack } from '@/utils/navigation';
 
 interface LeaveDialogProps {
   isSavedPiece: boolean;

@@ -11,10 +11,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen, useBottomInset } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useProject } from '@/context/project-context';
-import { navigateBack } from '@/hooks/navigation';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { findShapeViolation } from '@/lib/piece/validate';
 import { findNameError } from '@/lib/text/name';
+import { navigateBack } from '@/utils/navigation';
 
 import { DetailsCard } from './details-card';
 import { EditorCanvas } from './editor-canvas';

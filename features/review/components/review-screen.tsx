@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/button';
 import { MessageCard } from '@/components/ui/message-card';
 import { Screen } from '@/components/ui/screen';
 import { useProjectStore } from '@/context/project-context';
-import { navigateBack } from '@/hooks/navigation';
 import { createDraftFromPiece } from '@/lib/piece/draft';
 import type { ProjectState } from '@/store/project-store';
 import type { DraftPiece } from '@/types/piece';
+import { navigateBack } from '@/utils/navigation';
 
 import { PieceReview } from './piece-review';
 import { useDraftHistory } from '../hooks/use-draft-history';

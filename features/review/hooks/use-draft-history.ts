@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useProjectStore } from '@/context/project-context';
-import { showToast, tryAction } from '@/hooks/toasts';
 import type { DraftPiece } from '@/types/piece';
+import { showToast, tryAction } from '@/utils/toasts';
 
 import { describeSiblingRescale, getScaleFactor, rescaleSiblings } from '../capture-scale';
 

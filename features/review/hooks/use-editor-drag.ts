@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 
 import type { DragTarget } from '@/components/canvas/drag-target';
 import { applyPointDrag, type PointDrag, usePointDrag } from '@/components/canvas/use-point-drag';
-import { tryAction } from '@/hooks/toasts';
 import { findLine, getHandlePosition, type Handle, listHandles } from '@/lib/piece/edits/handles';
 import { moveHandle } from '@/lib/piece/edits/move-handle';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { PathPoint, Point } from '@/types/geometry';
 import type { DraftPiece, PieceShape } from '@/types/piece';
+import { tryAction } from '@/utils/toasts';
 
 import type { EditorTool, PieceEditor } from '../tools/editor-tool';
 

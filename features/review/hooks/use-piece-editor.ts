@@ -4,13 +4,13 @@ import { TOUCH_RADIUS } from '@/components/canvas/use-point-drag';
 import { useViewport, type ViewportController } from '@/components/canvas/use-viewport';
 import { MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
 import { useProject, useProjectStore } from '@/context/project-context';
-import { tryAction } from '@/hooks/toasts';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { createDraftIdentity } from '@/lib/piece/draft';
 import { getOutlineBounds } from '@/lib/piece/measure';
 import { getImageBounds } from '@/lib/viewport/image-bounds';
 import type { Bounds } from '@/types/geometry';
 import type { DraftPiece } from '@/types/piece';
+import { tryAction } from '@/utils/toasts';
 
 import type { DraftHistory } from './use-draft-history';
 import {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { useProject } from '@/context/project-context';
-import { navigateBack } from '@/hooks/navigation';
-import { tryAction } from '@/hooks/toasts';
 import { useHaptics } from '@/hooks/use-haptics';
 import type { DraftPiece } from '@/types/piece';
+import { navigateBack } from '@/utils/navigation';
+import { tryAction } from '@/utils/toasts';
 
 import type { DraftHistory } from './use-draft-history';
 

@@ -4,11 +4,11 @@ import { Stroke } from '@/components/canvas/stroke';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { FIXED_COLORS } from '@/constants/theme';
-import { tryAction } from '@/hooks/toasts';
 import { formatPathData } from '@/lib/geometry/path-data';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import { type FoldEdge, listFoldEdges, unfoldShape } from '@/lib/piece/edits/unfold';
 import type { Point } from '@/types/geometry';
+import { tryAction } from '@/utils/toasts';
 
 import { ControlRow } from './control-row';
 import { type EditorTool, EMPTY_SHAPE, type PieceEditor } from './editor-tool';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { showError } from '@/hooks/toasts';
 import type { RectifiedImage, Scan } from '@/types/vision';
+import { showError } from '@/utils/toasts';
 
 /** Returns the scan's view from above, or null while it is being rendered. */
 export function useOverview(scan: Scan): RectifiedImage | null {

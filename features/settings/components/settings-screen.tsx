@@ -16,8 +16,8 @@ import { useTheme } from '@/context/theme-context';
 import { useExportAllowance, useManageSubscription } from '@/features/billing';
 import { useOpenHelp } from '@/features/help';
 import { useRestoreBackup } from '@/features/projects';
-import { tryAction } from '@/hooks/toasts';
 import type { Settings, SnapDeg } from '@/types/settings';
+import { tryAction } from '@/utils/toasts';
 
 import { SettingsGroup, SettingsPage } from './settings-page';
 

@@ -9,10 +9,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { GAP, RADII } from '@/constants/theme';
 import { useProject, useProjectStore } from '@/context/project-context';
 import { useTheme } from '@/context/theme-context';
-import { tryAction } from '@/hooks/toasts';
 import { measureOutline } from '@/lib/piece/measure';
 import { formatArea, formatLength } from '@/lib/units/format';
 import type { Piece } from '@/types/piece';
+import { tryAction } from '@/utils/toasts';
 
 import { useDeletePiece } from '../hooks/use-delete-piece';
 

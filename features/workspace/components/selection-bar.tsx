@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/button';
 import { FloatingBar } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { useProject, useProjectStore } from '@/context/project-context';
-import { tryAction } from '@/hooks/toasts';
 import { useProjectHref } from '@/hooks/use-project-href';
 import { flipShape } from '@/lib/piece/edits/flip';
 import type { Piece } from '@/types/piece';
+import { tryAction } from '@/utils/toasts';
 
 import { assertNoUnsavedEdit } from '../assert-no-unsaved-edit';
 import { useDeletePiece } from '../hooks/use-delete-piece';

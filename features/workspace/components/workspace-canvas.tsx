@@ -6,11 +6,11 @@ import type { ViewportController } from '@/components/canvas/use-viewport';
 import { PlacedPieceDrawing } from '@/components/piece/piece-drawing';
 import { createMoveActions } from '@/components/ui/accessibility-actions';
 import { useProject } from '@/context/project-context';
-import { tryAction } from '@/hooks/toasts';
 import { doBoundsOverlap } from '@/lib/geometry/bounds';
 import { getWorldBounds } from '@/lib/piece/placement';
 import type { Point } from '@/types/geometry';
 import type { Piece } from '@/types/piece';
+import { tryAction } from '@/utils/toasts';
 
 import { SelectedPiece } from './selected-piece';
 import { WorkspaceGrid } from './workspace-grid';

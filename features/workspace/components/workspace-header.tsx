@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useProject } from '@/context/project-context';
-import { tryAction } from '@/hooks/toasts';
 import { getBoundsSize } from '@/lib/geometry/bounds';
 import { getLayoutBounds } from '@/lib/piece/placement';
 import { formatCount } from '@/lib/text/format-count';
 import { formatSize } from '@/lib/units/format';
 import type { Piece } from '@/types/piece';
 import type { Units } from '@/types/project';
+import { tryAction } from '@/utils/toasts';
 
 function describeLayout(pieces: readonly Piece[], units: Units): string {
   if (pieces.length === 0) return 'No pieces yet';

@@ -1,6 +1,6 @@
 import { useProject } from '@/context/project-context';
-import { showToast, tryAction } from '@/hooks/toasts';
 import type { Piece } from '@/types/piece';
+import { showToast, tryAction } from '@/utils/toasts';
 
 export function useDeletePiece(): (piece: Piece) => void {
   const deletePiece = useProject((state) => state.deletePiece);

@@ -6,12 +6,12 @@ import type { DragTarget } from '@/components/canvas/drag-target';
 import type { CanvasHandlers } from '@/components/canvas/use-canvas-gesture';
 import { useProject } from '@/context/project-context';
 import { useSettings } from '@/context/stores-context';
-import { tryAction } from '@/hooks/toasts';
 import { useHaptics } from '@/hooks/use-haptics';
 import { getHitGeometry } from '@/lib/piece/hit-geometry';
 import type { Viewport } from '@/lib/viewport/viewport';
 import type { Point } from '@/types/geometry';
 import type { Piece, Placement } from '@/types/piece';
+import { tryAction } from '@/utils/toasts';
 
 import {
   classifyDrag,
