@@ -67,8 +67,9 @@ export function getPackageSizes({
   const sizes = new Map<string, number>();
   sources.forEach((path, index) => {
     const name = PACKAGE_NAME_PATTERN.exec(path)?.[1];
-    if (name)
+    if (name) {
       sizes.set(name, (sizes.get(name) ?? 0) + Buffer.byteLength(sourcesContent[index] ?? ''));
+    }
   });
   return [...sizes].sort((first, second) => second[1] - first[1]);
 }

@@ -77,8 +77,9 @@ export function useCanvasGesture(
     })
     .onTouchesUp((event, stateManager) => {
       const isTap = phase.get() === 'undecided' && startTouches.get().length === 1;
-      if (isTap)
+      if (isTap) {
         scheduleOnRN(handleTap, toContentPoint(startViewport.get(), startTouches.get()[0]));
+      }
       getActiveTarget()?.endDrag();
       phase.set('idle');
       if (event.numberOfTouches === 0) stateManager.end();

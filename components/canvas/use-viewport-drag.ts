@@ -40,8 +40,9 @@ export function useViewportDrag({
       liveViewport.set(moveViewport(startViewport, motion));
       const hasBlankEdge =
         getUncoveredMargin(lastRedraw.get().viewport, liveViewport.get(), viewSize) > OVERSCAN;
-      if (hasBlankEdge && getTimeMs() - lastRedraw.get().timeMs > MIN_REDRAW_INTERVAL_MS)
+      if (hasBlankEdge && getTimeMs() - lastRedraw.get().timeMs > MIN_REDRAW_INTERVAL_MS) {
         requestRedraw();
+      }
     },
     endDrag: requestRedraw,
     cancelDrag: requestRedraw,

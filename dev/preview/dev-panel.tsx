@@ -67,8 +67,9 @@ export function DevPanel(): ReactNode {
         </button>
         <button
           onClick={() => {
-            if (confirm('Erase all projects and settings?'))
+            if (confirm('Erase all projects and settings?')) {
               reloadAfter(window.oaktagDev.eraseEverything());
+            }
           }}
         >
           Erase everything

@@ -109,8 +109,9 @@ export function createTableTexture(
     backgroundColor: `rgb(${WOOD_COLORS[scene.wood].join()})`,
     getLevel: (pixelsPerMm) => {
       let level = baseLevel;
-      while (level.textureToTable[0] * pixelsPerMm * MAX_MINIFICATION < 1)
+      while (level.textureToTable[0] * pixelsPerMm * MAX_MINIFICATION < 1) {
         level = halveLevel(level);
+      }
       return level;
     },
   };

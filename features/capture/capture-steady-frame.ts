@@ -20,7 +20,8 @@ export async function captureSteadyFrame(ar: Pick<ArSession, 'captureFrame'>): P
     const frame = await ar.captureFrame();
     if (frame.motionMm < steadiest.motionMm) steadiest = frame;
   }
-  if (steadiest.motionMm > MAX_MOTION_MM)
+  if (steadiest.motionMm > MAX_MOTION_MM) {
     throw new UserFacingError('The phone was moving. Hold it still and try again.');
+  }
   return steadiest;
 }

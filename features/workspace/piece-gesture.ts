@@ -91,12 +91,14 @@ export function classifyDrag(
 ): PieceDrag | null {
   'worklet';
   const selected = shapes.find(({ pieceId }) => pieceId === selectedId);
-  if (motion.isMultiTouch)
+  if (motion.isMultiTouch) {
     return selected && isTwist(motion) ? createDrag('twist', selected) : null;
+  }
   if (selected) {
     const handlePoint = getRotateHandlePoint(selected.topCenter, selected.placement, viewport);
-    if (getDistance(handlePoint, motion.start) <= ROTATE_HANDLE_TOUCH_RADIUS)
+    if (getDistance(handlePoint, motion.start) <= ROTATE_HANDLE_TOUCH_RADIUS) {
       return createDrag('rotate_handle', selected);
+    }
   }
   const touched = findShapeAt(shapes, toContentPoint(viewport, motion.start), viewport);
   return touched ? createDrag('move', touched) : null;

@@ -47,8 +47,9 @@ function getDetectionStatus(
       detail,
     };
   }
-  if (hasCutOffPiece)
+  if (hasCutOffPiece) {
     return { tone: 'warning', message: 'Piece is cut off — step back or trace manually.' };
+  }
   return hasTimedOut ? PIECE_NOT_FOUND_STATUS : { message: 'Looking for pieces…' };
 }
 

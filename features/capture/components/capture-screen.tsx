@@ -32,7 +32,7 @@ function CaptureFlow(): ReactNode {
   }
 
   if (guide.isPending) return <CaptureGuide onDone={guide.dismiss} />;
-  if (scan)
+  if (scan) {
     return (
       <ScanResult
         scan={scan}
@@ -41,6 +41,7 @@ function CaptureFlow(): ReactNode {
         onRetake={restartSession}
       />
     );
+  }
   return (
     <ArCapture key={sessionIndex} onRestart={restartSession}>
       {(arStatus) =>

@@ -26,14 +26,16 @@ const TOOL_HINTS: Record<TraceTool, string> = {
 
 function getTraceStatus(trace: Trace): Status {
   const violation = findTraceViolation(trace);
-  if (violation)
+  if (violation) {
     return {
       tone: 'warning',
       message: violation.message,
       detail: 'Undo points, or fix it after Finish.',
     };
-  if (trace.tool === 'outline' && isOutlineClosed(trace))
+  }
+  if (trace.tool === 'outline' && isOutlineClosed(trace)) {
     return { tone: 'success', message: 'Outline closed. Add lines and marks, or finish.' };
+  }
   return { message: TOOL_HINTS[trace.tool] };
 }
 

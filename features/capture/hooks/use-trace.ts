@@ -33,8 +33,9 @@ export function useTrace(): TraceSession {
 
   useSubscription(ar.onCameraPose, ({ reticlePoint }) => {
     latestReticlePoint.current = reticlePoint;
-    if (reticlePoint && trace.strokeStartIndex !== null)
+    if (reticlePoint && trace.strokeStartIndex !== null) {
       setTrace((current) => extendStroke(current, reticlePoint));
+    }
   });
   // Otherwise the stroke would jump straight to wherever tracking resumes.
   useSubscription(ar.onTrackingState, () => setTrace((current) => endStroke(current)));

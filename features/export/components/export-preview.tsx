@@ -32,8 +32,9 @@ interface ExportPreviewProps {
 
 function describePlan({ pdf, sizeMm }: ExportPlan, units: Units): string {
   if (!pdf) return `${formatSize(sizeMm, units)} · true scale`;
-  if (pdf.hasCover)
+  if (pdf.hasCover) {
     return `${formatCount(pdf.pageCount - 1, 'page')} and a cover · prints at actual size`;
+  }
   return `${formatCount(pdf.pageCount, 'sheet')} of ${formatSize(pdf.pageSizeMm, units)} · true scale`;
 }
 

@@ -59,8 +59,9 @@ function LoadedPhotoFlow({
     onConfirm: scanPhoto,
     onBack: onRetake,
   };
-  if (photo.gridSquare && !prefersSheet)
+  if (photo.gridSquare && !prefersSheet) {
     return <MatCalibration step={step} square={photo.gridSquare} />;
+  }
   return <SheetCalibration step={step} detectedCorners={photo.sheetCorners} />;
 }
 

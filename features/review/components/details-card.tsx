@@ -46,8 +46,9 @@ function MeasurementRow({ editor: { draft, units } }: { editor: PieceEditor }): 
 }
 
 function getScaleAction({ draft, showSheet, selectTool }: PieceEditor): Action {
-  if (draft.scaleSource === 'mat_grid')
+  if (draft.scaleSource === 'mat_grid') {
     return { label: 'Change', onPress: () => showSheet({ name: 'grid_pitch' }) };
+  }
   return { label: 'Correct', onPress: () => selectTool('correct_size') };
 }
 

@@ -59,7 +59,7 @@ export function PieceReview({
   useBackHandler(handleBack);
 
   function renderOverlay(): ReactNode {
-    if (isLeaving)
+    if (isLeaving) {
       return (
         <LeaveDialog
           isSavedPiece={isSavedPiece}
@@ -67,6 +67,7 @@ export function PieceReview({
           onDismiss={() => setIsLeaving(false)}
         />
       );
+    }
     return sheet && <EditorSheetView key={sheet.name} editor={editor} sheet={sheet} />;
   }
 

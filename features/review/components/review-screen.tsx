@@ -62,10 +62,11 @@ export function ReviewScreen(): ReactNode {
   const projectStore = useProjectStore();
   const [initialDraft] = useState(() => findInitialDraft(projectStore.getState(), pieceId));
 
-  if (initialDraft)
+  if (initialDraft) {
     return (
       <ReviewFlow initialDraft={initialDraft} initialTool={tool === 'seam' ? 'seam' : 'points'} />
     );
+  }
   return (
     <Screen>
       <MessageCard

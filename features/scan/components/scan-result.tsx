@@ -37,11 +37,13 @@ interface ScanResultProps {
 
 function getStatus(scan: Scan, candidates: readonly Candidate[], isDetecting: boolean): Status {
   if (isDetecting) return { message: 'Looking there…' };
-  if (scan.hasCutOffPiece)
+  if (scan.hasCutOffPiece) {
     return { tone: 'warning', message: 'A piece that ran out of view was left out' };
+  }
   if (candidates.length === 0) return PIECE_NOT_FOUND_STATUS;
-  if (candidates.every(({ isSelected }) => !isSelected))
+  if (candidates.every(({ isSelected }) => !isSelected)) {
     return { message: 'Nothing is ticked. Tap a piece, or trace it.' };
+  }
   return { message: 'Tap to untick, or to add a missed piece' };
 }
 
@@ -83,7 +85,7 @@ export function ScanResult({
   }
 
   function renderOverlay(): ReactNode {
-    if (progress !== null)
+    if (progress !== null) {
       return (
         <ProgressCard
           message="Flattening the photo"
@@ -91,6 +93,7 @@ export function ScanResult({
           onCancel={cancelCreation}
         />
       );
+    }
     return (
       isPitchSheetOpen && (
         <GridPitchSheet

@@ -75,8 +75,9 @@ export function usePieceGestures(
       const previous = livePlacement.get() ?? drag.startPlacement;
       const placement = getDraggedPlacement(drag, motion, dragViewport, snapDeg);
       livePlacement.set({ ...placement, pieceId: drag.pieceId });
-      if (snapDeg > 0 && placement.rotationDeg !== previous.rotationDeg)
+      if (snapDeg > 0 && placement.rotationDeg !== previous.rotationDeg) {
         scheduleOnRN(playHaptic, 'selection');
+      }
     },
     endDrag: () => {
       'worklet';
