@@ -18,6 +18,9 @@ import { createScan, startStage } from './create-scan';
 /** Segmentation needs a rough scale. This is what a phone sees from 60 cm above a table. */
 export const TYPICAL_VIEW_LENGTH_MM = 800;
 
+/** A sheet is large and plain, and its corners are refined at full resolution. */
+const SHEET_PIXEL_COUNT = 50_000;
+
 async function findSheet(
   image: SourceImage,
   grid: MatGrid | null,
@@ -27,7 +30,7 @@ async function findSheet(
   const mapping = createPlaneMapping(toHomography(createScaling(mmPerPx)));
   const { outlines } = await segmentImage(
     { image, mapping, crossings: grid?.crossings },
-    CAPTURE_PIXEL_COUNT,
+    SHEET_PIXEL_COUNT,
     signal,
   );
   const outlinesPx = outlines.map((outline) =>

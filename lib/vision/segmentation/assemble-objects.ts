@@ -4,7 +4,7 @@ import type { Point } from '@/types/geometry';
 
 import { getMeanWidthPx } from './merge-regions';
 import type { Partition } from './partition-image';
-import { getColorDistance, isSameMaterial } from './region-color';
+import { getColorDistance, hasSamePattern, isSameMaterial } from './region-color';
 import {
   type Boundary,
   findRegionAt,
@@ -28,6 +28,7 @@ const MIN_CONTINUOUS_SHARE = 0.2;
 
 /** A line that runs along a piece and then leaves it borders far more background than piece. */
 const MIN_SHARED_TO_EXPOSED_RATIO = 0.6;
+const MIN_STRIPE_SHARED_TO_EXPOSED_RATIO = 2;
 
 /** Objects cover half of the area around a straight edge, and 0.75 around a concave right angle. */
 const MAX_CONTINUOUS_COVERAGE = 0.62;
@@ -43,6 +44,17 @@ function getCoverage(graph: RegionGraph, center: Point, background: ReadonlySet<
   return coveredCount / (2 * JUNCTION_RADIUS_PX) ** 2;
 }
 
+function isLongContact(region: Region, lengthPx: number, exposedLengthPx: number): boolean {
+  const widthPx = getMeanWidthPx(region);
+  // The silhouette of a narrower region is too small for `getCoverage` to measure.
+  if (widthPx > JUNCTION_RADIUS_PX && lengthPx > Math.max(widthPx, 4 * JUNCTION_RADIUS_PX))
+    {return true;}
+  return (
+    lengthPx >= MIN_CONTINUOUS_SHARE * region.perimeterPx &&
+    lengthPx >= MIN_SHARED_TO_EXPOSED_RATIO * exposedLengthPx
+  );
+}
+
 /**
  * T-junction analysis. The silhouette runs straight past both ends of a printed stripe or of a hard
  * shadow, whereas it turns where one object overlaps another.
@@ -56,14 +68,11 @@ function findContinuousBoundary(
   const exposedLengthPx = sum(region.boundaries, ([neighbor, { lengthPx }]) =>
     background.has(neighbor) ? lengthPx : 0,
   );
-  const minLengthPx = Math.max(
-    MIN_CONTINUOUS_SHARE * region.perimeterPx,
-    MIN_SHARED_TO_EXPOSED_RATIO * exposedLengthPx,
-  );
   // The smaller region of a pair decides.
   const longCandidates = candidates.filter(
     ({ first, second, lengthPx }) =>
-      lengthPx >= minLengthPx && region.areaPx === Math.min(first.areaPx, second.areaPx),
+      isLongContact(region, lengthPx, exposedLengthPx) &&
+      region.areaPx === Math.min(first.areaPx, second.areaPx),
   );
   if (longCandidates.length === 0) return undefined;
   const contour = traceContour(graph, region);
@@ -76,10 +85,12 @@ function findContinuousBoundary(
   });
   return longCandidates.find((boundary) => {
     const ends = junctions.filter(({ outside }) => region.boundaries.get(outside) === boundary);
-    return (
-      ends.length > 0 &&
-      ends.every((end) => getCoverage(graph, end, background) < MAX_CONTINUOUS_COVERAGE)
-    );
+    const continuousCount = ends.filter(
+      (end) => getCoverage(graph, end, background) < MAX_CONTINUOUS_COVERAGE,
+    ).length;
+    // A stripe is far longer than its exposed ends, and one of those may be in a dart.
+    const isStripe = boundary.lengthPx > MIN_STRIPE_SHARED_TO_EXPOSED_RATIO * exposedLengthPx;
+    return continuousCount > 0 && (isStripe || continuousCount === ends.length);
   });
 }
 
@@ -116,7 +127,10 @@ export function assembleObjects(
     if (isInterior) return greatest(candidates, ({ lengthPx }) => lengthPx);
     return (
       candidates.find(
-        (boundary) => hasSimilarSides(boundary, background) || isShadowEdge(boundary, mmPerPx),
+        (boundary) =>
+          hasSimilarSides(boundary, background) ||
+          hasSamePattern(boundary.first, boundary.second) ||
+          isShadowEdge(boundary, mmPerPx),
       ) ?? findContinuousBoundary(graph, region, background, candidates)
     );
   };

@@ -19,10 +19,11 @@ const HULL_TOLERANCE_PX = 4;
 /** A partition in which each region outside `background` is one object. */
 export interface ClassifiedRegions {
   partition: Partition;
-  /** Includes `matRegions` and `shadows`. */
+  /** What the pieces lie on, including `matRegions`. */
+  surfaces: ReadonlySet<Region>;
+  /** `surfaces`, and the shadows that objects cast on them. */
   background: ReadonlySet<Region>;
   matRegions: readonly Region[];
-  shadows: ReadonlySet<Region>;
   discs: ReadonlySet<Region>;
   /** False for every region if there is no mat. */
   isBesideMat: (region: Region) => boolean;
@@ -63,5 +64,5 @@ export async function classifyRegions(
     const { x, y } = getCentroid(traceContour(graph, region));
     return !polygonContains(matHull, [x, y]);
   };
-  return { partition, background, matRegions, shadows, discs, isBesideMat };
+  return { partition, surfaces, background, matRegions, discs, isBesideMat };
 }

@@ -2,9 +2,9 @@ import { greatest, sum } from 'd3-array';
 
 import { getArea } from '@/lib/geometry/polygon';
 
-import { getMeanWidthPx, getTextureContrast, mergeWeakBoundaries } from './merge-regions';
+import { getMeanWidthPx, mergeWeakBoundaries } from './merge-regions';
 import { isFragment, mapContourToPlane, type Partition } from './partition-image';
-import { getColorDistance, getLuminance } from './region-color';
+import { getColorDistance, getLuminance, getTextureContrast } from './region-color';
 import { getNeighbors, isLyingOn, type Region } from './region-graph';
 import { getRectangularity, getRoughness } from './shape-measures';
 import { traceContour } from './trace-contour';
@@ -111,8 +111,15 @@ export function findBackground(
   const wideSurfaces = surfaces.filter((surface) => !isFragment(partition, surface));
   // Iterating over a set also visits the elements that are added meanwhile.
   for (const surface of background) {
-    // What lies on the mat is no part of the table, whatever its colour.
-    const separators = getNeighbors(surface).filter((neighbor) => !matRegions.includes(neighbor));
+    // What lies on the mat or the floor is no part of the table or a sofa, whatever its colour.
+    const separators = getNeighbors(surface).filter(
+      (neighbor) =>
+        !matRegions.includes(neighbor) &&
+        !(
+          wideSurfaces.includes(neighbor) &&
+          neighbor.areaPx > MAX_REPEAT_AREA_RATIO * surface.areaPx
+        ),
+    );
     for (const region of new Set([...separators, ...separators.flatMap(getNeighbors)])) {
       if (background.has(region) || discs.has(region) || !isRepeatOf(region, surface)) continue;
       if (!wideSurfaces.some((other) => isLyingOn(region, other))) background.add(region);

@@ -5,17 +5,19 @@ import type { PlaneView } from '@/lib/vision/image/plane-view';
 import type { Point } from '@/types/geometry';
 
 import { findRuledRegion } from './find-ruled-region';
-import { getTextureContrast } from './merge-regions';
 import { isFragment, type Partition, traceOutline } from './partition-image';
-import { getColorDistance, getLuminance, isShadowOn } from './region-color';
+import {
+  getColorDistance,
+  getLuminance,
+  getTextureContrast,
+  hasSamePattern,
+  isShadowOn,
+} from './region-color';
 import { findRegionAt, getNeighbors, isLyingOn, type Region } from './region-graph';
 import { getRectangularity } from './shape-measures';
 
 /** Between parts of one mat that a piece separates, under uneven light. */
 const MAX_MAT_COLOR_DISTANCE = 0.45;
-
-/** A patch that is rich in lines differs from the mat by a few times the contrast of those lines. */
-const RULED_TEXTURE_TOLERANCE = 4;
 
 /** Allows for rounded corners, and for one corner that a piece covers. */
 const MIN_MAT_RECTANGULARITY = 0.93;
@@ -48,12 +50,10 @@ function collectParts(
     const isOnMat = parts.some((part) => isLyingOn(region, part));
     const isShaded = isShadowOn(region, mainPart) || (!isOnMat && isShadowOn(mainPart, region));
     const texture = Math.min(getTextureContrast(region), getTextureContrast(mainPart));
-    const maxDistance = Math.max(
-      RULED_TEXTURE_TOLERANCE * texture,
-      isOnMat ? 0 : MAX_MAT_COLOR_DISTANCE + 2 * texture,
-    );
-    if (getColorDistance(region, mainPart) < maxDistance || (isShaded && canBeShadow(region)))
-      parts.push(region);
+    const isSeparatedPart =
+      !isOnMat && getColorDistance(region, mainPart) < MAX_MAT_COLOR_DISTANCE + 2 * texture;
+    if (isSeparatedPart || hasSamePattern(region, mainPart) || (isShaded && canBeShadow(region)))
+      {parts.push(region);}
   }
   return parts;
 }

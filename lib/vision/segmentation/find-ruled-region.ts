@@ -86,7 +86,7 @@ function sampleProfiles(
         (point) => findRegionAt(graph, point) !== region,
       )
     )
-      continue;
+      {continue;}
     const profile = sampleProfile(pixels, start, end, scale);
     const norm = Math.hypot(1, ...profile);
     profiles.push(profile.map((value) => value / norm));
@@ -103,7 +103,7 @@ function getSkewness(profile: Float32Array): number {
 function getAutocorrelation(profile: Float32Array, lag: number): number {
   let total = 0;
   for (let index = profile.length - 1; index >= lag; index--)
-    total += profile[index] * profile[index - lag];
+    {total += profile[index] * profile[index - lag];}
   return total;
 }
 

@@ -1,6 +1,5 @@
 import type { ClassifiedRegions } from './classify-regions';
-import { getTextureContrast } from './merge-regions';
-import { getColorDistance } from './region-color';
+import { getColorDistance, getTextureContrast, hasSamePattern } from './region-color';
 import { getNeighbors, isLyingOn, type Region } from './region-graph';
 
 const MAX_REPEAT_COLOR_DISTANCE = 0.25;
@@ -12,25 +11,21 @@ const MAX_CLUSTER_SIZE = 16;
 /** Between nearby squares, in perspective. */
 const MAX_AREA_DIFFERENCE = 0.15;
 
-/** The mean colour of a patch strays from its pattern's by a few times that pattern's texture contrast. */
-const PATCH_TEXTURE_TOLERANCE = 3.5;
-
-function isPatchOf(region: Region, surface: Region): boolean {
-  const texture = Math.min(getTextureContrast(region), getTextureContrast(surface));
-  return (
-    surface.areaPx > region.areaPx &&
-    getColorDistance(region, surface) < PATCH_TEXTURE_TOLERANCE * texture
-  );
-}
-
 /** Whether `region` is part of a pattern that repeats across the background, such as a check. */
 export function isMotif(
   { partition, background, matRegions }: ClassifiedRegions,
   region: Region,
 ): boolean {
   if (matRegions.some((mat) => isLyingOn(region, mat))) return false;
-  if (getNeighbors(region).some((surface) => background.has(surface) && isPatchOf(region, surface)))
-    return true;
+  if (
+    getNeighbors(region).some(
+      (surface) =>
+        background.has(surface) &&
+        surface.areaPx > region.areaPx &&
+        hasSamePattern(region, surface),
+    )
+  )
+    {return true;}
 
   const maxColorDistance = MAX_REPEAT_COLOR_DISTANCE + getTextureContrast(region);
   const repeats = [...partition.graph.regions].filter((other) => {

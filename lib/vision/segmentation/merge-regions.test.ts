@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import { createGrayImage, getRoundedBox } from '@/testing/table-drawings';
 
+import { createRegionGraph } from './create-region-graph';
 import { mergeFragments, mergeWeakBoundaries } from './merge-regions';
-import { createRegionGraph, findRegionAt } from './region-graph';
-import { computeSuperpixels } from './superpixels';
+import { findRegionAt } from './region-graph';
 import { traceContour } from './trace-contour';
 
 function createMergedGraph(getGray) {
   const image = createGrayImage(80, 60, getGray);
-  const graph = createRegionGraph(image, computeSuperpixels(image));
+  const graph = createRegionGraph(image, 0.07);
   mergeWeakBoundaries(graph, 0.07);
   return graph;
 }

@@ -2,7 +2,7 @@ import { least } from 'd3-array';
 import FlatQueue from 'flatqueue';
 
 import { getColorMagnitude } from './log-color';
-import { getColorDistance } from './region-color';
+import { getColorDistance, getTextureContrast } from './region-color';
 import {
   type Boundary,
   forEachBoundary,
@@ -37,11 +37,6 @@ function getMeanStep(boundary: Boundary): number {
 
 function getWideDifference({ wideRed, wideGreen, wideBlue, lengthPx }: Boundary): number {
   return getColorMagnitude(wideRed, wideGreen, wideBlue) / lengthPx;
-}
-
-/** Returns the mean difference between adjacent superpixels of `region`. */
-export function getTextureContrast({ innerDifference, innerLengthPx }: Region): number {
-  return innerDifference / (innerLengthPx + 1);
 }
 
 /**

@@ -1,132 +1,163 @@
+import { cross, least } from 'd3-array';
+
 import { subdividePolyline } from '@/lib/geometry/arc-length';
-import { getTurnDeg } from '@/lib/geometry/find-corners';
-import { getDistance } from '@/lib/geometry/point';
 import { getSignedArea } from '@/lib/geometry/polygon';
+import { getPolylineLength } from '@/lib/geometry/polyline';
+import { findRingRuns, sliceRing } from '@/lib/geometry/ring';
 import type { Point } from '@/types/geometry';
 
 import type { ClassifiedRegions } from './classify-regions';
-import { getMeanWidthPx } from './merge-regions';
-import type { Partition } from './partition-image';
-import { getColorDistance } from './region-color';
+import { completeEdge, type Completion, isCovered, MIN_EDGE_POINT_COUNT } from './complete-edge';
+import { hasSameColor } from './region-color';
 import { getNeighbors, type Region } from './region-graph';
-import { type ContourPoint, traceContour } from './trace-contour';
+import { traceContour } from './trace-contour';
 
-/** The most of an edge that a weight, a pen or a ruler covers. */
-const MAX_OCCLUSION_LENGTH_MM = 120;
-
-/** An edge passes under an object with less of a turn than this; a dart or a corner turns more. */
-const MAX_TURN_DEG = 35;
-const TANGENT_POINT_COUNT = 10;
-
-/** A pen or a ruler that lies right across a piece divides it into two regions of one colour. */
-const MAX_DIVIDER_WIDTH_MM = 40;
-const MAX_DIVIDED_COLOR_DISTANCE = 0.3;
-
-/** Chord length for each contour point, which is 0.71 on a straight diagonal and less around a slot. */
-const MIN_STRAIGHT_RUN_RATIO = 0.6;
-
-type Run = ContourPoint[];
-
-/** Splits a closed contour wherever the result of `classify` for the region outside it changes. */
-function splitIntoRuns(
-  contour: readonly ContourPoint[],
-  classify: (outside: Region) => unknown = (outside) => outside,
-): Run[] {
-  const firstClass = classify(contour[0].outside);
-  const startIndex = Math.max(
-    0,
-    contour.findIndex(({ outside }) => classify(outside) !== firstClass),
-  );
-  const runs: Run[] = [];
-  let runClass: unknown;
-  for (const point of contour.slice(startIndex).concat(contour.slice(0, startIndex))) {
-    const pointClass = classify(point.outside);
-    if (pointClass !== runClass) runs.push([]);
-    runClass = pointClass;
-    runs[runs.length - 1].push(point);
-  }
-  return runs;
+/** A stretch of a contour that lies against a surface, and the gap from it to the next such stretch. */
+interface VisibleEdge {
+  points: Point[];
+  gap: Point[];
+  /** False if the gap is mostly against a shadow, which can also fill a dart. */
+  isGapAgainstObject: boolean;
 }
 
-function getChordLength(run: Run): number {
-  return getDistance(run[0], run[run.length - 1]);
+/** The outline of one or more regions, of which `region` is the first. */
+interface Outline {
+  region: Region;
+  edges: VisibleEdge[];
 }
 
-function isStraightRun(run: Run): boolean {
-  return (
-    run.length >= TANGENT_POINT_COUNT && getChordLength(run) >= MIN_STRAIGHT_RUN_RATIO * run.length
-  );
-}
-
-/** If `run` is against a pen or a ruler, returns the rest of `region` on the other side of it. */
-function findContinuation(
-  { graph, mmPerPx }: Partition,
+function listVisibleEdges(
+  { partition, surfaces, background }: ClassifiedRegions,
   region: Region,
-  run: Run,
-  background: ReadonlySet<Region>,
-): { part: Region; runs: Run[] } | null {
-  const divider = run[0].outside;
-  const isDivider =
-    !background.has(divider) && getMeanWidthPx(divider) * mmPerPx < MAX_DIVIDER_WIDTH_MM;
-  if (!isDivider || !isStraightRun(run)) return null;
-  for (const part of getNeighbors(divider)) {
-    if (
-      part === region ||
-      background.has(part) ||
-      getColorDistance(part, region) > MAX_DIVIDED_COLOR_DISTANCE
-    )
-      continue;
-    const runs = splitIntoRuns(traceContour(graph, part));
-    const index = runs.findIndex((other) => other[0].outside === divider && isStraightRun(other));
-    if (index >= 0) return { part, runs: [...runs.slice(index + 1), ...runs.slice(0, index)] };
-  }
-  return null;
+): VisibleEdge[] {
+  const contour = traceContour(partition.graph, region);
+  if (contour.every(({ outside }) => surfaces.has(outside))) return [];
+  const runs = findRingRuns(contour, ({ outside }) => surfaces.has(outside)).filter(
+    ({ startIndex, endIndex }) => endIndex - startIndex >= MIN_EDGE_POINT_COUNT,
+  );
+  return runs.map(({ startIndex, endIndex }, index) => {
+    const nextIndex = runs.at(index + 1)?.startIndex ?? runs[0].startIndex + contour.length;
+    const gap = sliceRing(contour, endIndex, nextIndex);
+    return {
+      points: sliceRing(contour, startIndex, endIndex),
+      gap,
+      isGapAgainstObject:
+        gap.filter(({ outside }) => !background.has(outside)).length > gap.length / 2,
+    };
+  });
 }
 
-/** Replaces each run that an object takes out of an otherwise continuous edge by its chord. */
-function bridgeOcclusions(
-  contour: readonly ContourPoint[],
-  { partition, background, shadows }: ClassifiedRegions,
-): Point[] {
-  // An object's shadow is background, but hides the edge just as the object does.
-  const isSurface = (outside: Region): boolean => background.has(outside) && !shadows.has(outside);
-  const runs = splitIntoRuns(contour, isSurface);
-  const points = runs.flat();
-  const getPoint = (index: number): Point =>
-    points[Math.abs(index + points.length) % points.length];
-  let endIndex = -1;
-  return runs.flatMap((run) => {
-    const previous = getPoint(endIndex - TANGENT_POINT_COUNT);
-    endIndex += run.length;
-    const [start, end] = [run[0], points[endIndex]];
-    const isOcclusion =
-      run.filter(({ outside }) => !background.has(outside)).length > run.length / 2 &&
-      getSignedArea(run) < 0 &&
-      getChordLength(run) * partition.mmPerPx < MAX_OCCLUSION_LENGTH_MM &&
-      Math.abs(getTurnDeg(previous, start, end)) < MAX_TURN_DEG &&
-      Math.abs(getTurnDeg(start, end, getPoint(endIndex + TANGENT_POINT_COUNT))) < MAX_TURN_DEG;
-    return isOcclusion ? [start, end] : run;
+/** Returns `pieces`, then the regions of their colour that objects lying on them connect them to. */
+function listParts(
+  { surfaces, background, discs }: ClassifiedRegions,
+  pieces: readonly Region[],
+): Region[] {
+  const cluster = new Set(pieces);
+  // Iterating over a set also visits the elements that are added meanwhile.
+  for (const region of cluster) {
+    for (const neighbor of getNeighbors(region)) if (!surfaces.has(neighbor)) cluster.add(neighbor);
+  }
+  return [...cluster].filter(
+    (region) =>
+      pieces.includes(region) ||
+      (!background.has(region) &&
+        !discs.has(region) &&
+        pieces.some((piece) => hasSameColor(piece, region))),
+  );
+}
+
+function findCrossing(
+  regions: ClassifiedRegions,
+  before: VisibleEdge,
+  after: VisibleEdge,
+): Completion | null {
+  if (!before.isGapAgainstObject) return null;
+  const completion = completeEdge(before.points, after.points, regions.partition.mmPerPx);
+  return completion && isCovered(regions, completion.path) ? completion : null;
+}
+
+/** Rotates `edges` to end with the one at `index`, and gives that one `gap`. */
+function openAt(edges: readonly VisibleEdge[], index: number, gap: Point[]): VisibleEdge[] {
+  const last = { points: edges[index].points, gap, isGapAgainstObject: false };
+  return [...edges.slice(index + 1), ...edges.slice(0, index), last];
+}
+
+/** Joins two parts if the outline runs under an object from one to the other and back. */
+function joinEdges(
+  regions: ClassifiedRegions,
+  first: readonly VisibleEdge[],
+  second: readonly VisibleEdge[],
+): VisibleEdge[] | undefined {
+  const joins = cross(first.keys(), second.keys()).flatMap(([firstIndex, secondIndex]) => {
+    const forward = findCrossing(
+      regions,
+      first[firstIndex],
+      second[(secondIndex + 1) % second.length],
+    );
+    const backward =
+      forward && findCrossing(regions, second[secondIndex], first[(firstIndex + 1) % first.length]);
+    if (!backward || (forward.kind !== 'side' && backward.kind !== 'side')) return [];
+    return {
+      lengthPx: getPolylineLength(forward.path, false) + getPolylineLength(backward.path, false),
+      edges: [
+        ...openAt(first, firstIndex, forward.path),
+        ...openAt(second, secondIndex, backward.path),
+      ],
+    };
   });
+  return least(joins, ({ lengthPx }) => lengthPx)?.edges;
+}
+
+/** Extends `outline` by each of `others` that continues it, and removes those from `others`. */
+function joinParts(regions: ClassifiedRegions, outline: Outline, others: Set<Outline>): Outline {
+  for (const other of others) {
+    const edges =
+      hasSameColor(outline.region, other.region) && joinEdges(regions, outline.edges, other.edges);
+    if (!edges) continue;
+    others.delete(other);
+    return joinParts(regions, { ...outline, edges }, others);
+  }
+  return outline;
+}
+
+/** Returns the gap after `edge`, without the part that an object takes out of the piece. */
+function bridgeGap(regions: ClassifiedRegions, edge: VisibleEdge, nextEdge: VisibleEdge): Point[] {
+  const completion = completeEdge(edge.points, nextEdge.points, regions.partition.mmPerPx);
+  // A gap that bulges by more than a pixel is the piece's own edge, beside the object.
+  if (!completion || getSignedArea(edge.gap) > edge.gap.length) return edge.gap;
+  const isHidden =
+    completion.kind === 'corner' ? isCovered(regions, completion.path) : edge.isGapAgainstObject;
+  return isHidden ? completion.path : edge.gap;
 }
 
 /**
- * Returns the contour that `region` would have without the objects that lie across its edge, and the
- * regions that it encloses.
+ * Contour completion: returns the contours that `pieces` would have without the objects that lie across
+ * their edges. Regions that such an object divides share one contour.
  */
-export function traceUnoccludedContour(
+export function traceUnoccludedContours(
   regions: ClassifiedRegions,
-  region: Region,
-): { contour: Point[]; parts: Region[] } {
-  const { partition, background } = regions;
-  const parts = [region];
-  const runs = splitIntoRuns(traceContour(partition.graph, region)).flatMap((run) => {
-    const continuation = findContinuation(partition, region, run, background);
-    if (!continuation || parts.includes(continuation.part)) return [run];
-    parts.push(continuation.part);
-    return continuation.runs;
-  });
-  return {
-    contour: subdividePolyline(bridgeOcclusions(runs.flat(), regions), true, 1),
-    parts,
-  };
+  pieces: readonly Region[],
+): Point[][] {
+  const outlines = new Set(
+    listParts(regions, pieces).map((region) => ({
+      region,
+      edges: listVisibleEdges(regions, region),
+    })),
+  );
+  const contours: Point[][] = [];
+  for (const outline of outlines) {
+    if (!pieces.includes(outline.region)) break;
+    outlines.delete(outline);
+    const { region, edges } = joinParts(regions, outline, outlines);
+    const contour = edges.flatMap((edge, index) => [
+      ...edge.points,
+      ...bridgeGap(regions, edge, edges[(index + 1) % edges.length]).slice(1, -1),
+    ]);
+    contours.push(
+      edges.length > 0
+        ? subdividePolyline(contour, true, 1)
+        : traceContour(regions.partition.graph, region),
+    );
+  }
+  return contours;
 }

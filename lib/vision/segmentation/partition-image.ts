@@ -1,6 +1,7 @@
 import { yieldToEventLoop } from '@/lib/async';
 import { createScaling } from '@/lib/geometry/affine';
 import { toHomography } from '@/lib/geometry/homography';
+import { blurRing } from '@/lib/geometry/moving-average';
 import { clamp } from '@/lib/geometry/scalar';
 import type { PlaneView } from '@/lib/vision/image/plane-view';
 import type { RgbaImage } from '@/lib/vision/image/rgba-image';
@@ -12,14 +13,14 @@ import {
 } from '@/lib/vision/mapping/plane-mapping';
 import type { Point } from '@/types/geometry';
 
+import { createRegionGraph } from './create-region-graph';
 import { mergeSoftEdges } from './edge-profile';
 import { getMeanWidthPx, mergeFragments, mergeWeakBoundaries } from './merge-regions';
-import { createRegionGraph, type Region, type RegionGraph } from './region-graph';
+import type { Region, RegionGraph } from './region-graph';
 import { getEquivalentWidth, MIN_PIECE_AREA_MM2, MIN_PIECE_WIDTH_MM } from './shape-measures';
 import { detachFromBorder } from './split-contacts';
-import { computeSuperpixels } from './superpixels';
 import { suppressLines } from './suppress-lines';
-import { smoothContour, traceContour } from './trace-contour';
+import { traceContour } from './trace-contour';
 
 /** A mat's line is thinner than one such pixel, and a 10 mm gap between pieces is a superpixel wide. */
 const PREFERRED_MM_PER_PX = 1.5;
@@ -70,7 +71,7 @@ export function isFragment({ mmPerPx }: Partition, { areaPx, perimeterPx }: Regi
 }
 
 export function mapContourToPlane({ mapping }: Partition, contour: readonly Point[]): Point[] {
-  return smoothContour(contour, 1).map((point) => mapImageToPlane(mapping, point));
+  return blurRing(contour, 1).map((point) => mapImageToPlane(mapping, point));
 }
 
 /** Returns the outer contour of `region` in plane millimetres. */
@@ -95,13 +96,10 @@ export async function partitionImage(
   const height = Math.floor(image.height * scale);
   const mapping = rescaleMapping(imageMapping, scale);
   const mmPerPx = sourceMmPerPx / scale;
-  const pixels = suppressLines(
-    image.readWarped(toHomography(createScaling(scale)), { width, height }),
-  );
+  const pixels = image.readWarped(toHomography(createScaling(scale)), { width, height });
+  suppressLines(pixels);
   await yieldToEventLoop(signal);
-  const superpixels = computeSuperpixels(pixels);
-  await yieldToEventLoop(signal);
-  const graph = createRegionGraph(pixels, superpixels);
+  const graph = createRegionGraph(pixels, minContrast);
   await yieldToEventLoop(signal);
 
   const partition = { graph, pixels, scale, mapping, mmPerPx };
@@ -114,6 +112,6 @@ export async function partitionImage(
   mergeWeakBoundaries(graph, minContrast);
   mergeSoftEdges(graph, pixels);
   for (const region of graph.regions)
-    detachFromBorder(graph, region, MAX_BORDER_CONTACT_MM / mmPerPx);
+    {detachFromBorder(graph, region, MAX_BORDER_CONTACT_MM / mmPerPx);}
   return partition;
 }

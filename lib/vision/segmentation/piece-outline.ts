@@ -1,7 +1,7 @@
 import type { Point } from '@/types/geometry';
 
 import type { ClassifiedRegions } from './classify-regions';
-import { traceUnoccludedContour } from './occlusions';
+import { traceUnoccludedContours } from './occlusions';
 import { mapContourToPlane } from './partition-image';
 import type { Region } from './region-graph';
 import { MIN_PIECE_AREA_MM2 } from './shape-measures';
@@ -19,15 +19,9 @@ export function tracePieceOutlines(
   const { partition } = regions;
   const { mmPerPx } = partition;
   const maxContactWidthPx = Math.max(MAX_CONTACT_WIDTH_MM / mmPerPx, MAX_CONTACT_WIDTH_PX);
-  const tracedRegions: Region[] = [];
-  const contours: Point[][] = [];
-  for (const region of pieces) {
-    if (tracedRegions.includes(region)) continue;
-    const { contour, parts } = traceUnoccludedContour(regions, region);
-    tracedRegions.push(...parts);
-    contours.push(
-      ...splitTouchingPieces(contour, maxContactWidthPx, MIN_PIECE_AREA_MM2 / mmPerPx ** 2),
-    );
-  }
-  return contours.map((contour) => mapContourToPlane(partition, contour));
+  return traceUnoccludedContours(regions, pieces)
+    .flatMap((contour) =>
+      splitTouchingPieces(contour, maxContactWidthPx, MIN_PIECE_AREA_MM2 / mmPerPx ** 2),
+    )
+    .map((contour) => mapContourToPlane(partition, contour));
 }

@@ -1,8 +1,4 @@
-import type { RgbaImage } from '@/lib/vision/image/rgba-image';
 import type { Point } from '@/types/geometry';
-
-import { getColorMagnitude, LOG_LEVELS } from './log-color';
-import { BORDER_LABEL, type Superpixels } from './superpixels';
 
 /** A connected set of superpixels. Lengths count pixel sides. */
 export interface Region {
@@ -50,108 +46,12 @@ export interface RegionGraph {
   regions: Set<Region>;
 }
 
-function connectRegions(first: Region, second: Region): Boundary {
-  const boundary = {
-    first,
-    second,
-    lengthPx: 0,
-    wideRed: 0,
-    wideGreen: 0,
-    wideBlue: 0,
-    difference: 0,
-    narrowRed: 0,
-    narrowGreen: 0,
-    narrowBlue: 0,
-  };
-  first.boundaries.set(second, boundary);
-  second.boundaries.set(first, boundary);
-  return boundary;
-}
-
-/** Records every side between a pixel and the one `pixelStep` after it that separates two regions. */
-function addSides(
-  { labels, regionsByLabel }: RegionGraph,
-  data: Uint8Array,
-  pixelStep: number,
-): void {
-  // Without a JIT, each use of an import is a property lookup.
-  const logTable = LOG_LEVELS;
-  const border = regionsByLabel[BORDER_LABEL];
-  const endPixel = labels.length - pixelStep;
-  for (let pixel = 0, nextPixel = pixelStep; pixel < endPixel; pixel++, nextPixel++) {
-    if (labels[pixel] === labels[nextPixel]) continue;
-    const label = labels[pixel];
-    const nextLabel = labels[nextPixel];
-    const region = regionsByLabel[label];
-    const nextRegion = regionsByLabel[nextLabel];
-    nextRegion.firstPixel ||= nextPixel;
-    if (region === border || nextRegion === border) {
-      region.borderLengthPx++;
-      nextRegion.borderLengthPx++;
-      continue;
-    }
-    const boundary = region.boundaries.get(nextRegion) ?? connectRegions(region, nextRegion);
-    // A superpixel that is one pixel thick here is sampled at that pixel.
-    const start = (labels[pixel - pixelStep] === label ? pixel - pixelStep : pixel) * 4;
-    const end =
-      (labels[nextPixel + pixelStep] === nextLabel ? nextPixel + pixelStep : nextPixel) * 4;
-    const sign = boundary.first === region ? 1 : -1;
-    boundary.lengthPx++;
-    boundary.narrowRed += sign * (logTable[data[end]] - logTable[data[start]]);
-    boundary.narrowGreen += sign * (logTable[data[end + 1]] - logTable[data[start + 1]]);
-    boundary.narrowBlue += sign * (logTable[data[end + 2]] - logTable[data[start + 2]]);
-  }
-}
-
-function completeBoundary(boundary: Boundary): void {
-  const { first, second, lengthPx } = boundary;
-  boundary.wideRed = (second.red / second.areaPx - first.red / first.areaPx) * lengthPx;
-  boundary.wideGreen = (second.green / second.areaPx - first.green / first.areaPx) * lengthPx;
-  boundary.wideBlue = (second.blue / second.areaPx - first.blue / first.areaPx) * lengthPx;
-  boundary.difference = getColorMagnitude(boundary.wideRed, boundary.wideGreen, boundary.wideBlue);
-  first.perimeterPx += lengthPx;
-  second.perimeterPx += lengthPx;
-}
-
 export function forEachBoundary(graph: RegionGraph, visit: (boundary: Boundary) => void): void {
   graph.regions.forEach((region) =>
     region.boundaries.forEach((boundary) => {
       if (boundary.first === region) visit(boundary);
     }),
   );
-}
-
-/** Returns a graph with one region for each superpixel. */
-export function createRegionGraph(
-  { width, height, data }: RgbaImage,
-  superpixels: Superpixels,
-): RegionGraph {
-  const { labels, labelCount, areasPx, logLevels } = superpixels;
-  const regionsByLabel = Array.from({ length: labelCount }, (_, label): Region => ({
-    labels: [label],
-    areaPx: areasPx[label],
-    perimeterPx: 0,
-    borderLengthPx: 0,
-    firstPixel: 0,
-    red: logLevels[label * 3] * areasPx[label],
-    green: logLevels[label * 3 + 1] * areasPx[label],
-    blue: logLevels[label * 3 + 2] * areasPx[label],
-    innerLengthPx: 0,
-    innerDifference: 0,
-    boundaries: new Map(),
-  }));
-  const graph = {
-    width,
-    height,
-    labels,
-    regionsByLabel,
-    regions: new Set(regionsByLabel.slice(1)),
-  };
-  addSides(graph, data, 1);
-  addSides(graph, data, width);
-  for (const region of graph.regions) region.perimeterPx = region.borderLengthPx;
-  forEachBoundary(graph, completeBoundary);
-  return graph;
 }
 
 function addBoundary(target: Boundary, source: Boundary): void {

@@ -1,6 +1,7 @@
 import { cross, range } from 'd3-array';
 
 import { getArea, isPointInPolygon } from '@/lib/geometry/polygon';
+import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import {
   blurLayer,
   drawMat,
@@ -59,6 +60,17 @@ describe('segmentImage', () => {
     ['with a label on it', [TABLE, PIECE, fillRectangle('#d04040', 250, 170, 80, 60)]],
     ['beside a loose washer', [TABLE, MAT, PIECE, fillDisc(PAPER, 470, 200, 32, 10)]],
     ['beside a loose round weight', [TABLE, MAT, PIECE, fillDisc('#b08a30', 470, 200, 32)]],
+    ['beside a square weight', [TABLE, MAT, PIECE, fillRectangle('#c33', 440, 170, 70, 70)]],
+    ['beside a round steel weight', [TABLE, MAT, PIECE, fillDisc('#c4c2bc', 470, 200, 32)]],
+    [
+      'under two weights that together span it',
+      [
+        TABLE,
+        PIECE,
+        fillRectangle('#22a', 290, 100, 30, 110),
+        fillRectangle('#c33', 280, 210, 30, 110),
+      ],
+    ],
     ['beside a cord', [TABLE, PIECE, fillRectangle(PAPER, 50, 360, 500, 8)]],
     ['beside a scrap under 50 × 50 mm', [TABLE, PIECE, fillRectangle(PAPER, 60, 60, 35, 35)]],
     [
@@ -143,6 +155,39 @@ describe('segmentImage', () => {
     ]);
 
     expect(Math.abs(getArea(outlines[0]) - 200 * 180)).toBeLessThan(700);
+  });
+
+  test('restores a corner that a weight covers', async () => {
+    const { outlines } = await segmentLayers([
+      TABLE,
+      MAT,
+      PIECE,
+      fillDisc('#b03030', 392, 128, 32),
+    ]);
+
+    expect(projectOntoPolyline({ x: 400, y: 120 }, outlines[0], true).distance).toBeLessThan(4);
+  });
+
+  test('keeps aligned pieces apart under a weight that lies on both', async () => {
+    const neighbor = fillRectangle(PAPER, 90, 120, 100, 180);
+
+    expect(
+      await findBoxes([TABLE, MAT, neighbor, PIECE, fillDisc('#b03030', 195, 130, 30)]),
+    ).toHaveLength(2);
+  });
+
+  test('finds a small piece beside a large one of the same paper', async () => {
+    const layers = [TABLE, MAT, PIECE, fillRectangle(PAPER, 440, 170, 60, 60)];
+
+    expect(await findBoxes(layers)).toEqual([PIECE_BOX, [440, 170, 60, 60]]);
+  });
+
+  test('finds a small piece in a shadow that misses the large one', async () => {
+    const shadow = blurLayer(10, fillRectangle('#00000060', 420, -100, 300, 700));
+
+    expect(
+      await findBoxes([TABLE, MAT, PIECE, fillRectangle(PAPER, 450, 170, 60, 60), shadow]),
+    ).toHaveLength(2);
   });
 
   test('reports a piece that crosses the edge of the view, and does not return it', async () => {

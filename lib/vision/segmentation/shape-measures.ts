@@ -2,12 +2,12 @@ import { min } from 'd3-array';
 import { polygonArea, polygonHull } from 'd3-polygon';
 
 import { listEnclosingRectangles } from '@/lib/geometry/enclosing-rectangle';
+import { blurRing } from '@/lib/geometry/moving-average';
 import { getDistance } from '@/lib/geometry/point';
 import { getArea, getCentroid } from '@/lib/geometry/polygon';
 import { getPolylineLength } from '@/lib/geometry/polyline';
 import type { Point } from '@/types/geometry';
 
-import { smoothContour } from './trace-contour';
 
 export const MIN_PIECE_AREA_MM2 = 50 * 50;
 
@@ -56,7 +56,7 @@ export function getRectangularity(points: readonly Point[]): number {
 
 /** Returns the share of a contour's length that is due to small wiggles. A cut edge has none. */
 export function getRoughness(contourPx: readonly Point[]): number {
-  const fineLengthPx = getPolylineLength(smoothContour(contourPx, STAIRCASE_RADIUS_PX), true);
-  const smoothLengthPx = getPolylineLength(smoothContour(contourPx, ROUGHNESS_RADIUS_PX), true);
+  const fineLengthPx = getPolylineLength(blurRing(contourPx, STAIRCASE_RADIUS_PX), true);
+  const smoothLengthPx = getPolylineLength(blurRing(contourPx, ROUGHNESS_RADIUS_PX), true);
   return (fineLengthPx - smoothLengthPx - CORNER_ALLOWANCE_PX) / fineLengthPx;
 }

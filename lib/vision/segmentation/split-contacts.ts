@@ -84,7 +84,7 @@ function clearPolygon({ width, labels }: RegionGraph, polygon: readonly Point[])
   for (let y = Math.floor(minY); y < maxY; y++) {
     for (let x = Math.floor(minX); x < maxX; x++) {
       if (isPointInPolygon({ x: x + 0.5, y: y + 0.5 }, polygon))
-        labels[y * width + x] = BORDER_LABEL;
+        {labels[y * width + x] = BORDER_LABEL;}
     }
   }
 }

@@ -1,33 +1,35 @@
 import type { RgbaImage } from '@/lib/vision/image/rgba-image';
 
-/** Replaces each value by the median of itself and the two values `offset` away from it. */
-function filterMedian(source: Int32Array, offset: number): Int32Array {
-  const output = source.slice();
-  const endIndex = source.length - offset;
-  for (let index = offset; index < endIndex; index++) {
-    const before = source[index - offset];
-    const value = source[index];
-    const after = source[index + offset];
-    if (value > before) {
-      if (value > after) output[index] = before > after ? before : after;
-    } else if (value < after) {
-      output[index] = before < after ? before : after;
+/** Replaces each value by the median of itself and the two values `stride` away from it. */
+function filterMedian(values: Int32Array, stride: number): void {
+  const endIndex = values.length - stride;
+  for (let startIndex = 0; startIndex < stride; startIndex++) {
+    let before = values[startIndex];
+    let value = values[startIndex + stride];
+    for (let index = startIndex + stride; index < endIndex; index += stride) {
+      const after = values[index + stride];
+      if (value > before) {
+        if (value > after) values[index] = before > after ? before : after;
+      } else if (value < after) {
+        values[index] = before < after ? before : after;
+      }
+      before = value;
+      value = after;
     }
   }
-  return output;
 }
 
 /**
  * Removes ruled lines and print one pixel wide without moving any edge, by a separable median that
- * ranks colours by luminance. The alpha channel of the result is meaningless.
+ * ranks colours by luminance. It works in place, and leaves the alpha channel meaningless.
  */
-export function suppressLines({ width, height, data }: RgbaImage): RgbaImage {
+export function suppressLines({ width, data }: RgbaImage): void {
   // With the luminance in the top byte, comparing packed pixels compares their luminance.
-  const ranked = new Uint8Array(data);
-  for (let index = 0; index < data.length; index += 4) {
-    ranked[index + 3] = (data[index] + data[index + 1] + data[index + 2]) >> 3;
+  const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+  for (let index = pixels.length - 1; index >= 0; index--) {
+    const color = pixels[index] & 0xffffff;
+    pixels[index] = color | ((((color & 0xff) + ((color >> 8) & 0xff) + (color >> 16)) >> 3) << 24);
   }
-  const alongRows = filterMedian(new Int32Array(ranked.buffer), 1);
-  const alongColumns = filterMedian(alongRows, width);
-  return { width, height, data: new Uint8Array(alongColumns.buffer) };
+  filterMedian(pixels, 1);
+  filterMedian(pixels, width);
 }

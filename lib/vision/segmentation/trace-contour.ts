@@ -24,7 +24,7 @@ function skipSpur(contour: readonly Point[], startIndex: number): number {
   while (endIndex > startIndex + 4) {
     const excessPx = getDistance(start, contour[endIndex]) - MAX_SPUR_WIDTH_PX;
     if (excessPx <= 0 && getSignedArea(contour.slice(startIndex, endIndex + 1)) > 0)
-      return endIndex;
+      {return endIndex;}
     endIndex -= excessPx > 1 ? excessPx | 0 : 1;
   }
   return startIndex + 1;
@@ -34,7 +34,7 @@ function removeSpurs(contour: ContourPoint[]): ContourPoint[] {
   if (contour.length < 2 * MAX_SPUR_POINT_COUNT) return contour;
   const kept: ContourPoint[] = [];
   for (let index = 0; index < contour.length; index = skipSpur(contour, index))
-    kept.push(contour[index]);
+    {kept.push(contour[index]);}
   return kept;
 }
 
@@ -80,23 +80,4 @@ export function traceContour(graph: RegionGraph, region: Region): ContourPoint[]
     cachedContours.set(region, entry);
   }
   return entry.contour;
-}
-
-/** A moving average over `radius` points on either side. */
-export function smoothContour(contour: readonly Point[], radius: number): Point[] {
-  const pointCount = contour.length;
-  const windowSize = 2 * radius + 1;
-  let sumX = 0;
-  let sumY = 0;
-  for (let index = 0; index < windowSize; index++) {
-    sumX += contour[index % pointCount].x;
-    sumY += contour[index % pointCount].y;
-  }
-  return contour.map((leaving, index) => {
-    const mean = { x: sumX / windowSize, y: sumY / windowSize };
-    const entering = contour[(index + windowSize) % pointCount];
-    sumX += entering.x - leaving.x;
-    sumY += entering.y - leaving.y;
-    return mean;
-  });
 }
