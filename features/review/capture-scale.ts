@@ -47,7 +47,7 @@ export function describeSiblingRescale(source: DraftPiece, drafts: readonly Draf
     sentences.push(`Also resized ${formatCount(siblingCount, 'other piece')} from this capture.`);
   }
   if (source.capture && source.capture.pieceCount > siblingCount + 1) {
-    sentences.push('Pieces you already saved keep their size, so correct them too.');
+    sentences.push('Any pieces you already saved from it keep their size.');
   }
   return sentences.join(' ');
 }

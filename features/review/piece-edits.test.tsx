@@ -157,6 +157,17 @@ describe('seam allowance', () => {
     ]);
   });
 
+  test('a resize that distorts the allowance asks for it again', async () => {
+    await openReview({ scaleSource: 'mat_grid', gridPitchMm: 10 });
+    await chooseEdit('Add seam allowance');
+    await pressButton('Add allowance');
+
+    await pressButton('Change');
+    await selectRadio('½ in');
+
+    expect(screen.getByText(/^It is 1.9 cm now/)).toBeOnTheScreen();
+  });
+
   test('a second allowance replaces the first', async () => {
     await openReview({ lines: [] });
     await chooseEdit('Add seam allowance');

@@ -7,7 +7,6 @@ import { formatLength } from '@/lib/units/format';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Point } from '@/types/geometry';
 
-import { recordRescale } from '../capture-scale';
 import type { PieceEditor } from '../tools/editor-tool';
 
 /** AR is rarely off by more. A larger change usually comes from the other side of the tape. */
@@ -20,7 +19,7 @@ interface CorrectSizeSheetProps {
 }
 
 export function CorrectSizeSheet({ editor, first, second }: CorrectSizeSheetProps): ReactNode {
-  const { draft, units, commitTransform, showSheet } = editor;
+  const { draft, units, commitRescale, showSheet } = editor;
   const [warnedLengthMm, setWarnedLengthMm] = useState<number | null>(null);
   const currentLengthMm = getDistance(first, second);
 
@@ -34,7 +33,7 @@ export function CorrectSizeSheet({ editor, first, second }: CorrectSizeSheetProp
         `That makes the piece ${change}. Check the units, and tap again if it’s right.`,
       );
     }
-    commitTransform(recordRescale(draft, corrected));
+    commitRescale(corrected);
   }
 
   return (

@@ -9,7 +9,6 @@ import type { DraftPiece } from '@/types/piece';
 import { InnerSeamSheet, SeamAllowanceSheet } from './allowance-sheets';
 import { CorrectSizeSheet } from './correct-size-sheet';
 import { MoreSheet } from './more-sheet';
-import { recordRescale } from '../capture-scale';
 import type { EditorSheet, PieceEditor } from '../tools/editor-tool';
 
 export function EditorSheetView({
@@ -19,7 +18,7 @@ export function EditorSheetView({
   editor: PieceEditor;
   sheet: EditorSheet;
 }): ReactNode {
-  const { draft, commitDraft, commitTransform, showSheet } = editor;
+  const { draft, commitDraft, commitRescale, showSheet } = editor;
   const onClose = (): void => showSheet(null);
   const labelProps = { title: 'Label', label: 'Label text', placeholder: 'Cut 2', onClose };
 
@@ -35,9 +34,7 @@ export function EditorSheetView({
       return (
         <GridPitchSheet
           pitchMm={draft.gridPitchMm}
-          onChange={(pitchMm) =>
-            commitTransform(recordRescale(draft, changeGridPitch(draft, pitchMm)))
-          }
+          onChange={(pitchMm) => commitRescale(changeGridPitch(draft, pitchMm))}
           onClose={onClose}
         />
       );

@@ -6,6 +6,7 @@ import { MIN_OUTLINE_POINT_COUNT } from '@/constants/limits';
 import { useProject, useProjectStore } from '@/context/project-context';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { createDraftIdentity } from '@/lib/piece/draft';
+import { findSeamAllowance } from '@/lib/piece/edits/find-seam-allowance';
 import { getOutlineBounds } from '@/lib/piece/measure';
 import { getImageBounds } from '@/lib/viewport/image-bounds';
 import type { Bounds } from '@/types/geometry';
@@ -13,6 +14,7 @@ import type { DraftPiece } from '@/types/piece';
 import { tryAction } from '@/utils/toasts';
 
 import type { DraftHistory } from './use-draft-history';
+import { recordRescale } from '../capture-scale';
 import {
   createToolState,
   type EditorSheet,
@@ -27,6 +29,9 @@ const VIEW_PADDING = { top: 22, bottom: 44, horizontal: 28 };
 
 /** The room around a trace that was interrupted after its first points. */
 const UNFINISHED_TRACE_MARGIN_MM = 200;
+
+/** Less than the width of a pencil line. */
+const MAX_ALLOWANCE_CHANGE_MM = 0.4;
 
 export interface EditorSession extends PieceEditor, DraftHistory {
   controller: ViewportController;
@@ -46,6 +51,13 @@ function isWholePieceEdit(before: DraftPiece, after: DraftPiece): boolean {
     before.outline.length >= MIN_OUTLINE_POINT_COUNT &&
     !after.outline.some((point) => keptPoints.has(point))
   );
+}
+
+function isAllowanceDistorted(before: DraftPiece, after: DraftPiece): boolean {
+  const original = findSeamAllowance(before);
+  const rescaled = findSeamAllowance(after);
+  if (!original || !rescaled) return false;
+  return Math.abs(rescaled.widthMm - original.widthMm) > MAX_ALLOWANCE_CHANGE_MM;
 }
 
 export function usePieceEditor(history: DraftHistory, initialTool: ToolName): EditorSession {
@@ -68,6 +80,11 @@ export function usePieceEditor(history: DraftHistory, initialTool: ToolName): Ed
     history.commitDraft(draft);
     selectTool('points');
     controller.zoomToBounds(getOutlineBounds(draft.outline));
+  }
+
+  function commitRescale(draft: DraftPiece): void {
+    commitTransform(recordRescale(history.draft, draft));
+    if (isAllowanceDistorted(history.draft, draft)) showSheet({ name: 'seam_allowance' });
   }
 
   function undo(): void {
@@ -103,6 +120,7 @@ export function usePieceEditor(history: DraftHistory, initialTool: ToolName): Ed
     controller,
     sheet,
     commitTransform,
+    commitRescale,
     updateState,
     selectTool,
     showSheet,

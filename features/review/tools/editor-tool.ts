@@ -37,6 +37,8 @@ export interface PieceEditor {
   commitDraft: (draft: DraftPiece) => void;
   /** Records an edit of the whole piece, returns to the Points tool, and fits the piece in view. */
   commitTransform: (draft: DraftPiece) => void;
+  /** Records `draft`, the piece at another size, and asks again for an allowance that this distorts. */
+  commitRescale: (draft: DraftPiece) => void;
   updateState: (patch: Partial<ToolState>) => void;
   /** Opens a new draft that has this one's image and no outline yet. */
   traceAnotherPiece: () => void;
