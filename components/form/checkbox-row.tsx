@@ -34,13 +34,13 @@ export function CheckboxRow({
       onLongPress={toggle}
       disabled={disabled}
       size={24}
-      fillColor={colors.text}
+      fillColor={disabled ? colors.border : colors.text}
       iconComponent={isChecked && <Icon name="check-bold" size={15} color="onPrimary" />}
       innerIconStyle={styles.circle}
       style={styles.checkbox}
       textComponent={
         <View style={styles.label}>
-          <Row {...rowProps} />
+          <Row {...rowProps} color={disabled ? 'textSecondary' : 'text'} />
         </View>
       }
     />
@@ -48,7 +48,8 @@ export function CheckboxRow({
 }
 
 const styles = StyleSheet.create({
-  checkbox: { flexDirection: 'row-reverse' },
+  // Not dimmed when disabled, so that the description can say why.
+  checkbox: { flexDirection: 'row-reverse', opacity: 1 },
   circle: { borderWidth: 1.5 },
   label: { flex: 1 },
 });

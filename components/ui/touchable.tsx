@@ -30,7 +30,7 @@ export function Touchable({
       disabled={disabled}
       // Otherwise Android dims each stacked fill separately, and the sum looks enabled.
       needsOffscreenAlphaCompositing={Boolean(disabled)}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );

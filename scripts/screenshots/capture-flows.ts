@@ -123,9 +123,11 @@ export const CAPTURE_FLOWS: Record<string, Flow> = {
     await app.tapButton('Trace by hand');
     await app.getButton('Close Shape').waitFor();
     await app.waitUntilSettled();
-    await app.tapPoint({ x: 120, y: 200 });
-    await app.tapPoint({ x: 220, y: 210 });
-    await app.tapPoint({ x: 230, y: 300 });
+    await app.tapButton('Zoom in');
+    const { x, y } = await getCenter(app.getCanvas('Piece'));
+    await app.tapPoint({ x: x - 70, y: y - 20 });
+    await app.tapPoint({ x, y: y - 10 });
+    await app.tapPoint({ x: x - 5, y: y + 70 });
     await saveScreenshot('photo-trace');
   },
 };
