@@ -45,6 +45,10 @@ export const CAPTURE_FLOWS: Record<string, Flow> = {
     const center = await getCenter(app.getCanvas('Piece'));
     await pinchFingers(app.page, { x: center.x + 20, y: center.y - 40 }, 2);
     await saveScreenshot('review-zoomed');
+    await app.tapButton('More');
+    await app.tapButton('Unfold');
+    await app.tapButton('Unfold');
+    await saveScreenshot('review-unfolded-photo');
     while (await app.getButton('Save').isVisible()) {
       await app.tapButton('Save');
     }
