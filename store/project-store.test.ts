@@ -170,8 +170,9 @@ describe('undo and redo', () => {
 
   test('the last 100 changes can be undone', () => {
     const { getState, pieces } = openProjectWithPieces('Front');
-    for (let posX = 1; posX <= 120; posX++)
+    for (let posX = 1; posX <= 120; posX++) {
       getState().placePiece(pieces[0].id, { ...PLACEMENT, posX });
+    }
     while (getState().canUndo) getState().undo();
     expect(getState().pieces[0].posX).toBe(20);
   });

@@ -43,10 +43,12 @@ export const blurLayer = (sigmaMm, layer) => (context) => {
 export const drawMat = (x, y, width, height) => (context) => {
   fillRectangle('#1d7a55', x, y, width, height)(context);
   context.fillStyle = '#e8e8b0';
-  for (let offset = 10; offset < width; offset += 10)
+  for (let offset = 10; offset < width; offset += 10) {
     context.fillRect(x + offset - 0.3, y + 10, 0.6, height - 20);
-  for (let offset = 10; offset < height; offset += 10)
+  }
+  for (let offset = 10; offset < height; offset += 10) {
     context.fillRect(x + 10, y + offset - 0.3, width - 20, 0.6);
+  }
 };
 
 /** Returns a `PlaneFrame` of `layers` whose left edge is at `leftMm`. */

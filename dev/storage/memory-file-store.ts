@@ -1,8 +1,9 @@
+import { fromByteArray } from 'base64-js';
+
 import { runAsPromise } from '@/lib/async';
 import { concatBytes, countBytes, toBytes } from '@/lib/bytes';
 import type { FileStore } from '@/services/file-store';
 import { StorageFullError } from '@/services/storage-full-error';
-import { fromByteArray } from 'base64-js';
 
 export interface MemoryFileStore extends FileStore {
   /** While `isFull` is true, every write rejects with `StorageFullError`. */

@@ -86,8 +86,9 @@ async function readExactRange(
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
-  if (offset < 0 || length === 0 || offset + length > source.sizeBytes)
+  if (offset < 0 || length === 0 || offset + length > source.sizeBytes) {
     throw new BackupError('damaged');
+  }
   const bytes = await source.readRange(offset, length);
   if (bytes.length !== length) throw new BackupError('damaged');
   return bytes;
@@ -131,8 +132,9 @@ export async function createContainerReader(source: RangeSource): Promise<Contai
   if (source.sizeBytes > MAX_BACKUP_BYTES) throw new BackupError('oversized');
   await checkHeader(source);
   const sections = await readTable(source);
-  if (sections.some(({ sizeBytes }) => sizeBytes > MAX_SECTION_BYTES))
+  if (sections.some(({ sizeBytes }) => sizeBytes > MAX_SECTION_BYTES)) {
     throw new BackupError('oversized');
+  }
 
   const yieldIfDue = createTimeSlicer();
   return {

@@ -192,8 +192,9 @@ test('⅝ and the other fractions are each visible, and distinct, in the rendere
   for (const point of findInk(await renderPdfPage(bytes, 1, 8))) {
     const x = point.x - corner.x - 10;
     const y = point.y - corner.y;
-    if (y > 2 && y < 12)
+    if (y > 2 && y < 12) {
       glyphBitmaps[Math.floor(x / 10)]?.push(`${(x % 10).toFixed(1)},${y.toFixed(1)}`);
+    }
   }
   expect(Math.min(...glyphBitmaps.map(({ length }) => length))).toBeGreaterThan(100);
   // A glyph that the font lacks would draw the same box for each character.

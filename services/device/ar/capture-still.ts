@@ -41,7 +41,8 @@ export async function captureStill(
   const picture = await takePicture(mountCamera, signal).catch(() =>
     takePicture(mountCamera, signal),
   );
-  if (!isOversized(picture))
+  if (!isOversized(picture)) {
     return withTimeout(consumeTemporaryFile(picture.uri), PICTURE_TIMEOUT_MS);
+  }
   return reduceImage(picture).finally(() => deleteIfExists(new File(picture.uri)));
 }
