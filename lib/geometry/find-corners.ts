@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import type { Point } from '@/types/geometry';
 
 import { toDegrees } from './angle';
@@ -36,17 +38,27 @@ export function findCorners(
   const totalLength = arcLengths[arcLengths.length - 1];
   if (totalLength < 2 * windowMm) return [];
 
-  const [farBefore, before, after, farAfter] = [-2, -1, 1, 2].map((multiple) => {
-    const positions = arcLengths.map((arcLength) => arcLength + multiple * windowMm);
-    return getPointsAtArcLengths(points, closed, positions);
-  });
+  const getTurnsDeg = (indices: readonly number[], distanceMm: number): number[] => {
+    const [before, after] = [-distanceMm, distanceMm].map((offsetMm) =>
+      getPointsAtArcLengths(
+        points,
+        closed,
+        indices.map((index) => arcLengths[index] + offsetMm),
+      ),
+    );
+    return indices.map((index, rank) => getTurnDeg(before[rank], points[index], after[rank]));
+  };
+  const indices = range(points.length).filter(
+    (index) =>
+      closed || Math.min(arcLengths[index], totalLength - arcLengths[index]) >= windowMm / 2,
+  );
+  const turnsDeg = getTurnsDeg(indices, windowMm);
+  const bendIndices = indices.filter((_, rank) => Math.abs(turnsDeg[rank]) >= minTurnDeg);
+  const nearTurnsDeg = turnsDeg.filter((turnDeg) => Math.abs(turnDeg) >= minTurnDeg);
   const candidates: { index: number; turnDeg: number }[] = [];
-  points.forEach((point, index) => {
-    const endDistance = Math.min(arcLengths[index], totalLength - arcLengths[index]);
-    if (!closed && endDistance < windowMm / 2) return;
-    const nearTurnDeg = getTurnDeg(before[index], point, after[index]);
-    if (Math.abs(nearTurnDeg) < minTurnDeg) return;
-    const farTurnDeg = getTurnDeg(farBefore[index], point, farAfter[index]);
+  getTurnsDeg(bendIndices, 2 * windowMm).forEach((farTurnDeg, rank) => {
+    const index = bendIndices[rank];
+    const nearTurnDeg = nearTurnsDeg[rank];
     // The turn that jitter causes shrinks with the window, so it is discounted in the same way.
     const curvatureTurnDeg = Math.abs(farTurnDeg - nearTurnDeg);
     const turnDeg = Math.abs(nearTurnDeg);

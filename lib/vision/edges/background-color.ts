@@ -1,6 +1,7 @@
+import { getDotProduct, scaleVector, subtractVectors } from '@/lib/camera/vector3';
 import { clamp } from '@/lib/geometry/scalar';
 
-import { type Color, getDotProduct, getRgbDistance, scaleColor, subtractColors } from './color';
+import type { Color } from './color';
 import type { ColorModel } from './color-model';
 
 /** The walls of a cut shade the background in it down to this share of its brightness. */
@@ -20,11 +21,18 @@ export function isBackgroundColor(
   color: Color,
   { maxPieceShare, maxErrorShare }: ColorTolerance,
 ): boolean {
+  const squaredBackground = getDotProduct(background, background) || 1;
+  const maxSquaredError = (NOISE_LEVEL + maxErrorShare * contrast) ** 2;
   return [0, maxPieceShare / 2, maxPieceShare].some((pieceShare) => {
-    const remainder = subtractColors(color, scaleColor(piece, pieceShare));
-    const expected = scaleColor(background, 1 - pieceShare);
-    const gain = getDotProduct(remainder, expected) / (getDotProduct(expected, expected) || 1);
-    const shaded = scaleColor(expected, clamp(gain, MIN_SHADOW_GAIN, 1));
-    return getRgbDistance(remainder, shaded) <= NOISE_LEVEL + maxErrorShare * contrast;
+    const remainder = subtractVectors(color, scaleVector(piece, pieceShare));
+    const product = getDotProduct(remainder, background);
+    const gain = clamp(
+      product / squaredBackground,
+      MIN_SHADOW_GAIN * (1 - pieceShare),
+      1 - pieceShare,
+    );
+    const squaredError =
+      getDotProduct(remainder, remainder) + gain * (gain * squaredBackground - 2 * product);
+    return squaredError <= maxSquaredError;
   });
 }

@@ -13,11 +13,10 @@ import { getRingItem } from '@/lib/geometry/ring';
 import type { Contour } from '@/lib/vision/vectorize/smooth-contour';
 import type { Point } from '@/types/geometry';
 
-import { CHANNEL_COUNT, type Color, getMedianColor } from './color';
-import { sampleCoverage } from './coverage';
+import { type Color, getMedianColor } from './color';
 import { getRingTurnDeg } from './edge-point';
-import { type PlaneImage, sampleLineColors } from './plane-image';
-import { findNearestStation, getProfileLine, type Station } from './stations';
+import { type PlaneImage, sampleNearestProfile, samplePointColor } from './plane-image';
+import { createTangent, findNearestStation, getProfileLine, type Station } from './stations';
 
 /** Lines are looked for in a band of twice this width outside the edge. */
 const BAND_RADIUS_MM = 5;
@@ -28,13 +27,13 @@ const RIDGE_RADIUS = 3;
 const MIN_RIDGE_HEIGHT = 0.2;
 
 /** A chain of ridge points continues past a crossing line, which hides it at one or two stations. */
-const MAX_LINK_LENGTH_MM = 7;
-const MAX_FIRST_LINK_LENGTH_MM = 3.2;
+const MAX_LINK_LENGTH_MM = 10;
+const MAX_FIRST_LINK_LENGTH_MM = 5;
 const MAX_LINK_OFFSET_MM = 0.45;
 const MIN_CHAIN_SIZE = 4;
 
 /** A line is trusted this far from its centre, in multiples of the length that was seen. */
-const REACH_PER_LENGTH = 3;
+const EXTENT_PER_LENGTH = 3;
 
 /** Half of the width of a mat's boldest lines. */
 const LINE_HALF_WIDTH_MM = 0.6;
@@ -45,15 +44,15 @@ const EXTENSION_POSITIONS_MM = range(4, 60, 2.5);
 
 /** A straight line on the mat that resembles the piece and meets its edge at a shallow angle. */
 export interface BackgroundLine extends InfiniteLine {
-  reachMm: number;
+  extentMm: number;
 }
 
 function findRidgePoints(view: PlaneImage, station: Station, edgeDepthMm: number): Point[] {
   const radius = BAND_RADIUS_MM / STEP_MM;
   const centerDepthMm = edgeDepthMm - BAND_RADIUS_MM;
-  const profile = sampleCoverage(
+  const profile = sampleNearestProfile(
     view,
-    getProfileLine(station, centerDepthMm, STEP_MM, radius),
+    getProfileLine(station, centerDepthMm, STEP_MM, 2 * radius + 1),
     station.colors,
   );
   const points: Point[] = [];
@@ -105,7 +104,7 @@ export function findBackgroundLines(
     .filter((chain) => chain.length >= MIN_CHAIN_SIZE)
     .map((chain) => ({
       ...fitLine(chain),
-      reachMm: REACH_PER_LENGTH * getDistance(chain[0], chain[chain.length - 1]),
+      extentMm: EXTENT_PER_LENGTH * getDistance(chain[0], chain[chain.length - 1]),
     }));
 }
 
@@ -125,8 +124,11 @@ export function findLinesBeyondCorners(
       return [-SIDE_LENGTH_MM, SIDE_LENGTH_MM].flatMap((offset) => {
         const { direction } = getLineThrough(getRingItem(ring, index + offset), ring[index]);
         const extension = EXTENSION_POSITIONS_MM.map((position) => ({
-          origin: getLinePoint({ origin: ring[index], direction }, position),
-          direction,
+          ...createTangent(
+            view,
+            getLinePoint({ origin: ring[index], direction }, position),
+            direction,
+          ),
           colors,
         }));
         return findBackgroundLines(
@@ -148,12 +150,13 @@ export function isOnBackgroundLine(
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index];
     const deltaY = point.y - line.origin.y;
-    if (deltaY > line.reachMm || deltaY < -line.reachMm) continue;
+    if (deltaY > line.extentMm || deltaY < -line.extentMm) continue;
     if (
       Math.abs(getSignedDistance(line, point)) <= maxDistanceMm &&
-      Math.abs(getPositionAlong(line, point)) <= line.reachMm
-    )
+      Math.abs(getPositionAlong(line, point)) <= line.extentMm
+    ) {
       return true;
+    }
   }
   return false;
 }
@@ -161,14 +164,8 @@ export function isOnBackgroundLine(
 /** Returns the typical colour of `lines`, or null if there are none. */
 export function getLineColor(view: PlaneImage, lines: readonly BackgroundLine[]): Color | null {
   if (lines.length === 0) return null;
-  const samples = new Float32Array(2 * lines.length * CHANNEL_COUNT);
-  lines.forEach((line, index) => {
-    sampleLineColors(
-      view,
-      { start: getLinePoint(line, -2), end: getLinePoint(line, 2), count: 2 },
-      samples,
-      2 * index,
-    );
-  });
+  const samples = lines.flatMap((line) =>
+    [-2, 2].flatMap((position) => samplePointColor(view, getLinePoint(line, position))),
+  );
   return getMedianColor(samples);
 }

@@ -7,7 +7,7 @@ import { type ColorTolerance, isBackgroundColor } from './background-color';
 import { type Color, getMedianColor, getRgbDistance } from './color';
 import type { ColorModel } from './color-model';
 import type { EdgeContext } from './locate-edge';
-import { type PlaneImage, sampleLineColors } from './plane-image';
+import { createSampleLine, type PlaneImage, sampleLineColors } from './plane-image';
 import { findNearestStation } from './stations';
 
 /** Clear of the blur, and of the error of a bridge. */
@@ -36,11 +36,15 @@ function sampleSides(view: PlaneImage, point: Point, start: Point, end: Point): 
   const tangent = { ...getLineThrough(start, end), origin: point };
   const [inside, outside] = [BRIDGE_PROBE_DEPTH_MM, -BRIDGE_PROBE_DEPTH_MM].map((depthMm) =>
     getMedianColor(
-      sampleLineColors(view, {
-        start: getLinePoint(tangent, -PROBE_RADIUS_MM, 0.5 * depthMm),
-        end: getLinePoint(tangent, PROBE_RADIUS_MM, 1.5 * depthMm),
-        count: PROBE_SAMPLE_COUNT,
-      }),
+      sampleLineColors(
+        view,
+        createSampleLine(
+          view,
+          getLinePoint(tangent, -PROBE_RADIUS_MM, 0.5 * depthMm),
+          getLinePoint(tangent, PROBE_RADIUS_MM, 1.5 * depthMm),
+          PROBE_SAMPLE_COUNT,
+        ),
+      ),
     ),
   );
   return { inside, outside };
@@ -50,8 +54,9 @@ type Surface = 'piece' | 'background' | 'object';
 
 function classifyColor(color: Color, references: readonly ColorModel[]): Surface {
   for (const model of references) {
-    if (getRgbDistance(color, model.piece) < COLOR_TOLERANCE.maxErrorShare * model.contrast)
+    if (getRgbDistance(color, model.piece) < COLOR_TOLERANCE.maxErrorShare * model.contrast) {
       return 'piece';
+    }
     if (isBackgroundColor(model, color, COLOR_TOLERANCE)) return 'background';
   }
   return 'object';

@@ -1,13 +1,7 @@
-import {
-  CHANNEL_COUNT,
-  type Color,
-  getCosine,
-  getCrossProduct,
-  getDotProduct,
-  getMedianColor,
-  scaleColor,
-  subtractColors,
-} from './color';
+import { getCrossProduct, getDotProduct, scaleVector, subtractVectors } from '@/lib/camera/vector3';
+
+import { CHANNEL_COUNT, type Color, getCosine, getMedianColor } from './color';
+import { type ColorProjection, createColorProjection } from './plane-image';
 
 /** The expected change of the background's brightness in a contact shadow, as a share of it. */
 const SHADOW_DEVIATION = 0.2;
@@ -21,16 +15,14 @@ const REGULARIZATION = 0.15;
 /** A line whose hue is nearer than this (18°) to the piece's cannot be ignored without losing the edge. */
 const MAX_LINE_COSINE = 0.95;
 
-/** The colours on the two sides of one part of the edge. */
-export interface ColorModel {
+/** The colours beside one part of the edge. It projects to the coverage: 0 outside, 1 on the piece. */
+export interface ColorModel extends ColorProjection {
   piece: Color;
   background: Color;
   /** The colour of the mat's lines, or null on a plain background. */
   lineColor: Color | null;
   /** The distance between the two colours, in levels. */
   contrast: number;
-  /** Its dot product with a colour less `background` is the coverage: 0 outside, 1 on the piece. */
-  axis: Color;
   /** Whether `lineColor` has the same coverage as the background. */
   ignoresLines: boolean;
 }
@@ -38,19 +30,22 @@ export interface ColorModel {
 /** The upper triangle of a symmetric 3×3 matrix, row by row. */
 type Covariance = [number, number, number, number, number, number];
 
-function addScatter(covariance: Covariance, samples: ArrayLike<number>, center: Color): void {
-  const weight = CHANNEL_COUNT / samples.length;
-  for (let offset = 0; offset < samples.length; offset += 3) {
-    const red = samples[offset] - center[0];
-    const green = samples[offset + 1] - center[1];
-    const blue = samples[offset + 2] - center[2];
-    covariance[0] += weight * red * red;
-    covariance[1] += weight * red * green;
-    covariance[2] += weight * red * blue;
-    covariance[3] += weight * green * green;
-    covariance[4] += weight * green * blue;
-    covariance[5] += weight * blue * blue;
+function addScatter(covariance: Covariance, samples: readonly number[], center: Color): void {
+  const { 0: centerRed, 1: centerGreen, 2: centerBlue } = center;
+  const sums = [0, 0, 0, 0, 0, 0];
+  for (let offset = samples.length - 3; offset >= 0; offset -= 3) {
+    const red = samples[offset] - centerRed;
+    const green = samples[offset + 1] - centerGreen;
+    const blue = samples[offset + 2] - centerBlue;
+    sums[0] += red * red;
+    sums[1] += red * green;
+    sums[2] += red * blue;
+    sums[3] += green * green;
+    sums[4] += green * blue;
+    sums[5] += blue * blue;
   }
+  const count = samples.length / CHANNEL_COUNT;
+  for (let index = 0; index < sums.length; index++) covariance[index] += sums[index] / count;
 }
 
 /** Returns a positive multiple of the inverse of `covariance` times `vector`, by its adjugate. */
@@ -70,26 +65,27 @@ function solveDirection(covariance: Covariance, vector: Color): Color {
  * what varies within a side, such as grid lines, wood grain and shadows.
  */
 export function fitColorModel(
-  pieceSamples: Float32Array,
-  backgroundSamples: Float32Array,
+  pieceSamples: readonly number[],
+  backgroundSamples: readonly number[],
   lineColor: Color | null,
 ): ColorModel {
   const piece = getMedianColor(pieceSamples);
   const background = getMedianColor(backgroundSamples);
-  const difference = subtractColors(piece, background);
+  const difference = subtractVectors(piece, background);
   const contrast = Math.sqrt(getDotProduct(difference, difference));
 
   const variance = NOISE_DEVIATION ** 2 + (REGULARIZATION * contrast) ** 2;
   const covariance: Covariance = [variance, 0, 0, variance, 0, variance];
   addScatter(covariance, pieceSamples, piece);
   addScatter(covariance, backgroundSamples, background);
-  addScatter(covariance, scaleColor(background, 1 - SHADOW_DEVIATION), background);
+  addScatter(covariance, scaleVector(background, 1 - SHADOW_DEVIATION), background);
   const ignoresLines =
     lineColor !== null &&
-    getCosine(subtractColors(lineColor, background), difference) < MAX_LINE_COSINE;
+    getCosine(subtractVectors(lineColor, background), difference) < MAX_LINE_COSINE;
   if (ignoresLines) addScatter(covariance, lineColor, background);
 
   const direction = solveDirection(covariance, difference);
-  const axis = scaleColor(direction, 1 / (getDotProduct(direction, difference) || 1));
-  return { piece, background, lineColor, ignoresLines, contrast, axis };
+  const axis = scaleVector(direction, 1 / (getDotProduct(direction, difference) || 1));
+  const { weights, zeroLevel } = createColorProjection(axis, background);
+  return { piece, background, lineColor, ignoresLines, contrast, weights, zeroLevel };
 }

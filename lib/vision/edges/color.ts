@@ -1,30 +1,12 @@
+import { getDotProduct, scaleVector, subtractVectors, type Vector3 } from '@/lib/camera/vector3';
+
 /** Red, green and blue, from 0 to 255, or a vector in that space. */
-export type Color = readonly [number, number, number];
+export type Color = Vector3;
 
 export const CHANNEL_COUNT = 3;
 
-export function subtractColors(first: Color, second: Color): Color {
-  return [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
-}
-
-export function scaleColor(color: Color, factor: number): Color {
-  return [color[0] * factor, color[1] * factor, color[2] * factor];
-}
-
 export function mixColors(first: Color, second: Color, secondShare: number): Color {
-  return subtractColors(first, scaleColor(subtractColors(first, second), secondShare));
-}
-
-export function getDotProduct(first: Color, second: Color): number {
-  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
-}
-
-export function getCrossProduct(first: Color, second: Color): Color {
-  return [
-    first[1] * second[2] - first[2] * second[1],
-    first[2] * second[0] - first[0] * second[2],
-    first[0] * second[1] - first[1] * second[0],
-  ];
+  return subtractVectors(first, scaleVector(subtractVectors(first, second), secondShare));
 }
 
 /** Returns the cosine of the angle between two colour vectors. */
@@ -36,8 +18,7 @@ export function getCosine(first: Color, second: Color): number {
 }
 
 export function getRgbDistance(first: Color, second: Color): number {
-  const difference = subtractColors(first, second);
-  return Math.sqrt(getDotProduct(difference, difference));
+  return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
 }
 
 export function getBrightness(color: Color): number {
@@ -51,12 +32,13 @@ export function getSampleColor(samples: Float32Array, index: number): Color {
 }
 
 /** Returns the median of each channel of interleaved `samples`. */
-export function getMedianColor(samples: Float32Array): Color {
+export function getMedianColor(samples: ArrayLike<number>): Color {
   const count = samples.length / CHANNEL_COUNT;
-  const levels = new Uint8Array(count);
-  const getMedianLevel = (channel: number): number => {
-    for (let index = 0; index < count; index++) levels[index] = samples[index * 3 + channel] + 0.5;
-    return levels.sort()[count >> 1];
-  };
-  return [getMedianLevel(0), getMedianLevel(1), getMedianLevel(2)];
+  const levels = new Uint8ClampedArray(count);
+  const color: [number, number, number] = [0, 0, 0];
+  for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+    for (let index = 0; index < count; index++) levels[index] = samples[index * 3 + channel];
+    color[channel] = levels.sort()[count >> 1];
+  }
+  return color;
 }

@@ -1,6 +1,6 @@
 import { getArcLengths } from '@/lib/geometry/arc-length';
 import { getTurnDeg } from '@/lib/geometry/find-corners';
-import { getRingItem, resampleRing } from '@/lib/geometry/ring';
+import { getRingItem, replaceRingRuns, type RingReplacement } from '@/lib/geometry/ring';
 import type { Point } from '@/types/geometry';
 
 /** Consecutive points that are further apart than this had others between them that were dropped. */
@@ -16,17 +16,32 @@ export interface EdgePoint extends Point {
 /** Returns `ring` with its points 1 mm apart, so that a length in millimetres is also an index offset. */
 export function resampleEdge(ring: readonly EdgePoint[]): EdgePoint[] {
   const arcLengths = getArcLengths(ring, true);
-  const points = resampleRing(ring, 1);
-  const spacingMm = arcLengths[ring.length] / points.length;
-  let segmentIndex = 0;
-  return points.map(({ x, y }, index) => {
-    while (arcLengths[segmentIndex + 1] < index * spacingMm) segmentIndex++;
-    const isReliable =
-      arcLengths[segmentIndex + 1] - arcLengths[segmentIndex] <= MAX_RELIABLE_SEGMENT_MM &&
-      ring[segmentIndex].isReliable &&
-      getRingItem(ring, segmentIndex + 1).isReliable;
-    return { x, y, isReliable };
-  });
+  const perimeterMm = arcLengths[ring.length];
+  const count = Math.max(3, Math.round(perimeterMm));
+  const points: EdgePoint[] = [];
+  let positionMm = 0;
+  for (let index = 0; index < ring.length; index++) {
+    const start = ring[index];
+    const end = ring[(index + 1) % ring.length];
+    const endMm = arcLengths[index + 1];
+    const lengthMm = endMm - arcLengths[index];
+    const isReliable = lengthMm <= MAX_RELIABLE_SEGMENT_MM && start.isReliable && end.isReliable;
+    while (positionMm < endMm && points.length < count) {
+      const fraction = (endMm - positionMm) / lengthMm;
+      const x = end.x + (start.x - end.x) * fraction;
+      points.push({ x, y: end.y + (start.y - end.y) * fraction, isReliable });
+      positionMm += perimeterMm / count;
+    }
+  }
+  return points;
+}
+
+/** Applies `replacements` to a result of `resampleEdge`, and restores its spacing. */
+export function replaceEdgeRuns(
+  ring: readonly EdgePoint[],
+  replacements: readonly RingReplacement<EdgePoint>[],
+): readonly EdgePoint[] {
+  return replacements.length === 0 ? ring : resampleEdge(replaceRingRuns(ring, replacements));
 }
 
 /** Returns the turn of a result of `resampleEdge` at `index`, over `windowMm` on each side. */

@@ -1,10 +1,10 @@
 import {
   fitLine,
-  getLinePoint,
   getLineThrough,
   getPositionAlong,
   getSignedDistance,
   type InfiniteLine,
+  projectOntoLine,
 } from '@/lib/geometry/line';
 import { getDistance } from '@/lib/geometry/point';
 import {
@@ -65,11 +65,12 @@ function isBridgeSupported(
 /** Moves those of `points` that lie just outside the continuation of `side` onto it, if it is straight. */
 function clipToSide(points: Point[], side: readonly Point[]): Point[] {
   const line = fitLine(side);
-  if (side.some((point) => Math.abs(getSignedDistance(line, point)) > MAX_SIDE_RESIDUAL_MM))
+  if (side.some((point) => Math.abs(getSignedDistance(line, point)) > MAX_SIDE_RESIDUAL_MM)) {
     return points;
+  }
   if (points.some((point) => getSignedDistance(line, point) < -MAX_OUTWARD_ERROR_MM)) return points;
   return points.map((point) =>
-    getSignedDistance(line, point) < 0 ? getLinePoint(line, getPositionAlong(line, point)) : point,
+    getSignedDistance(line, point) < 0 ? projectOntoLine(point, line) : point,
   );
 }
 

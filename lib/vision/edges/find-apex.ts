@@ -4,9 +4,9 @@ import { getLinePoint, getPositionAlong } from '@/lib/geometry/line';
 import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import type { Point } from '@/types/geometry';
 
-import { sampleCoverage } from './coverage';
 import type { EdgePoint } from './edge-point';
 import type { EdgeContext } from './locate-edge';
+import { createSampleLine, sampleProfile } from './plane-image';
 import { findNearestStation } from './stations';
 import { fitWedge, getHalfWidth, getOverhang, type Wedge } from './wedge';
 
@@ -58,12 +58,9 @@ function measureVisibleLength(
 ): number {
   const { axis, halfAngleRad, isConvex } = wedge;
   const stepCount = Math.ceil(lengthMm / STEP_MM);
-  const line = {
-    start: axis.origin,
-    end: getLinePoint(axis, stepCount * STEP_MM),
-    count: stepCount + 1,
-  };
-  const coverages = sampleCoverage(view, line, findNearestStation(stations, axis.origin).colors);
+  const end = getLinePoint(axis, stepCount * STEP_MM);
+  const line = createSampleLine(view, axis.origin, end, stepCount + 1);
+  const coverages = sampleProfile(view, line, findNearestStation(stations, axis.origin).colors);
 
   const apexFill = halfAngleRad / Math.PI;
   // Grid lines interrupt a cut, but at a round convex corner they imitate its missing tip.
@@ -147,8 +144,9 @@ export function findApex(
 
   const lengthMm = Math.min(apexDistanceMm, MAX_EXTENSION_MM);
   const apex = getLinePoint(axis, lengthMm);
-  if (!isTaper && projectOntoPolyline(apex, cornerPoints, false).distance <= roundingMm)
+  if (!isTaper && projectOntoPolyline(apex, cornerPoints, false).distance <= roundingMm) {
     return [apex];
+  }
   const visibleLengthMm = measureVisibleLength(context, wedge, lengthMm);
   if (apexDistanceMm - visibleLengthMm <= roundingMm) return [apex];
 

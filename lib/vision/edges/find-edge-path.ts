@@ -1,11 +1,7 @@
 import { maxIndex } from 'd3-array';
 
-import { sampleNearestCoverage } from './coverage';
-import type { PlaneImage } from './plane-image';
-import { getProfileLine, type Station } from './stations';
-
-/** The path only has to come within reach of the sub-pixel stage. */
-const MIN_STEP_MM = 0.5;
+import { type PlaneImage, sampleNearestProfile } from './plane-image';
+import { type EdgeSearch, getProfileLine, type Station } from './stations';
 
 /** Wider than a grid line or a printed line, so that neither looks like a side of the edge. */
 const REGION_WIDTH_MM = 2.5;
@@ -20,25 +16,29 @@ const MAX_PIECE_COVERAGE = 1.25;
 const OFFSET_COST_PER_MM = 0.02;
 
 /**
- * Scores each position of `profile`, except `regionSize` at each end, as the edge: by the step
- * between its neighbours plus the difference between the regions on its two sides.
+ * Adds to `totals` the score of each position of `profile`, except `regionSize` at each end, as the
+ * edge: the step between its neighbours plus the difference between the regions on its two sides.
  */
-function scoreProfile(profile: readonly number[], regionSize: number): number[] {
-  const sums = [0];
-  for (let index = 0; index < profile.length; index++) {
-    let coverage = profile[index];
-    if (coverage < 0) coverage = 0;
-    else if (coverage > 1) coverage = coverage > MAX_PIECE_COVERAGE ? 0.5 : 1;
-    sums.push(sums[index] + coverage);
+function addEdgeScores(
+  totals: number[],
+  profile: readonly number[],
+  regionSize: number,
+  offsetCosts: readonly number[],
+): void {
+  const count = profile.length;
+  const sums = new Array<number>(count + 1).fill(0);
+  for (let index = 0, sum = 0; index < count; index++) {
+    const coverage = profile[index];
+    if (coverage > 1) sum += coverage > MAX_PIECE_COVERAGE ? 0.5 : 1;
+    else if (coverage > 0) sum += coverage;
+    sums[index + 1] = sum;
   }
-  const scores: number[] = [];
-  for (let index = regionSize; index < profile.length - regionSize; index++) {
+  for (let state = 0, index = regionSize; index < count - regionSize; state++, index++) {
     const centerSum = sums[index] + sums[index + 1];
     const step = sums[index + 2] + sums[index - 1] - centerSum;
-    const regionDifference = sums[index + 1 + regionSize] + sums[index - regionSize] - centerSum;
-    scores.push(step + regionDifference / regionSize);
+    const regionDifference = sums[index + 1 + regionSize] + sums[state] - centerSum;
+    totals[state] += step + regionDifference / regionSize - offsetCosts[state];
   }
-  return scores;
 }
 
 /**
@@ -46,7 +46,7 @@ function scoreProfile(profile: readonly number[], regionSize: number): number[] 
  * in `origins` from `offset` on: a two-pass distance transform.
  */
 function propagateTotals(
-  totals: Float64Array,
+  totals: number[],
   moveCost: number,
   origins: Uint16Array,
   offset: number,
@@ -70,29 +70,27 @@ function propagateTotals(
 export function findEdgePath(
   view: PlaneImage,
   stations: readonly Station[],
-  rangeMm: number,
+  { rangeMm, minStepMm }: EdgeSearch,
 ): number[] {
-  const stepMm = Math.max(MIN_STEP_MM, view.mmPerPixel);
+  const stepMm = Math.max(minStepMm, view.mmPerPixel);
   const radius = Math.ceil(rangeMm / stepMm);
   const regionSize = Math.max(2, Math.round(REGION_WIDTH_MM / stepMm));
   const stateCount = 2 * radius + 1;
-  const totals = new Float64Array(stateCount);
+  const totals = new Array<number>(stateCount).fill(0);
   const offsetCosts = totals.map(
     (_, state) => Math.abs(state - radius) * stepMm * OFFSET_COST_PER_MM,
   );
   const origins = new Uint16Array(stations.length * stateCount);
 
   stations.forEach((station, index) => {
-    const profile = sampleNearestCoverage(
+    const profile = sampleNearestProfile(
       view,
-      getProfileLine(station, 0, stepMm, radius + regionSize),
+      getProfileLine(station, 0, stepMm, stateCount + 2 * regionSize),
       station.colors,
     );
-    const scores = scoreProfile(profile, regionSize);
+
     propagateTotals(totals, LATERAL_COST_PER_MM * stepMm, origins, index * stateCount);
-    for (let state = 0; state < stateCount; state++) {
-      totals[state] += scores[state] - offsetCosts[state];
-    }
+    addEdgeScores(totals, profile, regionSize, offsetCosts);
   });
 
   const depthsMm: number[] = [];

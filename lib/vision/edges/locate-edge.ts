@@ -3,9 +3,8 @@ import { median, range } from 'd3-array';
 import { getLinePoint } from '@/lib/geometry/line';
 
 import { type BackgroundLine, isOnBackgroundLine } from './background-lines';
-import { sampleCoverage, sampleNearestCoverage } from './coverage';
 import type { EdgePoint } from './edge-point';
-import type { PlaneImage } from './plane-image';
+import { type PlaneImage, sampleNearestProfile, sampleProfile } from './plane-image';
 import { getProfileLine, type Station } from './stations';
 
 /** The two sides' levels are read this many profile steps from the edge, where its blur has ended. */
@@ -27,8 +26,9 @@ const MIN_STEP_HEIGHT = 0.5;
 /** A level that is this far from its side's belongs to a line that touches the edge. */
 const MAX_LEVEL_ERROR = 0.35;
 
-/** Wider than a grid line. */
-const MIN_BODY_WIDTH_MM = 2;
+/** Two samples, centred on this depth, that are further inside than a grid line is wide. */
+const MATERIAL_PROBE_DEPTH_MM = 2.6;
+const MATERIAL_PROBE_STEP_MM = 1.2;
 
 /** What one pass along the edge knows about the image. */
 export interface EdgeContext {
@@ -56,16 +56,19 @@ function measureTransition(
 ): Transition | null {
   const stepMm = STEP_PER_BLUR * blurMm;
   const radius = LEVEL_RADIUS + Math.max(MIN_SEARCH_RADIUS, Math.round(SEARCH_RANGE_MM / stepMm));
-  const profile = sampleCoverage(
+  const profile = sampleProfile(
     view,
-    getProfileLine(station, depthMm, stepMm, radius),
+    getProfileLine(station, depthMm, stepMm, 2 * radius + 1),
     station.colors,
   );
 
   let peak = radius;
-  for (let index = LEVEL_RADIUS; index < profile.length - LEVEL_RADIUS; index++) {
-    if (profile[index + 1] - profile[index - 1] > profile[peak + 1] - profile[peak - 1])
-      peak = index;
+  let maxSlope = profile[peak + 1] - profile[peak - 1];
+  for (let index = 2 * radius - LEVEL_RADIUS; index >= LEVEL_RADIUS; index--) {
+    const slope = profile[index + 1] - profile[index - 1];
+    if (slope <= maxSlope) continue;
+    peak = index;
+    maxSlope = slope;
   }
   const outerLevel = profile[peak - LEVEL_RADIUS];
   const innerLevel = profile[peak + LEVEL_RADIUS];
@@ -102,10 +105,14 @@ export function estimateBlur(
 }
 
 /** Tells whether the material continues behind the edge, as it does not behind a line or a thread. */
-function hasBody(view: PlaneImage, station: Station, depthMm: number): boolean {
-  const start = getLinePoint(station, 0, depthMm + MIN_BODY_WIDTH_MM);
-  const end = getLinePoint(station, 0, depthMm + 1.6 * MIN_BODY_WIDTH_MM);
-  const coverages = sampleNearestCoverage(view, { start, end, count: 2 }, station.colors);
+function hasMaterialBehind(view: PlaneImage, station: Station, depthMm: number): boolean {
+  const line = getProfileLine(
+    station,
+    depthMm + MATERIAL_PROBE_DEPTH_MM,
+    MATERIAL_PROBE_STEP_MM,
+    2,
+  );
+  const coverages = sampleNearestProfile(view, line, station.colors);
   return coverages[0] > 0.5 || coverages[1] > 0.5;
 }
 
@@ -124,7 +131,7 @@ export function locateEdge(
     const hasStep =
       transition !== null &&
       transition.innerLevel - transition.outerLevel >= MIN_STEP_HEIGHT &&
-      hasBody(view, station, transition.depthMm);
+      hasMaterialBehind(view, station, transition.depthMm);
     const isReliable =
       hasStep &&
       hasExpectedLevels(transition) &&

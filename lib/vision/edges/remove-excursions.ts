@@ -6,7 +6,6 @@ import { projectOntoPolyline } from '@/lib/geometry/polyline';
 import {
   findRingRuns,
   getRingItem,
-  replaceRingRuns,
   type RingReplacement,
   type RingRun,
   sliceRing,
@@ -15,7 +14,7 @@ import type { Point } from '@/types/geometry';
 
 import { createBridge, MAX_NOTCH_DEPTH_MM } from './bridge';
 import { BRIDGE_PROBE_DEPTH_MM, inspectBridge } from './bridge-evidence';
-import { type EdgePoint, getRingTurnDeg } from './edge-point';
+import { type EdgePoint, getRingTurnDeg, replaceEdgeRuns } from './edge-point';
 import type { EdgeContext } from './locate-edge';
 
 const BEND_WINDOW_MM = 3;
@@ -59,8 +58,9 @@ function bridgeExcursion(
   const isMeasured = points.filter((point) => point.isReliable).length > points.length / 2;
   const maxChordMm =
     getSignedDistance(chord, tip) > 0 || !isMeasured ? MAX_NOTCH_CHORD_MM : MAX_BUMP_CHORD_MM;
-  if (chordLengthMm <= maxChordMm && depthMm <= MAX_NOTCH_DEPTH_MM)
+  if (chordLengthMm <= maxChordMm && depthMm <= MAX_NOTCH_DEPTH_MM) {
     return depthMm >= MIN_DEPTH_MM ? bridge : null;
+  }
   if (depthMm < BRIDGE_PROBE_DEPTH_MM || depthMm > MAX_DEPTH_PER_CHORD * chordLengthMm) return null;
 
   const evidence = inspectBridge(context, before, bridge, after);
@@ -73,7 +73,10 @@ function bridgeExcursion(
  * Restores the uncut edge wherever a clockwise `ring` from `resampleEdge` leaves a smooth curve and
  * rejoins it: at notches, stubs of grid lines, weights over the edge, and errors of the coarse outline.
  */
-export function removeExcursions(context: EdgeContext, ring: readonly EdgePoint[]): EdgePoint[] {
+export function removeExcursions(
+  context: EdgeContext,
+  ring: readonly EdgePoint[],
+): readonly EdgePoint[] {
   const bends = findRingRuns(
     ring,
     (_, index) => Math.abs(getRingTurnDeg(ring, index, BEND_WINDOW_MM)) >= MIN_BEND_TURN_DEG,
@@ -91,5 +94,5 @@ export function removeExcursions(context: EdgeContext, ring: readonly EdgePoint[
       break;
     }
   }
-  return replaceRingRuns(ring, replacements);
+  return replaceEdgeRuns(ring, replacements);
 }

@@ -1,8 +1,8 @@
 import { getDistance } from '@/lib/geometry/point';
 import { getSignedArea } from '@/lib/geometry/polygon';
-import { getRingItem, replaceRingRuns, type RingReplacement, sliceRing } from '@/lib/geometry/ring';
+import { getRingItem, type RingReplacement, sliceRing } from '@/lib/geometry/ring';
 
-import type { EdgePoint } from './edge-point';
+import { type EdgePoint, replaceEdgeRuns } from './edge-point';
 
 /** Wider than a blurred grid line or a thread, and narrower than any part of a pattern but a tip. */
 const MAX_NECK_WIDTH_MM = 2.8;
@@ -25,7 +25,7 @@ function findNeckEnd(ring: readonly EdgePoint[], startIndex: number): number | n
  * Cuts thin protrusions off a clockwise `ring` from `resampleEdge`. A sharp tip is cut too, and is
  * restored from its sides when the corners are sharpened.
  */
-export function removeSpurs(ring: readonly EdgePoint[]): EdgePoint[] {
+export function removeSpurs(ring: readonly EdgePoint[]): readonly EdgePoint[] {
   const replacements: RingReplacement<EdgePoint>[] = [];
   for (let index = 0; index < ring.length; index++) {
     const endIndex = findNeckEnd(ring, index);
@@ -33,5 +33,5 @@ export function removeSpurs(ring: readonly EdgePoint[]): EdgePoint[] {
     replacements.push({ startIndex: index + 1, endIndex: endIndex - 1, items: [] });
     index = endIndex;
   }
-  return replaceRingRuns(ring, replacements);
+  return replaceEdgeRuns(ring, replacements);
 }

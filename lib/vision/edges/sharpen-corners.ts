@@ -11,8 +11,8 @@ import { findApex } from './find-apex';
 import type { EdgeContext } from './locate-edge';
 
 const CANDIDATE_OPTIONS = { windowMm: 5, minTurnDeg: 8 };
-const MAX_WAVER_TURN_DEG = 32;
-const MIN_LASTING_SHARE = 0.7;
+const MAX_ROUGHNESS_TURN_DEG = 32;
+const MIN_PERSISTENT_SHARE = 0.7;
 
 /** A corner that was cut short, or has a notch beside it, appears as several this close together. */
 const MAX_GROUP_LENGTH_MM = 22;
@@ -82,16 +82,16 @@ function replaceCorner(
   return items.length > 0 ? { startIndex, endIndex, items } : null;
 }
 
-/** A slight turn is a corner only if it lasts and is not just a curve. Otherwise it is a waver. */
+/** A slight turn is a corner only if it persists and is not just a curve. Otherwise it is roughness. */
 function isProminent(ring: readonly Point[], index: number): boolean {
   const [turnDeg, middleTurnDeg, farTurnDeg] = [1, 2, 4].map((multiple) =>
     getRingTurnDeg(ring, index, multiple * CANDIDATE_OPTIONS.windowMm),
   );
-  const lastingTurnDeg = Math.sign(turnDeg) * (2 * middleTurnDeg - farTurnDeg);
+  const persistentTurnDeg = Math.sign(turnDeg) * (2 * middleTurnDeg - farTurnDeg);
   return (
-    Math.abs(turnDeg) >= MAX_WAVER_TURN_DEG ||
-    Math.min(lastingTurnDeg, Math.abs(middleTurnDeg)) >=
-      Math.max(CANDIDATE_OPTIONS.minTurnDeg, MIN_LASTING_SHARE * Math.abs(turnDeg))
+    Math.abs(turnDeg) >= MAX_ROUGHNESS_TURN_DEG ||
+    Math.min(persistentTurnDeg, Math.abs(middleTurnDeg)) >=
+      Math.max(CANDIDATE_OPTIONS.minTurnDeg, MIN_PERSISTENT_SHARE * Math.abs(turnDeg))
   );
 }
 

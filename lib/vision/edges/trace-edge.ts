@@ -1,8 +1,14 @@
+import { blurRing } from '@/lib/geometry/moving-average';
 import { getDistance } from '@/lib/geometry/point';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import { resampleRing } from '@/lib/geometry/ring';
 import { removeLoops } from '@/lib/vision/vectorize/remove-loops';
-import { blurRing, type SmoothContour, smoothContour } from '@/lib/vision/vectorize/smooth-contour';
+import {
+  blurContour,
+  type Contour,
+  type SmoothContour,
+  smoothContour,
+} from '@/lib/vision/vectorize/smooth-contour';
 import type { Point } from '@/types/geometry';
 
 import {
@@ -19,17 +25,21 @@ import type { PlaneImage } from './plane-image';
 import { removeExcursions } from './remove-excursions';
 import { removeSpurs } from './remove-spurs';
 import { sharpenCorners } from './sharpen-corners';
-import { createStations, type EdgeSearch } from './stations';
+import { createStations, type EdgeSearch, findNearestStation } from './stations';
 
 /** The error of a coarse outline: a few pixels of its mask, and at least a few millimetres. */
 const COARSE_ERROR_PER_IMAGE_SIDE = 0.005;
 const MIN_COARSE_ERROR_MM = 6;
-const COARSE_SPACING_MM = 2;
+const COARSE_SPACING_MM = 2.5;
+const COARSE_STEP_MM = 0.6;
 
 /** Removes the staircase of the mask, which would scatter the normals. */
-const COARSE_BLUR_RADIUS = 2;
+const COARSE_BLUR_RADIUS = 1;
 
-const FINE_SEARCH: EdgeSearch = { spacingMm: 1.3, rangeMm: 2.5 };
+/** Removes the noise of one pass from the normals of the next. */
+const GUIDE_BLUR_RADIUS_MM = 3;
+
+const FINE_SEARCH: EdgeSearch = { spacingMm: 1.3, rangeMm: 2.5, minStepMm: 0.6 };
 
 /** A corner that moved further than this has new sides, which are measured in another pass. */
 const MAX_CORNER_MOVE_MM = 3;
@@ -45,10 +55,10 @@ function measureEdge(
   guide: readonly Point[],
   search: EdgeSearch,
   knownLines?: readonly BackgroundLine[],
-): TracedEdge {
+): Contour & EdgeContext {
   const lineColor = getLineColor(view, knownLines ?? []);
   const stations = createStations(view, guide, search, lineColor);
-  const depthsMm = findEdgePath(view, stations, search.rangeMm);
+  const depthsMm = findEdgePath(view, stations, search);
   const context: EdgeContext = {
     view,
     stations,
@@ -56,16 +66,18 @@ function measureEdge(
     backgroundLines: knownLines ?? findBackgroundLines(view, stations, depthsMm),
   };
   const points = fillGaps(locateEdge(context, depthsMm), search.spacingMm);
-  const measuredRing = removeSpurs(resampleEdge(removeLoops(points)));
+  const measuredRing = removeLoops(points);
   const hasCollapsed = getSignedArea(measuredRing) < MIN_AREA_SHARE * getSignedArea(guide);
-  const ring = resampleEdge(hasCollapsed ? guide : measuredRing);
-  const uncutRing = resampleEdge(removeExcursions(context, ring));
-  return { ...context, ...smoothContour(sharpenCorners(context, uncutRing)) };
+  const ring = removeSpurs(resampleEdge(hasCollapsed ? guide : measuredRing));
+  const uncutRing = removeExcursions(context, ring);
+  return { ...context, ...sharpenCorners(context, uncutRing) };
 }
 
-function hasConverged({ ring, cornerIndices }: TracedEdge, guide: readonly Point[]): boolean {
-  return cornerIndices.every((index) =>
-    guide.some((point) => getDistance(point, ring[index]) <= MAX_CORNER_MOVE_MM),
+function hasConverged({ ring, cornerIndices, stations }: Contour & EdgeContext): boolean {
+  return cornerIndices.every(
+    (index) =>
+      getDistance(findNearestStation(stations, ring[index]).origin, ring[index]) <=
+      MAX_CORNER_MOVE_MM,
   );
 }
 
@@ -76,13 +88,14 @@ export function traceEdge(view: PlaneImage, coarseOutline: readonly Point[]): Tr
   const imageSideMm = Math.max(view.image.width, view.image.height) * view.mmPerPixel;
   let edge = measureEdge(view, blurRing(coarseRing, COARSE_BLUR_RADIUS), {
     spacingMm: COARSE_SPACING_MM,
+    minStepMm: COARSE_STEP_MM,
     rangeMm: Math.max(MIN_COARSE_ERROR_MM, COARSE_ERROR_PER_IMAGE_SIDE * imageSideMm),
   });
   const lines = [...edge.backgroundLines, ...findLinesBeyondCorners(view, edge.stations, edge)];
   for (let pass = 0; pass < MAX_FINE_PASS_COUNT; pass++) {
-    const guide = edge.ring;
+    const guide = blurContour(edge, GUIDE_BLUR_RADIUS_MM);
     edge = measureEdge(view, guide, FINE_SEARCH, lines);
-    if (hasConverged(edge, guide)) break;
+    if (hasConverged(edge)) break;
   }
-  return edge;
+  return { ...edge, ...smoothContour(edge) };
 }

@@ -8,7 +8,7 @@ import { sampleEvenly } from './fit-lattice';
 import { locateCrossing } from './locate-crossing';
 import type { Lattice } from './mat-grid';
 
-const TESTED_SQUARE_COUNT = 48;
+const TESTED_SQUARE_COUNT = 24;
 
 /** Of the clearest square's contrast. Tissue paper and glare leave less than half. */
 const MIN_CONTRAST_RATIO = 0.6;

@@ -9,6 +9,7 @@ import {
 import { toHomography } from '@/lib/geometry/homography';
 import type { RgbaImage } from '@/lib/vision/image/rgba-image';
 import type { SourceImage } from '@/lib/vision/image/source-image';
+import { FRACTION_BIT_COUNT, toFixedPoint } from '@/lib/vision/mapping/fixed-point';
 import type { AffineMatrix } from '@/types/geometry';
 
 import type { GridCandidate } from './find-candidates';
@@ -24,6 +25,9 @@ const PATCH_SIDE_PX = 2 * (DISC_RADIUS_PX + RIDGE_RADIUS_PX) + 1;
 const MIN_RIDGE_RATIO = 0.1;
 
 const ANGLE_COUNT = 60;
+
+/** The strongest pixels suffice for the lines' directions. Texture has several times as many. */
+const MAX_DIRECTION_PIXEL_COUNT = 300;
 
 /** 33°: the angle between the lines in a view that is tilted by over 70°. */
 const MIN_ANGLE_SINE = 0.55;
@@ -72,12 +76,12 @@ function findRidgePixels({ data }: RgbaImage, polarity: LinePolarity): RidgePixe
     const maxX = Math.floor(Math.sqrt(DISC_RADIUS_PX ** 2 - y * y));
     let index = (values.length >> 1) + y * PATCH_SIDE_PX - maxX;
     for (let x = -maxX; x <= maxX; x++, index++) {
-      const ground = Math.min(
+      const background = Math.min(
         Math.max(values[index - RIDGE_RADIUS_PX], values[index + RIDGE_RADIUS_PX]),
         Math.max(values[index - rowOffset], values[index + rowOffset]),
         Math.max(values[index - diagonalOffset], values[index + diagonalOffset]),
       );
-      const strength = values[index] - ground;
+      const strength = values[index] - background;
       if (strength > maxStrength) maxStrength = strength;
       if (strength > MIN_RIDGE_RATIO * maxStrength) ridgePixels.push({ x, y, strength });
     }
@@ -88,12 +92,13 @@ function findRidgePixels({ data }: RgbaImage, polarity: LinePolarity): RidgePixe
 /** One angle of the Radon transform. The disc's centre falls in the bin `DISC_RADIUS_PX`. */
 function projectRidges(ridgePixels: readonly RidgePixel[], normalRad: number): Int32Array {
   const bins = new Int32Array(2 * DISC_RADIUS_PX + 1);
-  const cosine = Math.cos(normalRad);
-  const sine = Math.sin(normalRad);
-  const origin = DISC_RADIUS_PX + 0.5;
+  const cosine = toFixedPoint(Math.cos(normalRad));
+  const sine = toFixedPoint(Math.sin(normalRad));
+  const origin = toFixedPoint(DISC_RADIUS_PX + 0.5);
+  const shift = FRACTION_BIT_COUNT;
   for (let index = ridgePixels.length - 1; index >= 0; index--) {
     const { x, y, strength } = ridgePixels[index];
-    bins[(x * cosine + y * sine + origin) | 0] += strength;
+    bins[(x * cosine + y * sine + origin) >> shift] += strength;
   }
   return bins;
 }
@@ -121,8 +126,11 @@ function findPeaks(values: readonly number[]): Peak[] {
 /** Returns the normals of the two strongest line directions, the second clockwise of the first. */
 function findLineNormals(ridgePixels: readonly RidgePixel[]): number[] {
   const stepRad = Math.PI / ANGLE_COUNT;
+  const strengths = new Int16Array(ridgePixels.map(({ strength }) => strength)).sort();
+  const minStrength = strengths[Math.max(0, strengths.length - MAX_DIRECTION_PIXEL_COUNT)];
+  const strongest = ridgePixels.filter(({ strength }) => strength >= minStrength);
   const peaks = findPeaks(
-    range(ANGLE_COUNT + 2).map((step) => getSharpness(projectRidges(ridgePixels, step * stepRad))),
+    range(ANGLE_COUNT + 2).map((step) => getSharpness(projectRidges(strongest, step * stepRad))),
   );
   const first = greatest(peaks, ({ value }) => value);
   if (!first) return [];

@@ -15,7 +15,7 @@ const BLOCK_LENGTH = WINDOW_LENGTHS[0] / 2;
 const MIN_LINE_COUNT = 3;
 const MAX_LINE_COUNT = 16;
 
-/** The skewness of lines that cover a third of their ground. Thinner lines have more. */
+/** The skewness of lines that cover a third of their background. Thinner lines have more. */
 const MIN_SKEWNESS = 0.6;
 
 /** In grey levels: a window with less is sensor noise. */
@@ -28,13 +28,13 @@ const MIN_GAP = 5;
 const MIN_EXTENT_GAPS = 1.8;
 const MAX_MARGIN_GAPS = 2.2;
 
-/** A position where a scanline crosses several thin lines on a plain ground. */
+/** A position where a scanline crosses several thin lines on a plain background. */
 export interface GridCandidate {
   center: Point;
   /** The widest gap between the lines, which is within a factor of 1.5 of a square's side. */
   gapPx: number;
   polarity: LinePolarity;
-  /** The lines' contrast over the ground's roughness. */
+  /** The lines' contrast over the background's roughness. */
   score: number;
 }
 
@@ -53,9 +53,9 @@ function readScanline(
   stride: number,
   pixelCount: number,
   binSize: number,
-): Float32Array {
+): Uint8ClampedArray {
   const length = Math.floor(pixelCount / binSize);
-  const samples = new Float32Array(length);
+  const samples = new Uint8ClampedArray(length);
   for (let sample = 0, index = startIndex; sample < length; sample++) {
     let sum = 0;
     for (let pixel = 0; pixel < binSize; pixel++, index += stride) {
@@ -67,22 +67,26 @@ function readScanline(
 }
 
 /** Returns the running sums of the first three powers, at every multiple of `BLOCK_LENGTH`. */
-function accumulateMoments(samples: Float32Array): number[][] {
+function accumulateMoments(samples: Uint8ClampedArray): number[][] {
   const moments = [[0, 0, 0]];
-  let [sum, squareSum, cubeSum] = moments[0];
   for (let end = BLOCK_LENGTH; end <= samples.length; end += BLOCK_LENGTH) {
+    let sum = 0;
+    let squareSum = 0;
+    let cubeSum = 0;
     for (let index = end - BLOCK_LENGTH; index < end; index++) {
       const value = samples[index];
+      const square = value * value;
       sum += value;
-      squareSum += value * value;
-      cubeSum += value * value * value;
+      squareSum += square;
+      cubeSum += square * value;
     }
-    moments.push([sum, squareSum, cubeSum]);
+    const previous = moments[moments.length - 1];
+    moments.push([previous[0] + sum, previous[1] + squareSum, previous[2] + cubeSum]);
   }
   return moments;
 }
 
-function findSkewedWindows(samples: Float32Array): ScanWindow[] {
+function findSkewedWindows(samples: Uint8ClampedArray): ScanWindow[] {
   const moments = accumulateMoments(samples);
   const windows: ScanWindow[] = [];
   for (const length of WINDOW_LENGTHS) {
@@ -110,22 +114,24 @@ function findSkewedWindows(samples: Float32Array): ScanWindow[] {
 
 /** Counts lines by hysteresis between the window's mean and one deviation beyond it. */
 function measureLines(
-  samples: Float32Array,
+  samples: Uint8ClampedArray,
   { start, end, mean, deviation, polarity }: ScanWindow,
 ): { position: number; gap: number; score: number } | null {
   const lineStarts: number[] = [];
+  const meanLevel = Math.round(mean + polarity / 2);
+  const minLineHeight = Math.floor(deviation + (mean - meanLevel) * polarity);
   let isOnLine = false;
-  let groundCount = 0;
-  let groundSum = 0;
-  let groundSquareSum = 0;
+  let backgroundCount = 0;
+  let backgroundSum = 0;
+  let backgroundSquareSum = 0;
   for (let index = start; index < end; index++) {
-    const value = (samples[index] - mean) * polarity;
+    const value = polarity > 0 ? samples[index] - meanLevel : meanLevel - samples[index];
     if (value < 0) {
       isOnLine = false;
-      groundCount++;
-      groundSum += value;
-      groundSquareSum += value * value;
-    } else if (value > deviation && !isOnLine) {
+      backgroundCount++;
+      backgroundSum += value;
+      backgroundSquareSum += value * value;
+    } else if (value > minLineHeight && !isOnLine) {
       isOnLine = true;
       if (lineStarts.push(index) > MAX_LINE_COUNT) return null;
     }
@@ -136,8 +142,9 @@ function measureLines(
   const isSpreadEvenly =
     extent >= MIN_EXTENT_GAPS * gap && end - start - extent <= MAX_MARGIN_GAPS * gap;
   if (gap < MIN_GAP || !isSpreadEvenly) return null;
-  const groundVariance = groundSquareSum / groundCount - (groundSum / groundCount) ** 2;
-  const score = deviation / Math.sqrt(groundVariance + 1);
+  const backgroundVariance =
+    backgroundSquareSum / backgroundCount - (backgroundSum / backgroundCount) ** 2;
+  const score = deviation / Math.sqrt(backgroundVariance + 1);
   return { position: lineStarts[0] + extent / 2, gap, score };
 }
 
@@ -146,7 +153,10 @@ export function findGridCandidates({ width, height, data }: RgbaImage): GridCand
   const binSize = Math.ceil(Math.max(width, height) / MAX_SCANLINE_LENGTH);
   const spacing = Math.ceil(Math.max(width, height) / SCANLINE_COUNT);
   const candidates: GridCandidate[] = [];
-  const searchScanline = (samples: Float32Array, getPoint: (position: number) => Point): void => {
+  const searchScanline = (
+    samples: Uint8ClampedArray,
+    getPoint: (position: number) => Point,
+  ): void => {
     for (const window of findSkewedWindows(samples)) {
       const lines = measureLines(samples, window);
       if (!lines) continue;

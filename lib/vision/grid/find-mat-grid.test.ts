@@ -56,6 +56,10 @@ it.each([
   ['floor tiles', (x, y) => 200 - 100 * getGridCoverage(x, y, 45, 1.5)],
   ['ribbed paper', (x) => 150 - 40 * getLineCoverage(x, 8, 1)],
   ['oblong cells', (x, y) => getMatGray(x, y / 1.5)],
+  [
+    'slightly puckered checked cloth',
+    (x, y) => getMatGray(x + 0.22 * Math.sin(y / 7), y + 0.22 * Math.sin(x / 8)),
+  ],
   ['wavy checked cloth', (x, y) => getMatGray(x + Math.sin(y / 17), y + Math.sin(x / 23))],
 ])('finds no mat on %s', async (_name, getGray) => {
   expect(await findMatGrid(await renderView(createView({ rollDeg: 4 }), getGray))).toBeNull();

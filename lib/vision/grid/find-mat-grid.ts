@@ -16,8 +16,8 @@ import type { Point } from '@/types/geometry';
 import { findClearSquares, getSquareCorners } from './clear-squares';
 import { estimateSeeds } from './estimate-seeds';
 import { findGridCandidates, type GridCandidate } from './find-candidates';
-import { getSquareSidePx } from './fit-lattice';
-import { hasStandardPitch } from './grid-scale';
+import { calibrateLattice, getSquareSidePx } from './fit-lattice';
+import { canHaveStandardPitch, hasStandardPitch } from './grid-scale';
 import { growLattice } from './grow-lattice';
 import { isMat } from './is-mat';
 import { locateCrossing } from './locate-crossing';
@@ -32,7 +32,7 @@ const ATTEMPTS_PER_YIELD = 7;
 /** In gaps between lines. A candidate this near to one that failed would fail too. */
 const MIN_SEED_DISTANCE = 2;
 
-/** A mat whose bounds cover this much of the image can have no larger rival. */
+/** A mat whose bounds cover this much of the image is the largest grid in view. */
 const DOMINANT_AREA_RATIO = 0.3;
 
 /** A lattice with this many crossings would come out the same from any other seed in it. */
@@ -40,6 +40,12 @@ const CONCLUSIVE_CROSSING_COUNT = 40;
 
 /** How far a mat's border and rulers extend beyond its located crossings. */
 const BORDER_WIDTH_SQUARES = 6;
+
+interface GridOptions {
+  /** The image's mapping as AR reports it. */
+  arMapping?: PlaneMapping;
+  signal?: AbortSignal;
+}
 
 interface FittedLattice extends Lattice {
   /** The top-left site of an uncovered square. */
@@ -63,7 +69,7 @@ function seedLattice(image: SourceImage, candidate: GridCandidate): Lattice | un
 
 async function fitFinestLattice(
   seed: Lattice,
-  signal?: AbortSignal,
+  { arMapping, signal }: GridOptions,
 ): Promise<FittedLattice | null> {
   const lattice = await growLattice(seed, signal);
   const clearSquares = lattice ? findClearSquares(lattice) : [];
@@ -75,7 +81,11 @@ async function fitFinestLattice(
     finest.mapping,
     mapPlaneToImage(lattice.mapping, clearSquares[0]),
   );
-  return { ...finest, clearSite: { x: Math.round(x), y: Math.round(y) } };
+  return {
+    ...finest,
+    mapping: calibrateLattice(finest, arMapping),
+    clearSite: { x: Math.round(x), y: Math.round(y) },
+  };
 }
 
 function toMatGrid({ mapping, crossings, clearSite }: FittedLattice): MatGrid {
@@ -118,14 +128,16 @@ function excludeCandidatesNear(candidates: GridCandidate[], tried: GridCandidate
 
 /**
  * Finds a cutting mat and fits perspective and lens distortion to its grid. Of several grids, such
- * as a mat and a quilting ruler, it returns the largest. With `arMapping`, the image's mapping as
- * AR reports it, the squares must also be near a standard size.
+ * as a mat and a quilting ruler, it returns the largest. With `arMapping`, the squares must also be
+ * near a standard size.
  */
 export async function findMatGrid(
   image: SourceImage,
-  { arMapping, signal }: { arMapping?: PlaneMapping; signal?: AbortSignal } = {},
+  { arMapping, signal }: GridOptions = {},
 ): Promise<MatGrid | null> {
-  let candidates = findGridCandidates(image.readPixels());
+  let candidates = findGridCandidates(image.readPixels()).filter(
+    (candidate) => !arMapping || canHaveStandardPitch(candidate, arMapping),
+  );
   const grids: MatGrid[] = [];
   let fitCount = 0;
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && fitCount < MAX_FIT_COUNT; attempt++) {
@@ -136,10 +148,11 @@ export async function findMatGrid(
     if (!seed) continue;
 
     fitCount++;
-    const lattice = await fitFinestLattice(seed, signal);
+    const lattice = await fitFinestLattice(seed, { arMapping, signal });
     if (!lattice) continue;
-    if (lattice.crossings.length >= CONCLUSIVE_CROSSING_COUNT)
+    if (lattice.crossings.length >= CONCLUSIVE_CROSSING_COUNT) {
       candidates = excludeExplainedCandidates(candidates, lattice);
+    }
     if (!isMat(lattice)) continue;
     const grid = toMatGrid(lattice);
     if (arMapping && !hasStandardPitch(grid, arMapping)) continue;

@@ -17,6 +17,7 @@ import {
 } from '@/lib/vision/mapping/plane-mapping';
 import type { AffineMatrix, Point } from '@/types/geometry';
 
+import type { GridCandidate } from './find-candidates';
 import type { MatGrid } from './mat-grid';
 
 const STANDARD_PITCHES_MM = [5, 6.35, 10, 12.7, 25.4, 50];
@@ -27,6 +28,9 @@ const MAX_UNCONFIRMED_DIFFERENCE = 0.03;
 /** Half the step from 10 mm to ½ in. AR is never this wrong, so the grid is not a mat's. */
 const MAX_PITCH_DIFFERENCE = 0.13;
 
+/** Foreshortening and AR's scale error together shorten a gap by less than this factor. */
+const MAX_SIDE_PER_GAP = 1.3;
+
 function findNearestPitch(
   grid: MatGrid,
   arMapping: PlaneMapping,
@@ -36,6 +40,14 @@ function findNearestPitch(
   const pitchMm =
     least(STANDARD_PITCHES_MM, (standard) => Math.abs(Math.log(arPitchMm / standard))) ?? NaN;
   return { pitchMm, difference: Math.abs(arPitchMm / pitchMm - 1) };
+}
+
+/** Tells whether AR puts the lines of `candidate` far enough apart for the finest standard pitch. */
+export function canHaveStandardPitch(
+  { center, gapPx }: GridCandidate,
+  arMapping: PlaneMapping,
+): boolean {
+  return MAX_SIDE_PER_GAP * gapPx * getMmPerPixel(arMapping, center) >= STANDARD_PITCHES_MM[0];
 }
 
 export function hasStandardPitch(grid: MatGrid, arMapping: PlaneMapping): boolean {

@@ -10,19 +10,18 @@ import { locateCrossing } from './locate-crossing';
 import type { Crossing, Lattice } from './mat-grid';
 
 /** Sites along the image's longer side. More would cost time and add no accuracy. */
-const MAX_SITES_PER_SIDE = 36;
+const MAX_SITES_PER_SIDE = 26;
 
-/** Crossings in each fit while the lattice grows, and in the last. */
-const GROWTH_SAMPLE_SIZE = 120;
-const FINAL_SAMPLE_SIZE = 600;
+/** A lattice with fewer crossings is mostly covered, and a round of it is quick. */
+const SMALL_CROSSING_COUNT = 100;
 
 /** Fewer do not determine a homography. */
 const MIN_CROSSING_COUNT = 4;
 const MAX_ROUND_COUNT = 18;
 
 /** How far a round extrapolates, as a fraction of the lattice's extent. */
-const MIN_REACH = 0.5;
-const MAX_REACH = 4;
+const MIN_MARGIN_RATIO = 0.5;
+const MAX_MARGIN_RATIO = 4;
 
 /** A round that adds less than this fraction of crossings has met the mat's edge or a piece. */
 const STALLED_GROWTH_RATIO = 0.1;
@@ -107,22 +106,23 @@ export async function growLattice(seed: Lattice, signal?: AbortSignal): Promise<
   );
   const searchedPoints = new Map<number, Point>();
   let lattice = seed;
-  let reach = MIN_REACH;
-  for (let round = 0; round < MAX_ROUND_COUNT && reach <= MAX_REACH; round++) {
+  let marginRatio = MIN_MARGIN_RATIO;
+  for (let round = 0; round < MAX_ROUND_COUNT && marginRatio <= MAX_MARGIN_RATIO; round++) {
     const bounds = getBounds([{ x: 0, y: 0 }, ...lattice.crossings.map(({ site }) => site)]);
     const { width, height } = getBoundsSize(bounds);
-    const margin = Math.floor(reach * Math.max(width, height)) + 1;
+    const margin = Math.floor(marginRatio * Math.max(width, height)) + 1;
     // Narrow strips of mat around a large piece can lie between the sites of the usual stride.
-    const isMostlyCovered = reach > MIN_REACH && lattice.crossings.length < GROWTH_SAMPLE_SIZE;
+    const isMostlyCovered =
+      marginRatio > MIN_MARGIN_RATIO && lattice.crossings.length < SMALL_CROSSING_COUNT;
     const stride = margin > maxStride ? Math.ceil(maxStride / (isMostlyCovered ? 2 : 1)) : 1;
     const added = findNewCrossings(lattice, expandBounds(bounds, margin), stride, searchedPoints);
     const crossings = [...lattice.crossings, ...added];
     if (crossings.length < MIN_CROSSING_COUNT) return null;
     const previousCount = lattice.crossings.length;
-    if (added.length > 0) lattice = fitLattice({ ...lattice, crossings }, GROWTH_SAMPLE_SIZE);
+    if (added.length > 0) lattice = fitLattice({ ...lattice, crossings });
     const isStalled = lattice.crossings.length <= (1 + STALLED_GROWTH_RATIO) * previousCount;
-    reach = isStalled ? 2 * reach : MIN_REACH;
-    if (crossings.length > GROWTH_SAMPLE_SIZE) await yieldToEventLoop(signal);
+    marginRatio = isStalled ? 2 * marginRatio : MIN_MARGIN_RATIO;
+    if (crossings.length > SMALL_CROSSING_COUNT) await yieldToEventLoop(signal);
   }
-  return fitLattice(lattice, FINAL_SAMPLE_SIZE);
+  return lattice;
 }

@@ -12,14 +12,18 @@ const RUN_POSITIONS = [0.23, 0.31, 0.42, 0.56];
 const SEARCH_RADIUS = 0.3;
 const MIN_SEARCH_RADIUS_PX = 4;
 
-/** In grey levels: JPEG quantization erases less. */
-const MIN_CONTRAST = 3;
+/** A profile is an integer sum over two channels, the runs, and this many interpolation steps. */
+const SUBPIXEL_COUNT = 32;
+const UNITS_PER_LEVEL = 2 * RUN_POSITIONS.length * SUBPIXEL_COUNT;
 
-/** In grey levels: what sensor noise adds to the step between the two sides of a line. */
-const GROUND_NOISE = 1.5;
+/** JPEG quantization erases less. */
+const MIN_CONTRAST = 3 * UNITS_PER_LEVEL;
+
+/** What sensor noise adds to the step between the two sides of a line. */
+const BACKGROUND_NOISE = 1.5 * UNITS_PER_LEVEL;
 
 /** Of a line's contrast. A number, a diagonal or a piece's edge beside the line exceeds it. */
-const MAX_GROUND_DEVIATION_RATIO = 0.25;
+const MAX_BACKGROUND_DEVIATION_RATIO = 0.25;
 
 export interface LineMeasurement {
   /** From the predicted position. */
@@ -28,7 +32,7 @@ export interface LineMeasurement {
   width: number;
   /** In grey levels. */
   contrast: number;
-  /** The difference between the ground on its two sides, as a fraction of `contrast`. */
+  /** The difference between the background on its two sides, as a fraction of `contrast`. */
   shadeStep: number;
 }
 
@@ -48,9 +52,9 @@ function measurePeak(profile: number[], samplesPerUnit: number): LineMeasurement
   const start = left + (level - profile[left]) / (profile[left + 1] - profile[left]);
   const end = right - (level - profile[right]) / (profile[right - 1] - profile[right]);
 
-  const skirt = (right - left + 2) >> 2;
-  const leftCount = Math.max(1, left + 1 - skirt);
-  const rightCount = Math.max(1, last + 1 - right - skirt);
+  const margin = (right - left + 2) >> 2;
+  const leftCount = Math.max(1, left + 1 - margin);
+  const rightCount = Math.max(1, last + 1 - right - margin);
   let leftSum = 0;
   let rightSum = 0;
   let squareSum = 0;
@@ -63,13 +67,14 @@ function measurePeak(profile: number[], samplesPerUnit: number): LineMeasurement
     squareSum += profile[index] * profile[index];
   }
   const count = leftCount + rightCount;
-  const groundVariance = squareSum / count - ((leftSum + rightSum) / count) ** 2;
-  if (groundVariance > (MAX_GROUND_DEVIATION_RATIO * contrast) ** 2) return null;
+  const backgroundVariance = squareSum / count - ((leftSum + rightSum) / count) ** 2;
+  if (backgroundVariance > (MAX_BACKGROUND_DEVIATION_RATIO * contrast) ** 2) return null;
   return {
     offset: (start + end - last) / 2 / samplesPerUnit,
     width: Math.abs((end - start) / samplesPerUnit),
-    contrast,
-    shadeStep: (Math.abs(leftSum / leftCount - rightSum / rightCount) - GROUND_NOISE) / contrast,
+    contrast: contrast / UNITS_PER_LEVEL,
+    shadeStep:
+      (Math.abs(leftSum / leftCount - rightSum / rightCount) - BACKGROUND_NOISE) / contrast,
   };
 }
 
@@ -86,7 +91,7 @@ interface PixelRuns {
 function measureAcrossRuns(
   { data, runLength, runCount, pixelStride, runStride }: PixelRuns,
   polarity: LinePolarity,
-  [origin, along, across]: Point[],
+  { 0: origin, 1: along, 2: across }: readonly Point[],
 ): LineMeasurement | null {
   const squareAreaPx = across.x * along.y - across.y * along.x;
   const diagonalHeightPx = Math.hypot(along.y, across.y);
@@ -98,14 +103,14 @@ function measureAcrossRuns(
   if (!(length < runLength)) return null;
   // A run that crosses the line at a slant also reaches back towards the other line.
   const clearance = (SEARCH_RADIUS / 2) * (Math.abs(across.y) / diagonalHeightPx);
-  const gain = polarity / (2 * RUN_POSITIONS.length);
+
   const profile = new Array<number>(length).fill(0);
   for (const position of RUN_POSITIONS) {
     const run = Math.floor(origin.y + along.y * (position + clearance));
     const start = origin.x + ((run + 0.5 - origin.y) * along.x) / along.y - 0.5 - radiusPx;
     if (run < 0 || run >= runCount || start < 0 || start + length >= runLength) return null;
-    const nextWeight = (start - (start | 0)) * gain;
-    const weight = gain - nextWeight;
+    const nextWeight = Math.round((start - (start | 0)) * polarity * SUBPIXEL_COUNT) | 0;
+    const weight = polarity * SUBPIXEL_COUNT - nextWeight;
     let index = (start | 0) * pixelStride + run * runStride;
     let value = data[index] + data[index + 1];
     for (let sample = 0; sample < length; sample++) {

@@ -10,7 +10,7 @@ import { toDegrees } from '@/lib/geometry/angle';
 import type { Homography, Size } from '@/types/geometry';
 
 /** A phone's main camera, 26 mm equivalent, as a fraction of the image diagonal. */
-const TYPICAL_FOCAL_LENGTH_RATIO = 0.6;
+export const TYPICAL_FOCAL_LENGTH_RATIO = 0.6;
 
 /** From the ultra-wide camera (0.5×) to a 4× zoom. */
 const ZOOM_OCTAVES = range(-1, 2, 1 / 16);

@@ -1,4 +1,4 @@
-import type { Point } from '@/types/geometry';
+import type { Homography, Point } from '@/types/geometry';
 
 /**
  * The Brown radial lens model. A point at distance `r × radiusPx` from `center` moves away from it
@@ -21,6 +21,10 @@ export const NO_DISTORTION: RadialDistortion = {
 
 /** Inverts 5% of distortion to within 0.001 px on a 12 MP image. */
 const UNDISTORTION_ITERATION_COUNT = 6;
+
+export function getRadiiToPixels({ center, radiusPx }: RadialDistortion): Homography {
+  return [radiusPx, 0, center.x, 0, radiusPx, center.y, 0, 0, 1];
+}
 
 function getDistortionFactor({ k1, k2 }: RadialDistortion, squaredRadius: number): number {
   if (squaredRadius <= 1) return 1 + (k1 + k2 * squaredRadius) * squaredRadius;

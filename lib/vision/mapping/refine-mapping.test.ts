@@ -3,6 +3,7 @@ import { cross, range } from 'd3-array';
 import { getDistance } from '@/lib/geometry/point';
 import { createView } from '@/testing/plane-views';
 
+import { getDistortionPriors } from './camera-priors';
 import { mapPlaneToImage } from './plane-mapping';
 import { createInitialMapping, refineMapping } from './refine-mapping';
 
@@ -22,7 +23,7 @@ function getFitErrorPx(getErrorPx) {
   });
   const fitted = [200, 50, 10, 2, 1, 0.5].reduce(
     (mapping, outlierScalePx) =>
-      refineMapping(mapping, constraints, { outlierScalePx, isDistortionFitted: true }),
+      refineMapping(mapping, constraints, { outlierScalePx, priors: getDistortionPriors(mapping) }),
     createInitialMapping([10, 0, 2000, 0, 10, 1500, 0, 0, 1], view),
   );
   return Math.max(

@@ -1,9 +1,12 @@
+import { range } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
 
 import { composeHomographies, invertHomography } from '@/lib/geometry/homography';
 import type { Homography, Point, Size } from '@/types/geometry';
 
+import { type Prior, STEP_PARAMETERS } from './camera-priors';
 import { createPlaneMapping, mapPlaneToImage, type PlaneMapping } from './plane-mapping';
+import { getRadiiToPixels } from './radial-distortion';
 
 /** Says that `planePoint` maps to the line through `imagePoint` that is normal to `normal`. */
 export interface MappingConstraint {
@@ -17,7 +20,10 @@ export interface MappingConstraint {
 interface RefinementOptions {
   /** The residual at which a constraint has a quarter of its weight. */
   outlierScalePx: number;
-  isDistortionFitted: boolean;
+  /** The distortion is fitted only if one of them constrains it. */
+  priors?: readonly Prior[];
+  /** The error of a constraint, which sets its weight against the priors. By default, `outlierScalePx`. */
+  noisePx?: number;
 }
 
 const HOMOGRAPHY_PARAMETER_COUNT = 8;
@@ -25,8 +31,8 @@ const HOMOGRAPHY_PARAMETER_COUNT = 8;
 /** The prior deviation of a homography entry's step, which damps what the constraints leave free. */
 const STEP_DEVIATION = 0.3;
 
-/** Prior deviations of k1 and k2. A phone corrects its lens to within a few percent. */
-const DISTORTION_DEVIATIONS = [0.02, 0.01];
+/** A prior that the constraints contradict by more deviations than this fades (Cauchy weights). */
+const MAX_PRIOR_DEVIATIONS = 4;
 
 /** Returns a mapping that `refineMapping` accepts: its distortion is zero, centred on the image. */
 export function createInitialMapping(planeToImage: Homography, imageSize: Size): PlaneMapping {
@@ -35,15 +41,26 @@ export function createInitialMapping(planeToImage: Homography, imageSize: Size):
   return createPlaneMapping(invertHomography(planeToImage), { center, radiusPx, k1: 0, k2: 0 });
 }
 
+/** Adds one equation, whose right-hand side is the last of `terms`, to the upper triangle `rows`. */
+function addEquation(rows: number[][], terms: readonly number[], weight: number): void {
+  const count = rows.length;
+  for (let rowIndex = 0; rowIndex < count; rowIndex++) {
+    if (terms[rowIndex] === 0) continue;
+    const row = rows[rowIndex];
+    const factor = weight * terms[rowIndex];
+    for (let column = rowIndex; column <= count; column++) row[column] += factor * terms[column];
+  }
+}
+
 /** Returns the upper triangle of JᵀWJ, with JᵀWr as a last column. Lengths are in image radii. */
 function accumulateNormalEquations(
   mapping: PlaneMapping,
   constraints: readonly MappingConstraint[],
   outlierScalePx: number,
   parameterCount: number,
-): Float64Array[] {
+): number[][] {
   const { center, radiusPx } = mapping.distortion;
-  const rows = Array.from({ length: parameterCount }, () => new Float64Array(parameterCount + 1));
+  const rows = range(parameterCount).map(() => new Array<number>(parameterCount + 1).fill(0));
   for (const { planePoint, imagePoint, normal, weight } of constraints) {
     const mapped = mapPlaneToImage(mapping, planePoint);
     const residualPx = normal.x * (imagePoint.x - mapped.x) + normal.y * (imagePoint.y - mapped.y);
@@ -59,22 +76,15 @@ function accumulateNormalEquations(
       radial * squaredRadius, radial * squaredRadius * squaredRadius,
     ];
     terms[parameterCount] = residualPx / radiusPx;
-    const robustWeight = weight / (1 + (residualPx / outlierScalePx) ** 2) ** 2;
-    for (let rowIndex = 0; rowIndex < parameterCount; rowIndex++) {
-      const row = rows[rowIndex];
-      const factor = robustWeight * terms[rowIndex];
-      for (let column = rowIndex; column <= parameterCount; column++) {
-        row[column] += factor * terms[column];
-      }
-    }
+    addEquation(rows, terms, weight / (1 + (residualPx / outlierScalePx) ** 2) ** 2);
   }
   return rows;
 }
 
 function applyStep({ planeToImage, distortion }: PlaneMapping, step: number[]): PlaneMapping {
-  const { center, radiusPx, k1, k2 } = distortion;
+  const { k1, k2 } = distortion;
   const [a, b, c, d, e, f, g, h, k1Step = 0, k2Step = 0] = step;
-  const radiiToPixels: Homography = [radiusPx, 0, center.x, 0, radiusPx, center.y, 0, 0, 1];
+  const radiiToPixels = getRadiiToPixels(distortion);
   const refined = composeHomographies(
     planeToImage,
     invertHomography(radiiToPixels),
@@ -92,23 +102,22 @@ function applyStep({ planeToImage, distortion }: PlaneMapping, step: number[]): 
 export function refineMapping(
   mapping: PlaneMapping,
   constraints: readonly MappingConstraint[],
-  { outlierScalePx, isDistortionFitted }: RefinementOptions,
+  { outlierScalePx, priors = [], noisePx = outlierScalePx }: RefinementOptions,
 ): PlaneMapping {
-  const { radiusPx, k1, k2 } = mapping.distortion;
-  const coefficients = isDistortionFitted ? [k1, k2] : [];
-  const count = HOMOGRAPHY_PARAMETER_COUNT + coefficients.length;
+  const { distortion } = mapping;
+  const isDistortionFitted = priors.some(({ terms }) => terms.k1);
+  const count = isDistortionFitted ? STEP_PARAMETERS.length : HOMOGRAPHY_PARAMETER_COUNT;
   const rows = accumulateNormalEquations(mapping, constraints, outlierScalePx, count);
   const getPriorWeight = (deviation: number): number =>
-    (outlierScalePx / radiusPx / deviation) ** 2;
+    (noisePx / distortion.radiusPx / deviation) ** 2;
   for (let index = 0; index < HOMOGRAPHY_PARAMETER_COUNT; index++) {
     rows[index][index] += getPriorWeight(STEP_DEVIATION);
   }
-  coefficients.forEach((coefficient, order) => {
-    const index = HOMOGRAPHY_PARAMETER_COUNT + order;
-    const priorWeight = getPriorWeight(DISTORTION_DEVIATIONS[order]);
-    rows[index][index] += priorWeight;
-    rows[index][count] -= priorWeight * coefficient;
-  });
+  for (const { terms, value, deviation } of priors) {
+    const allTerms = STEP_PARAMETERS.slice(0, count).map((parameter) => terms[parameter] ?? 0);
+    const robustDeviation = Math.hypot(deviation, value / MAX_PRIOR_DEVIATIONS);
+    addEquation(rows, [...allTerms, value], getPriorWeight(robustDeviation));
+  }
   const hessian = rows.map((row, rowIndex) =>
     rows.map((otherRow, column) => (column < rowIndex ? otherRow[rowIndex] : row[column])),
   );

@@ -1,20 +1,16 @@
-import { groups, range } from 'd3-array';
+import { groups, least, range } from 'd3-array';
 
+import { scaleVector } from '@/lib/camera/vector3';
 import { getDistance } from '@/lib/geometry/point';
 import { type ColorTolerance, isBackgroundColor } from '@/lib/vision/edges/background-color';
-import {
-  getBrightness,
-  getMedianColor,
-  getRgbDistance,
-  scaleColor,
-} from '@/lib/vision/edges/color';
-import type { ColorModel } from '@/lib/vision/edges/color-model';
+import { getBrightness, getMedianColor, getRgbDistance } from '@/lib/vision/edges/color';
 import type { Station } from '@/lib/vision/edges/stations';
 import type { TracedEdge } from '@/lib/vision/edges/trace-edge';
 import type { Point } from '@/types/geometry';
 
 import { getMeanPoint, MAX_HOLE_RADIUS_MM, measureHole } from './measure-hole';
 import type { InteriorSamples, SpotSample } from './scan-interior';
+import type { SpotColors } from './spot-rays';
 
 const CANDIDATE_CELL_MM = 4;
 const MIN_CANDIDATE_AREA_MM2 = 2.2;
@@ -26,37 +22,37 @@ const MAX_CANDIDATE_COUNT = 60;
 const CANDIDATE_TOLERANCE: ColorTolerance = { maxPieceShare: 0.4, maxErrorShare: 0.15 };
 
 /** The background under a piece is unknown, so a spot is compared with that of several stations. */
-const COMPARED_STATION_COUNT = 12;
-const MIN_MATCHING_STATION_COUNT = 3;
+const COMPARED_STATION_COUNT = 8;
+const MIN_MATCHING_STATION_COUNT = 2;
 
 /** A spot nearer to the edge is the end of a notch. */
 const MIN_EDGE_DISTANCE_MM = 6;
 
 /** Returns the colours that a hole at `samples` would have, or null if they show no background. */
-function matchColorModel(
+function matchSpotColors(
   stations: readonly Station[],
   samples: readonly SpotSample[],
-): ColorModel | null {
-  const piece = getMedianColor(Float32Array.from(samples.flatMap(({ material }) => material)));
-  const models = range(COMPARED_STATION_COUNT).flatMap((index) => {
+): SpotColors | null {
+  const piece = getMedianColor(samples.flatMap(({ material }) => material));
+  const matches = range(COMPARED_STATION_COUNT).flatMap((index) => {
     const { colors } = stations[Math.floor((index * stations.length) / COMPARED_STATION_COUNT)];
     const gain = getBrightness(piece) / getBrightness(colors.piece);
-    const model = {
-      ...colors,
+    const expected = {
       piece,
-      background: scaleColor(colors.background, gain),
+      background: scaleVector(colors.background, gain),
       contrast: gain * colors.contrast,
     };
     // The opening of a ring weight has the weight around it, not the piece.
-    const isOnPiece = getRgbDistance(piece, scaleColor(colors.piece, gain)) <= model.contrast / 2;
-    return isOnPiece &&
-      samples.some(({ color }) => isBackgroundColor(model, color, CANDIDATE_TOLERANCE))
-      ? model
-      : [];
+    if (getRgbDistance(piece, scaleVector(colors.piece, gain)) > expected.contrast / 2) return [];
+    const isMatch = samples.some(({ color }) =>
+      isBackgroundColor(expected, color, CANDIDATE_TOLERANCE),
+    );
+    return isMatch ? [expected.background] : [];
   });
-  if (models.length < MIN_MATCHING_STATION_COUNT) return null;
-  const background = getMedianColor(Float32Array.from(models.flatMap((model) => model.background)));
-  return { ...models[0], background, contrast: getRgbDistance(piece, background) };
+  if (matches.length < MIN_MATCHING_STATION_COUNT) return null;
+  const background = getMedianColor(matches.flat());
+  const nearest = least(samples, ({ color }) => getRgbDistance(color, background)) ?? samples[0];
+  return { piece, background, spot: nearest.color, contrast: getRgbDistance(piece, background) };
 }
 
 /** Finds the punched holes: small discs in which the background shows. */
@@ -80,11 +76,12 @@ export function findDrillHoles(
   for (const samples of cells) {
     const seed = getMeanPoint(samples);
     if (isKnown(seed)) continue;
-    const model = matchColorModel(edge.stations, samples);
-    const center = model && measureHole(edge, model, seed);
+    const colors = matchSpotColors(edge.stations, samples);
+    const center = colors && measureHole(edge, colors, seed);
     if (!center || isKnown(center)) continue;
-    if (edge.ring.every((point) => getDistance(point, center) >= MIN_EDGE_DISTANCE_MM))
+    if (edge.ring.every((point) => getDistance(point, center) >= MIN_EDGE_DISTANCE_MM)) {
       holes.push(center);
+    }
   }
   return holes;
 }

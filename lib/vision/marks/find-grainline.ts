@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { median, range } from 'd3-array';
 
 import { toRadians } from '@/lib/geometry/angle';
 import { getLineThrough } from '@/lib/geometry/line';
@@ -13,13 +13,18 @@ import type { StrokeSample } from './scan-interior';
 import { sampleInk, SECTION_STEP_MM, type Stroke, traceStroke } from './trace-stroke';
 
 /** These bound the time on a piece that is covered in print. */
-const MAX_SAMPLE_COUNT = 1500;
+const MAX_SAMPLE_COUNT = 1000;
 const MAX_LINE_COUNT = 14;
 
 const MIN_LENGTH_MM = 25;
 
 /** A dart or a fold bracket can look like an arrow with one head, so such an arrow must be long. */
 const MIN_SINGLE_HEAD_LENGTH_MM = 80;
+
+/** The two sides of a shaft are compared at these fractions of it, in units of its contrast. */
+const SIDE_PROBE_POSITIONS = [0.3, 0.4, 0.5, 0.6, 0.7];
+const SIDE_PROBE_DISTANCE_MM = 6;
+const MAX_SIDE_DIFFERENCE = 0.5;
 
 const MAX_HEAD_LENGTH_MM = 16;
 const MAX_HEAD_HALF_WIDTH_MM = 9;
@@ -36,13 +41,13 @@ const MAX_WIDENING_PER_SECTION_MM = 1.1;
 const MAX_ASYMMETRY_SHARE = 0.45;
 
 /** An arrow in another direction, as for stretch, leaves the grain in doubt unless it is much shorter. */
-const MAX_RIVAL_LENGTH_SHARE = 0.7;
+const MAX_CONFLICTING_LENGTH_SHARE = 0.7;
 const MAX_PARALLEL_ANGLE_DEG = 2;
 
 /** Returns the half width of the ink in a section, or null if it is missing or lopsided. */
-function getSymmetricHalfWidth(ink: Float32Array): number | null {
+function getSymmetricHalfWidth(ink: readonly number[]): number | null {
   const center = ink.length >> 1;
-  const isInk = Array.from(ink, (level) => level >= MIN_HEAD_INK);
+  const isInk = ink.map((level) => level >= MIN_HEAD_INK);
   const left = center - isInk.indexOf(true);
   const right = isInk.lastIndexOf(true) - center;
   const halfWidth = (left + right) / 2;
@@ -65,8 +70,9 @@ function hasArrowhead(view: PlaneImage, tip: Point, tail: Point, contrast: numbe
     if (
       new Set(halfWidthsMm).size >= MIN_HEAD_SECTION_COUNT &&
       halfWidthMm - halfWidthsMm[0] >= MIN_HEAD_WIDENING_MM
-    )
+    ) {
       return true;
+    }
   }
   return false;
 }
@@ -75,20 +81,37 @@ function getStrokeLength({ start, end }: Stroke): number {
   return getDistance(start, end);
 }
 
-function isArrow(view: PlaneImage, { start, end, contrast }: Stroke): boolean {
+/** A drawn line has the same material on both sides. The dark rim of a ruler or a pen does not. */
+function isObjectEdge(view: PlaneImage, stroke: Stroke): boolean {
+  const shaft = getLineThrough(stroke.start, stroke.end);
+  const sideDifference = median(SIDE_PROBE_POSITIONS, (fraction) => {
+    const ink = sampleInk(
+      view,
+      shaft,
+      fraction * getStrokeLength(stroke),
+      SIDE_PROBE_DISTANCE_MM,
+      stroke.contrast,
+    );
+    return Math.abs(ink[0] - ink[ink.length - 1]);
+  });
+  return (sideDifference ?? 0) > MAX_SIDE_DIFFERENCE;
+}
+
+function isArrow(view: PlaneImage, stroke: Stroke): boolean {
+  const { start, end, contrast } = stroke;
   const lengthMm = getDistance(start, end);
-  if (lengthMm < MIN_LENGTH_MM) return false;
+  if (lengthMm < MIN_LENGTH_MM || isObjectEdge(view, stroke)) return false;
   const hasStartHead = hasArrowhead(view, start, end, contrast);
   return lengthMm >= MIN_SINGLE_HEAD_LENGTH_MM
     ? hasStartHead || hasArrowhead(view, end, start, contrast)
     : hasStartHead && hasArrowhead(view, end, start, contrast);
 }
 
-function isRival(arrow: Stroke, longest: Stroke): boolean {
+function isConflicting(arrow: Stroke, longest: Stroke): boolean {
   const angleDeg =
     getDirectionDeg(arrow.start, arrow.end) - getDirectionDeg(longest.start, longest.end);
   return (
-    getStrokeLength(arrow) > MAX_RIVAL_LENGTH_SHARE * getStrokeLength(longest) &&
+    getStrokeLength(arrow) > MAX_CONFLICTING_LENGTH_SHARE * getStrokeLength(longest) &&
     Math.abs(Math.sin(toRadians(angleDeg))) > Math.sin(toRadians(MAX_PARALLEL_ANGLE_DEG))
   );
 }
@@ -111,7 +134,7 @@ export function findGrainline(
       .filter((stroke) => isArrow(view, stroke))
       .sort((first, second) => getStrokeLength(second) - getStrokeLength(first));
     if (arrows.length === 0) continue;
-    return arrows.some((arrow) => isRival(arrow, arrows[0]))
+    return arrows.some((arrow) => isConflicting(arrow, arrows[0]))
       ? null
       : [arrows[0].start, arrows[0].end];
   }

@@ -1,4 +1,4 @@
-import { getDirectionDeg } from '@/lib/geometry/point';
+import { getDirectionDeg, getDistance } from '@/lib/geometry/point';
 import { drawGrid, getOutlineError, refineRenderedPiece } from '@/testing/render-piece';
 
 const V_NOTCH = '<path d="M57 19V20L60 26L63 20V19Z"/>';
@@ -9,6 +9,8 @@ const drawInk = (path, transform = '') =>
   `<path d="${path}" transform="${transform}" fill="none" stroke="#181818" stroke-width="0.7"/>`;
 const drawArrow = (angleDeg) =>
   drawInk('M55 75H125M63 72L55 75L63 78M117 72L125 75L117 78', `rotate(${angleDeg} 90 75)`);
+
+const DART = drawInk('M115 50.4L55 60L115 69.6');
 
 describe('notches', () => {
   test('finds a V at the centre of its mouth, pointing into the piece', () => {
@@ -39,9 +41,15 @@ describe('drill holes', () => {
   test.each([
     ['in plain material', {}],
     ['with a grid line under it', { under: drawGrid('#e8f0e8', 0) }],
-    ['that the legs of a dart touch', { print: drawInk('M115 50.4L55 60L115 69.6') }],
+    ['that the legs of a dart touch', { print: DART }],
   ])('finds a hole %s', (_, scene) => {
     expect(refineRenderedPiece({ cuts: HOLE, ...scene }).drillHoles).toEqual([near(70, 60)]);
+  });
+
+  test('finds a hole with both a grid line and a dart to within 1 mm', () => {
+    const under = '<path d="M60 58.7h20v0.6h-20z" fill="#e8f0e8"/>';
+    const [hole] = refineRenderedPiece({ cuts: HOLE, print: DART, under }).drillHoles;
+    expect(getDistance(hole, { x: 70, y: 60 })).toBeLessThan(1);
   });
 
   test.each([
@@ -68,6 +76,11 @@ describe('grainline', () => {
 
   test('ignores a line without arrowheads', () => {
     expect(refineRenderedPiece({ print: drawInk('M40 75H140') }).grainline).toBeNull();
+  });
+
+  test('ignores the rim of an object, even if its ends resemble arrowheads', () => {
+    const ruler = '<path d="M66 75h48v20h-48z" fill="#777"/>';
+    expect(refineRenderedPiece({ print: ruler + drawArrow(0) }).grainline).toBeNull();
   });
 
   test('reports none if two arrows disagree', () => {

@@ -1,21 +1,22 @@
-import { getLinePoint } from '@/lib/geometry/line';
+import { getLineThrough } from '@/lib/geometry/line';
 import { getDistance } from '@/lib/geometry/point';
 import { findRingRuns, getRingItem } from '@/lib/geometry/ring';
-import { getLineColor } from '@/lib/vision/edges/background-lines';
-import { sampleCoverage } from '@/lib/vision/edges/coverage';
 import { getRingTurnDeg } from '@/lib/vision/edges/edge-point';
-import type { PlaneImage } from '@/lib/vision/edges/plane-image';
-import { createStations, type Station } from '@/lib/vision/edges/stations';
+import { type PlaneImage, sampleNearestProfile } from '@/lib/vision/edges/plane-image';
+import {
+  createTangent,
+  getProfileLine,
+  resampleStations,
+  type Station,
+} from '@/lib/vision/edges/stations';
 import type { TracedEdge } from '@/lib/vision/edges/trace-edge';
 import type { DetectedNotch } from '@/types/vision';
 
 import { measureNotch } from './measure-notch';
 
-const STATION_SEARCH = { spacingMm: 1, rangeMm: 2 };
-
-/** Below fraying and blur, and above the end of the shallowest notch. */
-const MIN_PROBE_DEPTH_MM = 1.5;
-const MAX_PROBE_DEPTH_MM = 3;
+/** Two samples, centred on this depth: below fraying and blur, and within the shallowest notch. */
+const PROBE_DEPTH_MM = 2.25;
+const PROBE_STEP_MM = 1.5;
 const MAX_CANDIDATE_COVERAGE = 0.65;
 
 /** Candidates are compared with the same depth this many stations away, to ignore a printed line. */
@@ -23,6 +24,9 @@ const REFERENCE_OFFSETS = [-9, -5, 5, 9];
 
 /** A grid line that is seen through a notch splits it into parts at most this many stations apart. */
 const MAX_SPLIT_STEP = 2;
+
+/** A notch is square to the chord between points this far beside it, which the cut has not disturbed. */
+const FLANK_LENGTH_MM = 3;
 
 const MAX_WIDTH_MM = 12;
 const MIN_SEPARATION_MM = 2.5;
@@ -35,20 +39,24 @@ const MAX_NOTCH_COUNT = 20;
 
 /** Marks the stations below which the piece is missing. */
 function findCandidates(view: PlaneImage, stations: readonly Station[]): boolean[] {
-  const probes = stations.map((station) => {
-    const start = getLinePoint(station, -0.25, MIN_PROBE_DEPTH_MM);
-    const end = getLinePoint(station, 0.25, MAX_PROBE_DEPTH_MM);
-    return sampleCoverage(view, { start, end, count: 2 }, station.colors);
-  });
-  return probes.map((coverages, index) =>
-    coverages.some((coverage, depthIndex) => {
-      if (coverage > MAX_CANDIDATE_COVERAGE) return false;
-      const reference = Math.max(
-        ...REFERENCE_OFFSETS.map((offset) => getRingItem(probes, index + offset)[depthIndex]),
-      );
-      return reference - coverage >= 1 - MAX_CANDIDATE_COVERAGE;
-    }),
+  const probes = stations.map((station) =>
+    sampleNearestProfile(
+      view,
+      getProfileLine(station, PROBE_DEPTH_MM, PROBE_STEP_MM, 2),
+      station.colors,
+    ),
   );
+  const isOpen = (index: number, depthIndex: number): boolean => {
+    const coverage = probes[index][depthIndex];
+    return (
+      coverage <= MAX_CANDIDATE_COVERAGE &&
+      REFERENCE_OFFSETS.some(
+        (offset) =>
+          getRingItem(probes, index + offset)[depthIndex] - coverage >= 1 - MAX_CANDIDATE_COVERAGE,
+      )
+    );
+  };
+  return probes.map((_, index) => isOpen(index, 0) || isOpen(index, 1));
 }
 
 /** Finds the V and slit notches: short cuts where the background shows inside the uncut edge. */
@@ -56,9 +64,9 @@ export function findNotches({
   view,
   ring,
   cornerIndices,
-  backgroundLines,
+  stations: edgeStations,
 }: TracedEdge): DetectedNotch[] {
-  const stations = createStations(view, ring, STATION_SEARCH, getLineColor(view, backgroundLines));
+  const stations = resampleStations(view, edgeStations, ring);
   const sharpCorners = cornerIndices
     .filter((index) => Math.abs(getRingTurnDeg(ring, index, MAX_WIDTH_MM)) >= MIN_SHARP_TURN_DEG)
     .map((index) => ring[index]);
@@ -68,10 +76,18 @@ export function findNotches({
     Boolean,
     MAX_SPLIT_STEP,
   )) {
-    const widthMm = (endIndex - startIndex + 2) * STATION_SEARCH.spacingMm;
+    const widthMm = endIndex - startIndex + 2;
     if (widthMm > MAX_WIDTH_MM) continue;
     const station = getRingItem(stations, Math.round((startIndex + endIndex) / 2));
-    const notch = measureNotch(view, station, widthMm / 2);
+    const { direction } = getLineThrough(
+      getRingItem(ring, startIndex - FLANK_LENGTH_MM),
+      getRingItem(ring, endIndex + FLANK_LENGTH_MM),
+    );
+    const notch = measureNotch(
+      view,
+      { ...station, ...createTangent(view, station.origin, direction) },
+      widthMm / 2,
+    );
     if (
       notch &&
       sharpCorners.every((corner) => getDistance(corner, notch) >= MIN_SEPARATION_MM) &&

@@ -18,13 +18,15 @@ function getPerpendicularBisector(start: Point, end: Point): InfiniteLine {
  * total error when each error is capped at `toleranceMm` (MSAC).
  */
 export function fitCircle(rim: readonly Point[], toleranceMm: number): Circle | null {
-  const stride = Math.floor(rim.length / 3);
+  // A point, a near one and the opposite one: two opposite arcs of the rim then suffice.
+  const nearOffset = Math.ceil(rim.length / 8);
+  const oppositeOffset = rim.length >> 1;
   let best: Circle | null = null;
   let minCost = Infinity;
   for (const [index, point] of rim.entries()) {
     const center = intersectLines(
-      getPerpendicularBisector(point, getRingItem(rim, index - stride)),
-      getPerpendicularBisector(point, getRingItem(rim, index + stride)),
+      getPerpendicularBisector(point, getRingItem(rim, index + nearOffset)),
+      getPerpendicularBisector(point, getRingItem(rim, index + oppositeOffset)),
     );
     if (!center) continue;
     const radiusMm = getDistance(center, point);

@@ -6,8 +6,12 @@ import { getDirectionDeg } from '@/lib/geometry/point';
 import { type ColorTolerance, isBackgroundColor } from '@/lib/vision/edges/background-color';
 import { MAX_NOTCH_DEPTH_MM } from '@/lib/vision/edges/bridge';
 import { getRgbDistance, mixColors } from '@/lib/vision/edges/color';
-import { sampleCoverage } from '@/lib/vision/edges/coverage';
-import { type PlaneImage, samplePointColor } from '@/lib/vision/edges/plane-image';
+import {
+  createSampleLine,
+  type PlaneImage,
+  samplePointColor,
+  sampleProfile,
+} from '@/lib/vision/edges/plane-image';
 import type { Station } from '@/lib/vision/edges/stations';
 import type { DetectedNotch } from '@/types/vision';
 
@@ -67,7 +71,11 @@ function measureOpening(
   const radius = Math.ceil((halfWidthMm + FLANK_WIDTH_MM) / COLUMN_STEP_MM);
   const start = getLinePoint(station, -radius * COLUMN_STEP_MM, depthMm);
   const end = getLinePoint(station, radius * COLUMN_STEP_MM, depthMm);
-  const row = sampleCoverage(view, { start, end, count: 2 * radius + 1 }, station.colors);
+  const row = sampleProfile(
+    view,
+    createSampleLine(view, start, end, 2 * radius + 1),
+    station.colors,
+  );
 
   const flankSize = FLANK_WIDTH_MM / COLUMN_STEP_MM;
   const flankCoverage = Math.min(
@@ -114,8 +122,9 @@ function showsBackground(
 ): boolean {
   const color = samplePointColor(view, getLinePoint(station, clearestMm, depthMm));
   const { piece, background, lineColor, contrast } = station.colors;
-  if (getRgbDistance(color, piece) < Math.max(MIN_CONTRAST, MIN_CONTRAST_SHARE * contrast))
+  if (getRgbDistance(color, piece) < Math.max(MIN_CONTRAST, MIN_CONTRAST_SHARE * contrast)) {
     return false;
+  }
   return LINE_SHARES.some((lineShare) =>
     isBackgroundColor(
       { ...station.colors, background: mixColors(background, lineColor ?? background, lineShare) },
@@ -133,9 +142,9 @@ function endsInMaterial(
 ): boolean {
   const start = getLinePoint(station, clearestMm, depthMm + 1);
   const end = getLinePoint(station, clearestMm, depthMm + END_CLEARANCE_MM);
-  const coverages = sampleCoverage(
+  const coverages = sampleProfile(
     view,
-    { start, end, count: 2 * END_CLEARANCE_MM - 1 },
+    createSampleLine(view, start, end, 2 * END_CLEARANCE_MM - 1),
     station.colors,
   );
   return (median(coverages) ?? 0) >= MIN_END_COVERAGE;
@@ -152,8 +161,9 @@ export function measureNotch(
   const centered = openings.filter(
     (opening) => Math.abs(opening.centerMm - centerMm) <= MAX_CENTER_OFFSET_MM,
   );
-  if (centered.length < MIN_CENTERED_ROW_COUNT || openings[0].depthMm > MAX_MOUTH_DEPTH_MM)
+  if (centered.length < MIN_CENTERED_ROW_COUNT || openings[0].depthMm > MAX_MOUTH_DEPTH_MM) {
     return null;
+  }
 
   const { depthMm } = centered[centered.length - 1];
   const rowCount = (depthMm - FIRST_ROW_DEPTH_MM) / ROW_STEP_MM + 1;
@@ -163,8 +173,9 @@ export function measureNotch(
   if (
     centered.filter((opening) => showsBackground(view, station, opening)).length <
     centered.length / 3
-  )
+  ) {
     return null;
+  }
 
   if (!endsInMaterial(view, station, centered[centered.length - 1])) return null;
 

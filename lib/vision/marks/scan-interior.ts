@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { getArea } from '@/lib/geometry/polygon';
 import type { Color } from '@/lib/vision/edges/color';
 import type { PlaneImage } from '@/lib/vision/edges/plane-image';
@@ -8,7 +10,7 @@ import type { Point } from '@/types/geometry';
 
 /** Bounds the time on a large piece. The step stays below 2 mm, a small drill hole, up to 0.5 m². */
 const MAX_SAMPLE_COUNT = 125_000;
-const MIN_STEP_MM = 1;
+const MIN_STEP_MM = 1.3;
 
 /** More than half of the width of a drawn line, and of the largest drill hole. */
 const STROKE_CLEARANCE_MM = 1.8;
@@ -21,8 +23,16 @@ const MIN_SPOT_WIDTH_MM = 0.9;
 const MIN_CONTRAST_SHARE = 0.1;
 const NOISE_LEVEL = 5;
 
-/** The weight of a sample in the moving average that stands for the material's colour. */
-const AVERAGING_WEIGHT = 0.15;
+/** The moving average that stands for the material's colour has a memory of 2³ samples. */
+const AVERAGING_SHIFT = 3;
+
+/** The outline only bounds the scan, so every few of its points suffice. */
+const OUTLINE_STRIDE = 3;
+
+/** The squared colour distance that an outlier exceeds, by the level of green in the material. */
+const SQUARED_THRESHOLDS = range(256).map((level) =>
+  Math.round(3 * (NOISE_LEVEL + MIN_CONTRAST_SHARE * level) ** 2),
+);
 
 /** A plane position that is darker or lighter than the material close by, on opposite sides. */
 export interface StrokeSample extends Point {
@@ -46,10 +56,6 @@ function getPixelColor(data: Uint8Array, offset: number): Color {
   return [data[offset], data[offset + 1], data[offset + 2]];
 }
 
-function getPixelBrightness(data: Uint8Array, offset: number): number {
-  return (data[offset] + data[offset + 1] + data[offset + 2]) / 3;
-}
-
 /** Returns the squared colour distance between the pixels at two byte offsets. */
 function getSquaredDistance(data: Uint8Array, first: number, second: number): number {
   const red = data[first] - data[second];
@@ -60,14 +66,15 @@ function getSquaredDistance(data: Uint8Array, first: number, second: number): nu
 
 /** Returns the contrast of the pixel at `offset` against both pixels `delta` bytes away, or 0. */
 function getRidgeContrast(data: Uint8Array, offset: number, delta: number): number {
-  const center = getPixelBrightness(data, offset);
-  const first = center - getPixelBrightness(data, offset - delta);
-  const second = center - getPixelBrightness(data, offset + delta);
+  const before = offset - delta;
+  const after = offset + delta;
+  const center = data[offset] + data[offset + 1] + data[offset + 2];
+  const first = center - data[before] - data[before + 1] - data[before + 2];
+  const second = center - data[after] - data[after + 1] - data[after + 2];
   if (first * second <= 0) return 0;
-  const contrast = first * first < second * second ? first : second;
-  return Math.abs(contrast) >= NOISE_LEVEL + MIN_CONTRAST_SHARE * (center - contrast)
-    ? contrast
-    : 0;
+  const contrast = (first * first < second * second ? first : second) / 3;
+  const minContrast = NOISE_LEVEL + MIN_CONTRAST_SHARE * (center / 3 - contrast);
+  return Math.abs(contrast) >= minContrast ? contrast : 0;
 }
 
 /** Returns the colour around the pixel at `offset` if that is in a spot. Deltas are bytes in a row. */
@@ -103,44 +110,40 @@ function findRowOutliers(
   stepPx: number,
 ): number[] {
   const offsets: number[] = [];
-  let [red, green, blue] = getPixelColor(
-    data,
-    (rowY * width + startX + 2 * stepPx) * RGBA_CHANNEL_COUNT,
+  const firstOffset = (rowY * width + startX + 2 * stepPx) * RGBA_CHANNEL_COUNT;
+  let [redSum, greenSum, blueSum] = getPixelColor(data, firstOffset).map(
+    (level) => level << AVERAGING_SHIFT,
   );
   for (let x = startX, column = 0; x < endX; x += stepPx, column++) {
-    // Staggered rows and columns leave no lane in which a thin line could hide.
+    // Staggered rows and columns sample a thin line in any direction.
     const offset = ((rowY + (column % stepPx)) * width + x) * 4;
-    const deltaRed = data[offset] - red;
+    const green = greenSum >> AVERAGING_SHIFT;
+    const deltaRed = data[offset] - (redSum >> AVERAGING_SHIFT);
     const deltaGreen = data[offset + 1] - green;
-    const deltaBlue = data[offset + 2] - blue;
-    const threshold = NOISE_LEVEL + MIN_CONTRAST_SHARE * green;
+    const deltaBlue = data[offset + 2] - (blueSum >> AVERAGING_SHIFT);
     const squaredDistance = deltaRed * deltaRed + deltaGreen * deltaGreen + deltaBlue * deltaBlue;
-    if (squaredDistance > 3 * threshold * threshold) offsets.push(offset);
-    red += AVERAGING_WEIGHT * deltaRed;
-    green += AVERAGING_WEIGHT * deltaGreen;
-    blue += AVERAGING_WEIGHT * deltaBlue;
+    if (squaredDistance > SQUARED_THRESHOLDS[green]) offsets.push(offset);
+    redSum += deltaRed;
+    greenSum += deltaGreen;
+    blueSum += deltaBlue;
   }
   return offsets;
 }
 
 function findOutliers(image: RgbaImage, polygonPx: readonly Point[], stepPx: number): number[] {
-  const { firstRowY, rows } = createScanlinePolygon(polygonPx);
+  const { firstRowY, rows } = createScanlinePolygon(
+    polygonPx.map(({ x, y }) => ({ x, y: y / stepPx })),
+  );
   const offsets: number[] = [];
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += stepPx) {
-    const crossings = rows[rowIndex];
+  rows.forEach((crossings, rowIndex) => {
     for (let index = 0; index < crossings.length; index += 2) {
-      const startX = Math.ceil(crossings[index]) + stepPx + ((rowIndex / stepPx) % stepPx);
+      const startX = Math.ceil(crossings[index]) + stepPx + (rowIndex % stepPx);
+      const endX = Math.ceil(crossings[index + 1]) - stepPx;
       offsets.push(
-        ...findRowOutliers(
-          image,
-          firstRowY + rowIndex,
-          startX,
-          crossings[index + 1] - stepPx,
-          stepPx,
-        ),
+        ...findRowOutliers(image, (firstRowY + rowIndex) * stepPx, startX, endX, stepPx),
       );
     }
-  }
+  });
   return offsets;
 }
 
@@ -159,7 +162,9 @@ export function scanInterior(
 
   const spotSamples: SpotSample[] = [];
   const strokeSamples: StrokeSample[] = [];
-  const polygonPx = ring.map((point) => mapPlaneToImage(mapping, point));
+  const polygonPx = range(0, ring.length, OUTLINE_STRIDE).map((index) =>
+    mapPlaneToImage(mapping, ring[index]),
+  );
   for (const offset of findOutliers(image, polygonPx, stepPx)) {
     const contrast =
       getRidgeContrast(image.data, offset, strokeDelta) ||

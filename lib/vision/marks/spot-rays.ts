@@ -1,12 +1,15 @@
 import { range } from 'd3-array';
 
 import { offsetPoint } from '@/lib/geometry/point';
-import { CHANNEL_COUNT } from '@/lib/vision/edges/color';
-import type { ColorModel } from '@/lib/vision/edges/color-model';
-import { type PlaneImage, sampleLineColors } from '@/lib/vision/edges/plane-image';
+import { type Color, getRgbDistance } from '@/lib/vision/edges/color';
+import {
+  createSampleLine,
+  type PlaneImage,
+  sampleLineColors,
+} from '@/lib/vision/edges/plane-image';
 import type { Point } from '@/types/geometry';
 
-export const RAY_STEP_MM = 0.3;
+export const RAY_STEP_MM = 0.35;
 
 /** A sample is not material if its fill is at least this. */
 export const MIN_FILL = 0.45;
@@ -14,19 +17,38 @@ export const MIN_FILL = 0.45;
 /** Material within this distance of the centre counts less, because it may be a grid line. */
 const CORE_RADIUS_MM = 2.5;
 
+/** Small print blurs into a mixture of ink and material that is paler than this. */
+const MIN_SOLID_FILL = 0.68;
+
+/** The distances from a mixture to its two colours sum to less than this, over the one between them. */
+const MAX_MIXTURE_DISTANCE_RATIO = 1.2;
+
+/** The colours at a candidate for a hole. */
+export interface SpotColors {
+  piece: Color;
+  /** What a hole there would show. */
+  background: Color;
+  /** What it does show. */
+  spot: Color;
+  /** The distance from `piece` to `background`, in levels. */
+  contrast: number;
+}
+
 /** The samples along a radius of a spot, from its centre outwards. */
 export interface Ray {
   angleDeg: number;
-  /** Interleaved. */
-  colors: Float32Array;
+  /** Interleaved colours. */
+  samples: Float32Array;
   /** The difference from the material, as a share of the background's. */
   fills: number[];
-  /** The distance at which the spot ends, or null if the ray has none of it or does not leave it. */
-  rimMm: number | null;
+  /** Where the material starts, which ink beside the spot moves outwards. Null if it does not. */
+  materialEdgeMm: number | null;
+  /** Where the spot's own colour ends, which a grid line in it moves inwards. Null if it does not. */
+  colorEdgeMm: number | null;
 }
 
 /** The change point of a cumulative sum, which a thin line inside or outside does not move. */
-function findRimDistance(fills: readonly number[]): number | null {
+function findMaterialEdge(fills: readonly number[]): number | null {
   let index = 0;
   let total = 0;
   let maxTotal = -Infinity;
@@ -40,32 +62,76 @@ function findRimDistance(fills: readonly number[]): number | null {
   return RAY_STEP_MM * (index + (fills[index] - MIN_FILL) / (fills[index] - fills[index + 1]));
 }
 
+function getSampleDistance(samples: Float32Array, index: number, color: Color): number {
+  const red = samples[3 * index] - color[0];
+  const green = samples[3 * index + 1] - color[1];
+  const blue = samples[3 * index + 2] - color[2];
+  return Math.sqrt(red * red + green * green + blue * blue);
+}
+
+function findColorEdge(samples: Float32Array, { piece, spot }: SpotColors): number | null {
+  const threshold = MIN_FILL * getRgbDistance(piece, spot);
+  let previous = getSampleDistance(samples, 0, spot);
+  for (let index = 1; previous < threshold && 3 * index < samples.length; index++) {
+    const distance = getSampleDistance(samples, index, spot);
+    if (distance >= threshold) {
+      return RAY_STEP_MM * (index - (distance - threshold) / (distance - previous));
+    }
+    previous = distance;
+  }
+  return null;
+}
+
 export function sampleRays(
   view: PlaneImage,
-  { piece, contrast }: ColorModel,
+  colors: SpotColors,
   center: Point,
   lengthMm: number,
   rayCount: number,
 ): Ray[] {
-  const count = Math.ceil(lengthMm / RAY_STEP_MM) + 1;
-  const offsets = range(0, count * CHANNEL_COUNT, CHANNEL_COUNT);
+  const stepCount = Math.ceil(lengthMm / RAY_STEP_MM);
+  const indices = range(stepCount + 1);
   return range(0, 360, 360 / rayCount).map((angleDeg) => {
-    const end = offsetPoint(center, angleDeg, (count - 1) * RAY_STEP_MM);
-    const colors = sampleLineColors(view, { start: center, end, count });
-    const fills = offsets.map(
-      (offset) =>
-        Math.hypot(
-          colors[offset] - piece[0],
-          colors[offset + 1] - piece[1],
-          colors[offset + 2] - piece[2],
-        ) / contrast,
+    const end = offsetPoint(center, angleDeg, stepCount * RAY_STEP_MM);
+    const samples = sampleLineColors(view, createSampleLine(view, center, end, stepCount + 1));
+    const fills = indices.map(
+      (index) => getSampleDistance(samples, index, colors.piece) / colors.contrast,
     );
-    return { angleDeg, colors, fills, rimMm: findRimDistance(fills) };
+    return {
+      angleDeg,
+      samples,
+      fills,
+      materialEdgeMm: findMaterialEdge(fills),
+      colorEdgeMm: findColorEdge(samples, colors),
+    };
   });
 }
 
-export function getRimPoints(center: Point, rays: readonly Ray[]): Point[] {
-  return rays.flatMap(({ angleDeg, rimMm }) =>
-    rimMm === null ? [] : offsetPoint(center, angleDeg, rimMm),
+export function getRimPoints(
+  center: Point,
+  rays: readonly Ray[],
+  edge: 'materialEdgeMm' | 'colorEdgeMm',
+): Point[] {
+  return rays.flatMap((ray) =>
+    ray[edge] === null ? [] : offsetPoint(center, ray.angleDeg, ray[edge]),
   );
+}
+
+/** Returns the share of the samples within `radiusMm` that show no material: background or a grid line. */
+export function getSolidShare(
+  rays: readonly Ray[],
+  { piece, spot, contrast }: SpotColors,
+  radiusMm: number,
+): number {
+  const maxMixtureDistance = MAX_MIXTURE_DISTANCE_RATIO * getRgbDistance(piece, spot);
+  const areSolid = rays.flatMap(({ samples, fills }) =>
+    fills
+      .slice(0, radiusMm / RAY_STEP_MM)
+      .map(
+        (fill, index) =>
+          fill >= MIN_SOLID_FILL ||
+          fill * contrast + getSampleDistance(samples, index, spot) > maxMixtureDistance,
+      ),
+  );
+  return areSolid.filter(Boolean).length / areSolid.length;
 }

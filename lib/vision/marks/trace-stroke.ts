@@ -6,10 +6,18 @@ import {
   getPositionAlong,
   getSignedDistance,
   type InfiniteLine,
+  projectOntoLine,
 } from '@/lib/geometry/line';
-import { type PlaneImage, sampleLineColors } from '@/lib/vision/edges/plane-image';
+import { CHANNEL_COUNT } from '@/lib/vision/edges/color';
+import {
+  createColorProjection,
+  createSampleLine,
+  type PlaneImage,
+  sampleNearestProfile,
+} from '@/lib/vision/edges/plane-image';
 import type { Point } from '@/types/geometry';
 
+import { selectPointsNear } from './hough-lines';
 import type { StrokeSample } from './scan-interior';
 
 const SECTION_SPACING_MM = 1.5;
@@ -48,17 +56,17 @@ export function sampleInk(
   position: number,
   radiusMm: number,
   contrast: number,
-): Float32Array {
+): number[] {
   const radius = Math.round(radiusMm / SECTION_STEP_MM);
   const start = getLinePoint(line, position, -radius * SECTION_STEP_MM);
   const end = getLinePoint(line, position, radius * SECTION_STEP_MM);
-  const colors = sampleLineColors(view, { start, end, count: 2 * radius + 1 });
-  const levels = new Float32Array(2 * radius + 1);
-  for (let index = 0; index < levels.length; index++) {
-    levels[index] =
-      (colors[3 * index] + colors[3 * index + 1] + colors[3 * index + 2]) / (3 * contrast);
-  }
-  const materialLevel = levels.slice().sort()[Math.floor(levels.length / 3)];
+  const weight = 1 / (CHANNEL_COUNT * contrast);
+  const levels = sampleNearestProfile(
+    view,
+    createSampleLine(view, start, end, 2 * radius + 1),
+    createColorProjection([weight, weight, weight], [0, 0, 0]),
+  );
+  const materialLevel = new Float32Array(levels).sort()[Math.floor(levels.length / 3)];
   return levels.map((level) => level - materialLevel);
 }
 
@@ -89,9 +97,9 @@ function followInk(
 function findDensestRun(samples: readonly StrokeSample[], line: InfiniteLine): StrokeSample[] {
   const runs: StrokeSample[][] = [];
   let previousPosition = -Infinity;
-  const inliers = samples
-    .filter((sample) => Math.abs(getSignedDistance(line, sample)) <= MAX_SAMPLE_DISTANCE_MM)
-    .sort((first, second) => getPositionAlong(line, first) - getPositionAlong(line, second));
+  const inliers = selectPointsNear(samples, line, MAX_SAMPLE_DISTANCE_MM).sort(
+    (first, second) => getPositionAlong(line, first) - getPositionAlong(line, second),
+  );
   for (const sample of inliers) {
     const position = getPositionAlong(line, sample);
     if (position - previousPosition > MAX_SAMPLE_GAP_MM) runs.push([]);
@@ -130,7 +138,7 @@ export function traceStroke(
   if (inliers.length < MIN_INLIER_SHARE * sectionCount) return null;
   const axis = fitLine(inliers);
   const [start, end] = [inliers[0], inliers[inliers.length - 1]].map((point) =>
-    getLinePoint(axis, getPositionAlong(axis, point)),
+    projectOntoLine(point, axis),
   );
   return { start, end, contrast };
 }

@@ -1,4 +1,9 @@
 import { applyAffine } from '@/lib/geometry/affine';
+import {
+  FIXED_POINT_ONE,
+  FRACTION_BIT_COUNT,
+  toFixedPoint,
+} from '@/lib/vision/mapping/fixed-point';
 import type { AffineMatrix, Point } from '@/types/geometry';
 
 import type { Patch } from './patch';
@@ -16,12 +21,12 @@ export interface PatchMatch {
   patch: Patch;
   /** Where the patch's centre lies in the full-size still. */
   stillPoint: Point;
-  /** The still's pixels at the positions of `patch.values`. */
+  /** Proportional to the still's pixels at the positions of `patch.values`. */
   stillValues: number[];
   correlation: number;
 }
 
-/** Samples the still bilinearly at the pixels of a patch. Null if they leave the image. */
+/** Samples the still bilinearly at the pixels of a patch, in quarter levels. Null if they leave the image. */
 function sampleStill(
   { width, height, data, channel, scale }: ChannelImage,
   patchToStill: AffineMatrix,
@@ -32,46 +37,60 @@ function sampleStill(
   const center = applyAffine(patchToStill, shift);
   const centerX = center.x * scale - 0.5;
   const centerY = center.y * scale - 0.5;
-  const reachPx = radiusPx * Math.max(Math.abs(a) + Math.abs(c), Math.abs(b) + Math.abs(d));
-  if (!(Math.min(centerX, centerY, width - 1 - centerX, height - 1 - centerY) > reachPx)) {
+  const extentPx = radiusPx * Math.max(Math.abs(a) + Math.abs(c), Math.abs(b) + Math.abs(d));
+  if (!(Math.min(centerX, centerY, width - 1 - centerX, height - 1 - centerY) > extentPx)) {
     return null;
   }
   const rowStride = width * 4;
   const values: number[] = [];
+  const stepX = toFixedPoint(a);
+  const stepY = toFixedPoint(b);
+  const bitCount = FRACTION_BIT_COUNT;
+  const fractionMask = FIXED_POINT_ONE - 1;
   for (let row = -radiusPx, sample = 0; row <= radiusPx; row++) {
-    let x = centerX - a * radiusPx + c * row;
-    let y = centerY - b * radiusPx + d * row;
-    for (let column = -radiusPx; column <= radiusPx; column++, sample++, x += a, y += b) {
-      const index = (y | 0) * rowStride + (x | 0) * 4 + channel;
-      const fractionX = x - (x | 0);
+    let x = toFixedPoint(centerX - a * radiusPx + c * row);
+    let y = toFixedPoint(centerY - b * radiusPx + d * row);
+    for (let column = -radiusPx; column <= radiusPx; column++, sample++, x += stepX, y += stepY) {
+      const index = (y >> bitCount) * rowStride + (x >> bitCount) * 4 + channel;
+      const fractionX = x & fractionMask;
       const topLeft = data[index];
       const bottomLeft = data[index + rowStride];
-      const top = topLeft + (data[index + 4] - topLeft) * fractionX;
-      const bottom = bottomLeft + (data[index + rowStride + 4] - bottomLeft) * fractionX;
-      values[sample] = top + (bottom - top) * (y - (y | 0));
+      const top = (topLeft << bitCount) + (data[index + 4] - topLeft) * fractionX;
+      const bottom =
+        (bottomLeft << bitCount) + (data[index + rowStride + 4] - bottomLeft) * fractionX;
+      // Dropping two bits first keeps the product within 32.
+      values[sample] =
+        (top + ((((bottom - top) >> 2) * (y & fractionMask)) >> (bitCount - 2))) >> (bitCount - 2);
     }
   }
-
   return values;
 }
 
-/** Returns the dot products of the patch's arrays with `samples` at the patch's exposure. */
+/** Returns the dot product of the patch's gradients with `samples` at the patch's exposure. */
 function projectSamples(
-  { values, gradientsX, gradientsY, norm }: Patch,
+  { values, differencesX, differencesY, meanValue, meanDifference, norm }: Patch,
   samples: readonly number[],
 ): Point & { correlation: number } {
   const count = samples.length;
-  let [sum, squareSum, productSum, sumX, sumY] = [0, 0, 0, 0, 0];
+  let sum = 0;
+  let squareSum = 0;
+  let productSum = 0;
+  let sumX = 0;
+  let sumY = 0;
   for (let index = 0; index < count; index++) {
     const sample = samples[index];
     sum += sample;
     squareSum += sample * sample;
     productSum += sample * values[index];
-    sumX += sample * gradientsX[index];
-    sumY += sample * gradientsY[index];
+    sumX += sample * differencesX[index];
+    sumY += sample * differencesY[index];
   }
   const gain = norm / Math.sqrt(squareSum - (sum * sum) / count + 1);
-  return { x: gain * sumX, y: gain * sumY, correlation: (gain * productSum) / (norm * norm) };
+  return {
+    x: (gain * (sumX - sum * meanDifference.x)) / 2,
+    y: (gain * (sumY - sum * meanDifference.y)) / 2,
+    correlation: (gain * (productSum - sum * meanValue)) / (norm * norm),
+  };
 }
 
 /**
@@ -89,7 +108,7 @@ export function alignPatch(
   const xx = patch.xx + damping;
   const yy = patch.yy + damping;
   const determinant = xx * yy - xy * xy;
-  const expected = projectSamples(patch, patch.values);
+  const expected = patch.gradientProduct;
   const shift = { x: 0, y: 0 };
   let match: PatchMatch | null = null;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {

@@ -11,15 +11,21 @@ const MIN_EIGENVALUE_RATIO = 0.15;
 /** Pixels tested along each side of a cell for its strongest gradient. */
 const TESTS_PER_CELL_SIDE = 10;
 
-/** A square of the frame, prepared for Lucas-Kanade alignment. Its arrays have zero mean. */
+/** A square of the frame, prepared for Lucas-Kanade alignment. */
 export interface Patch {
   /** In pixels of the full-size frame. */
   center: Point;
   radiusPx: number;
   values: number[];
-  gradientsX: number[];
-  gradientsY: number[];
+  /** Central differences, which are integers and twice the gradient. */
+  differencesX: number[];
+  differencesY: number[];
+  meanValue: number;
+  meanDifference: Point;
+  /** Of `values` less their mean. */
   norm: number;
+  /** The dot product of the gradients with `values`, each less its mean. */
+  gradientProduct: Point;
   /** The structure tensor. */
   xx: number;
   xy: number;
@@ -56,20 +62,6 @@ export function selectPatchCenters(
   return centers;
 }
 
-function subtractMean(values: number[]): void {
-  const count = values.length;
-  let sum = 0;
-  for (let index = 0; index < count; index++) sum += values[index];
-  const mean = sum / count;
-  for (let index = 0; index < count; index++) values[index] -= mean;
-}
-
-function sumProducts(first: readonly number[], second: readonly number[]): number {
-  let sum = 0;
-  for (let index = first.length - 1; index >= 0; index--) sum += first[index] * second[index];
-  return sum;
-}
-
 /** Returns null if the patch around `center` is featureless or leaves the image. */
 export function extractPatch(image: ChannelImage, center: Point, radiusPx: number): Patch | null {
   const { width, height, data, channel, scale } = image;
@@ -77,29 +69,48 @@ export function extractPatch(image: ChannelImage, center: Point, radiusPx: numbe
   const row = Math.floor(center.y * scale);
   if (Math.min(column, row, width - 1 - column, height - 1 - row) <= radiusPx) return null;
   const values: number[] = [];
-  const gradientsX: number[] = [];
-  const gradientsY: number[] = [];
+  const differencesX: number[] = [];
+  const differencesY: number[] = [];
+  const rowStride = width * 4;
+  const sums = { value: 0, x: 0, y: 0, square: 0, valueX: 0, valueY: 0, xx: 0, xy: 0, yy: 0 };
   for (let y = row - radiusPx, sample = 0; y <= row + radiusPx; y++) {
     for (let x = column - radiusPx; x <= column + radiusPx; x++, sample++) {
-      const index = (y * width + x) * 4 + channel;
-      values[sample] = data[index];
-      gradientsX[sample] = (data[index + 4] - data[index - 4]) / 2;
-      gradientsY[sample] = (data[index + width * 4] - data[index - width * 4]) / 2;
+      const index = y * rowStride + x * 4 + channel;
+      const value = (values[sample] = data[index]);
+      const differenceX = (differencesX[sample] = data[index + 4] - data[index - 4]);
+      const differenceY = (differencesY[sample] =
+        data[index + rowStride] - data[index - rowStride]);
+      sums.value += value;
+      sums.x += differenceX;
+      sums.y += differenceY;
+      sums.square += value * value;
+      sums.valueX += value * differenceX;
+      sums.valueY += value * differenceY;
+      sums.xx += differenceX * differenceX;
+      sums.xy += differenceX * differenceY;
+      sums.yy += differenceY * differenceY;
     }
   }
-  [values, gradientsX, gradientsY].forEach(subtractMean);
-  const xx = sumProducts(gradientsX, gradientsX);
-  const yy = sumProducts(gradientsY, gradientsY);
+  const meanValue = sums.value / values.length;
+  const meanDifference = { x: sums.x / values.length, y: sums.y / values.length };
+  const xx = (sums.xx - sums.x * meanDifference.x) / 4;
+  const yy = (sums.yy - sums.y * meanDifference.y) / 4;
   if (xx + yy < MIN_GRADIENT ** 2 * values.length) return null;
   return {
     center: { x: (column + 0.5) / scale, y: (row + 0.5) / scale },
     radiusPx,
     values,
-    gradientsX,
-    gradientsY,
-    norm: Math.sqrt(sumProducts(values, values)),
+    differencesX,
+    differencesY,
+    meanValue,
+    meanDifference,
+    norm: Math.sqrt(sums.square - sums.value * meanValue),
+    gradientProduct: {
+      x: (sums.valueX - sums.x * meanValue) / 2,
+      y: (sums.valueY - sums.y * meanValue) / 2,
+    },
     xx,
-    xy: sumProducts(gradientsX, gradientsY),
+    xy: (sums.xy - sums.x * meanDifference.y) / 4,
     yy,
   };
 }

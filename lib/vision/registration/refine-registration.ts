@@ -98,7 +98,7 @@ export function alignAndFit(
   let mapping = initialMapping;
   for (const scalePx of OUTLIER_SCALES_PX) {
     const outlierScalePx = scalePx / frame.scale;
-    mapping = refineMapping(mapping, constraints, { outlierScalePx, isDistortionFitted: false });
+    mapping = refineMapping(mapping, constraints, { outlierScalePx });
   }
   const inliers = goodMatches.filter(
     (match) => getResidualPx(match, mapping) * frame.scale <= MAX_INLIER_RESIDUAL_PX,

@@ -24,17 +24,17 @@ import { searchSimilarities, THUMBNAIL_SIDE_PX } from './search-similarity';
 const LEVELS = [
   { longSidePx: 56, cellsPerSide: 8, minAgreement: 0.4 },
   { longSidePx: 160, cellsPerSide: 12, minAgreement: 0.6 },
-  { longSidePx: 480, cellsPerSide: 18, minAgreement: 0.8 },
+  { longSidePx: 480, cellsPerSide: 15, minAgreement: 0.8 },
 ];
 const PATCH_RADIUS_PX = 4;
-const FULL_SIZE_PATCH_RADIUS_PX = 7;
+const FULL_SIZE_PATCH_RADIUS_PX = 6;
 
 /** A quarter turn whose correlation or agreement is this far below the best one's is dropped. */
 const MAX_CORRELATION_DEFICIT = 0.25;
 const MAX_AGREEMENT_DEFICIT = 0.25;
 
 /** Unless every other pose differs this much more than the best, the scene is symmetric. */
-const MIN_RIVAL_MISMATCH_RATIO = 1.5;
+const MIN_ALTERNATIVE_MISMATCH_RATIO = 1.5;
 const MISMATCH_NOISE = 0.005;
 
 /** Half as many again as a homography needs if every patch is an edge. */
@@ -89,10 +89,10 @@ function keepPlausible(registrations: Registration[], minAgreement: number): Reg
 
 function selectUnambiguous(registrations: Registration[]): Registration | null {
   const bestMismatch = Math.min(...registrations.map(({ mismatch }) => mismatch));
-  const contenders = registrations.filter(
-    ({ mismatch }) => mismatch <= MIN_RIVAL_MISMATCH_RATIO * bestMismatch + MISMATCH_NOISE,
+  const bestRegistrations = registrations.filter(
+    ({ mismatch }) => mismatch <= MIN_ALTERNATIVE_MISMATCH_RATIO * bestMismatch + MISMATCH_NOISE,
   );
-  return contenders.length === 1 ? contenders[0] : null;
+  return bestRegistrations.length === 1 ? bestRegistrations[0] : null;
 }
 
 /**

@@ -1,9 +1,10 @@
 import { median, range } from 'd3-array';
 
 import { getPointsAtArcLengths } from '@/lib/geometry/arc-length';
+import { blurRing, getMovingAverage } from '@/lib/geometry/moving-average';
 import { getDistance, interpolatePoints } from '@/lib/geometry/point';
 import { getPolylineLength } from '@/lib/geometry/polyline';
-import { sliceRing, splitRing } from '@/lib/geometry/ring';
+import { splitRing } from '@/lib/geometry/ring';
 import type { Point } from '@/types/geometry';
 
 /** The scales at which detail is separated from the edge. Points are 1 mm apart. */
@@ -21,32 +22,10 @@ export interface Contour {
   cornerIndices: number[];
 }
 
-/** Its ring starts at a corner, if it has one. */
+/** Its points are 1 mm apart, and start at a corner if it has one. */
 export interface SmoothContour extends Contour {
   /** The median size of the fine detail that the measured edge had: small on paper, large on felt. */
   roughnessMm: number;
-}
-
-/** Returns the moving average of `padded`, without the `radius` points at each end. */
-function getMovingAverage(padded: readonly Point[], radius: number): Point[] {
-  const size = 2 * radius + 1;
-  const averages: Point[] = [];
-  let sumX = 0;
-  let sumY = 0;
-  for (let index = 0; index < padded.length; index++) {
-    sumX += padded[index].x;
-    sumY += padded[index].y;
-    if (index < size - 1) continue;
-    averages.push({ x: sumX / size, y: sumY / size });
-    sumX -= padded[index - size + 1].x;
-    sumY -= padded[index - size + 1].y;
-  }
-  return averages;
-}
-
-/** A box filter over `2 * radius + 1` points of a closed polyline. */
-export function blurRing(ring: readonly Point[], radius: number): Point[] {
-  return getMovingAverage(sliceRing(ring, -radius, ring.length - 1 + radius), radius);
 }
 
 /** A box filter that keeps the ends in place, by point reflection in them. */
@@ -60,6 +39,14 @@ function blurSpan(points: readonly Point[], maxRadius: number): Point[] {
   return getMovingAverage(head.concat(points, tail), radius);
 }
 
+/** Like `blurRing`, but keeps the corners in place. */
+export function blurContour({ ring, cornerIndices }: Contour, radiusMm: number): Point[] {
+  if (cornerIndices.length === 0) return blurRing(ring, radiusMm);
+  return splitRing(ring, cornerIndices).flatMap((span) =>
+    blurSpan(resampleSpan(span), radiusMm).slice(0, -1),
+  );
+}
+
 /** Tukey's twicing: a low-pass filter that, unlike one blur, does not shrink a curve. */
 function applyLowPass(points: readonly Point[], closed: boolean, radius: number): Point[] {
   const blur = closed ? blurRing : blurSpan;
@@ -71,9 +58,12 @@ function applyLowPass(points: readonly Point[], closed: boolean, radius: number)
 function denoise(points: Point[], closed: boolean, noiseMm: number): Point[] {
   return SMOOTHING_RADII_MM.reduce(
     (detailed, radius) =>
-      applyLowPass(detailed, closed, radius).map((point, index) => {
-        const energy = (getDistance(point, detailed[index]) / noiseMm) ** 4;
-        return interpolatePoints(point, detailed[index], energy / (1 + energy));
+      applyLowPass(detailed, closed, radius).map(({ x, y }, index) => {
+        const detailX = detailed[index].x - x;
+        const detailY = detailed[index].y - y;
+        const energy = (detailX * detailX + detailY * detailY) / (noiseMm * noiseMm);
+        const keptShare = 1 - 1 / (1 + energy * energy);
+        return { x: x + keptShare * detailX, y: y + keptShare * detailY };
       }),
     points,
   );

@@ -3,12 +3,7 @@ import simplify from 'simplify-js';
 
 import { fitCurve } from '@/lib/geometry/fit-curve';
 import { fitPath, fitRingWithCorners } from '@/lib/geometry/fit-path';
-import {
-  getLinePoint,
-  getLineThrough,
-  getPositionAlong,
-  getSignedDistance,
-} from '@/lib/geometry/line';
+import { getLineThrough, getSignedDistance, projectOntoLine } from '@/lib/geometry/line';
 import { flattenPath } from '@/lib/geometry/path';
 import { splitRing } from '@/lib/geometry/ring';
 import { clamp } from '@/lib/geometry/scalar';
@@ -26,12 +21,12 @@ const TOLERANCE_PER_ROUGHNESS = 6;
 /** An edge is straight if this share of it is within the tolerance, and the rest within the maximum. */
 const MIN_STRAIGHT_SHARE = 0.9;
 
-/** A drafted bow needs no more points than this. An edge that does is a straight cut that wavers. */
-const MAX_BOW_POINT_COUNT = 4;
+/** A shallow curve needs no more points than this. An edge that does is a rough straight cut. */
+const MAX_SHALLOW_CURVE_POINT_COUNT = 4;
 const MAX_WAVINESS_MM = 0.4;
 
-/** At twice the tolerance a drafted curve keeps about 80% of its points, and a wavering edge fewer. */
-const MAX_WAVERING_POINT_SHARE = 0.7;
+/** At twice the tolerance a drafted curve keeps about 80% of its points, and a rough edge fewer. */
+const MAX_ROUGH_POINT_SHARE = 0.7;
 const MAX_USUAL_POINT_COUNT = 45;
 
 /** Projects `span` onto its chord if it strays from that only slightly, and locally or irregularly. */
@@ -42,10 +37,8 @@ function straightenSpan(span: Point[], toleranceMm: number): Point[] {
   const isStraight =
     (quantile(errorsMm, MIN_STRAIGHT_SHARE) ?? 0) <= toleranceMm ||
     ((median(errorsMm) ?? 0) <= MAX_WAVINESS_MM &&
-      fitCurve(span, false, toleranceMm).length > MAX_BOW_POINT_COUNT);
-  return isStraight
-    ? span.map((point) => getLinePoint(chord, getPositionAlong(chord, point)))
-    : span;
+      fitCurve(span, false, toleranceMm).length > MAX_SHALLOW_CURVE_POINT_COUNT);
+  return isStraight ? span.map((point) => projectOntoLine(point, chord)) : span;
 }
 
 function fitOutline({ ring, cornerIndices }: SmoothContour, toleranceMm: number): PathPoint[] {
@@ -58,12 +51,12 @@ function fitOutline({ ring, cornerIndices }: SmoothContour, toleranceMm: number)
   return fitRingWithCorners(straightenedRing, cornerIndices, { toleranceMm });
 }
 
-/** Doubles `toleranceMm` for an edge that wavers all along, as cloth and knife-cut card do. */
+/** Doubles `toleranceMm` for an edge that is rough all along, as cloth and knife-cut card do. */
 function fitSparseOutline(contour: SmoothContour, toleranceMm: number): PathPoint[] {
   const outline = fitOutline(contour, toleranceMm);
   if (outline.length <= MAX_USUAL_POINT_COUNT) return outline;
   const looseOutline = fitOutline(contour, Math.min(2 * toleranceMm, MAX_TOLERANCE_MM));
-  return looseOutline.length <= MAX_WAVERING_POINT_SHARE * outline.length ? looseOutline : outline;
+  return looseOutline.length <= MAX_ROUGH_POINT_SHARE * outline.length ? looseOutline : outline;
 }
 
 /** Returns the editable outline of `contour`. It never crosses itself. */
