@@ -3,6 +3,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { loadNodeSkia } from '@/dev/load-node-skia';
 import { CancelledError } from '@/lib/async';
 import { UserFacingError } from '@/lib/user-facing-error';
+import { addExifOrientation } from '@/testing/exif-orientation';
 
 import { decodeImage } from './source-image';
 
@@ -51,6 +52,18 @@ test('refuses a photo over 50 MP by its header', () => {
 
   expect(() => decodeImage(skia, bytes)).toThrow('larger than 50 megapixels');
 });
+
+test.each([
+  [false, { width: 160, height: 320 }],
+  [true, { width: 320, height: 160 }],
+])(
+  'with ignoresOrientation %s, a JPEG with EXIF rotation has the size %j',
+  (ignoresOrientation, size) => {
+    const bytes = addExifOrientation(encodeStripes('image/jpeg'), 6);
+
+    expect(decodeImage(skia, bytes, { ignoresOrientation })).toMatchObject(size);
+  },
+);
 
 test('refuses an icon', () => {
   expect(() => decodeImage(skia, encodeStripes('image/png', 16, 16))).toThrow('too small');

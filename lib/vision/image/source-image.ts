@@ -14,7 +14,12 @@ import { toHomography } from '@/lib/geometry/homography';
 import { UserFacingError } from '@/lib/user-facing-error';
 import type { Homography, Size } from '@/types/geometry';
 
-import { readImageHeader } from './read-image-header';
+import {
+  disableJpegSegments,
+  JPEG_COLOR_PROFILE_MARKER,
+  JPEG_EXIF_MARKER,
+  readImageHeader,
+} from './image-header';
 import { readRgbaPixels, renderPixels } from './render-image';
 import { RGBA_CHANNEL_COUNT, type RgbaImage } from './rgba-image';
 
@@ -27,7 +32,7 @@ const TOO_SMALL_MESSAGE = 'This photo is too small to measure from. Use a larger
 const MAX_PIXEL_COUNT = 52_000_000;
 const MIN_SIDE_PX = 32;
 
-/** A decoded image, after EXIF orientation. */
+/** A decoded image. */
 export interface SourceImage {
   width: number;
   height: number;
@@ -50,10 +55,14 @@ function validateEncodedImage(bytes: Uint8Array): void {
   if (isTruncated) throw new UserFacingError(TRUNCATED_MESSAGE);
 }
 
-function decodePixels(skia: Skia, bytes: Uint8Array): RgbaImage {
-  // Native Skia reads the whole buffer of a subarray.
-  const isSubarray = bytes.byteLength !== bytes.buffer.byteLength;
-  const data = skia.Data.fromBytes(isSubarray ? new Uint8Array(bytes) : bytes);
+function decodePixels(skia: Skia, bytes: Uint8Array, ignoresOrientation: boolean): RgbaImage {
+  // Native Skia reads pixels without applying their colour profile, whereas CanvasKit spends seconds on it.
+  const ignoredMarkers = [
+    JPEG_COLOR_PROFILE_MARKER,
+    ...(ignoresOrientation ? [JPEG_EXIF_MARKER] : []),
+  ];
+  // This must be a copy, because native Skia reads the whole buffer of a subarray.
+  const data = skia.Data.fromBytes(disableJpegSegments(bytes, ignoredMarkers));
   const image = skia.Image.MakeImageFromEncoded(data);
   try {
     if (!image) throw new UserFacingError(UNREADABLE_MESSAGE);
@@ -82,10 +91,17 @@ function throwDisposedError(): never {
   throw new CancelledError('The image was disposed');
 }
 
-/** Decodes a JPEG or PNG. Throws `UserFacingError` if `bytes` are unreadable, truncated or too large. */
-export function decodeImage(skia: Skia, bytes: Uint8Array): SourceImage {
+/**
+ * Decodes a JPEG or PNG, and applies its EXIF orientation unless `ignoresOrientation`. Throws
+ * `UserFacingError` if `bytes` are unreadable, truncated or too large.
+ */
+export function decodeImage(
+  skia: Skia,
+  bytes: Uint8Array,
+  { ignoresOrientation = false } = {},
+): SourceImage {
   validateEncodedImage(bytes);
-  let pixels: RgbaImage | null = decodePixels(skia, bytes);
+  let pixels: RgbaImage | null = decodePixels(skia, bytes, ignoresOrientation);
   const image = createRasterImage(skia, pixels);
   const { width, height } = pixels;
 

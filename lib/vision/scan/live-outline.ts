@@ -101,8 +101,9 @@ function restoreCorners(polygon: readonly Point[], maxChamferMm: number): Point[
       !corner ||
       Math.abs(turnDeg) < MIN_CORNER_TURN_DEG ||
       getDistance(corner, start) > maxChamferMm
-    )
-      {continue;}
+    ) {
+      continue;
+    }
     vertices[(index + 1) % vertices.length] = corner;
     vertices.splice(index, 1);
   }
@@ -129,7 +130,8 @@ export function cleanLiveOutline(view: PlaneView, outline: readonly Point[]): Po
     simplify(edge, TOLERANCE_STEPS * stepMm, true).slice(1),
     MAX_CHAMFER_STEPS * stepMm,
   );
-  for (let pass = 0; pass < ROUNDING_PASS_COUNT; pass++)
-    {polygon = roundBends(polygon, MAX_ROUNDING_STEPS * stepMm);}
+  for (let pass = 0; pass < ROUNDING_PASS_COUNT; pass++) {
+    polygon = roundBends(polygon, MAX_ROUNDING_STEPS * stepMm);
+  }
   return polygon;
 }

@@ -24,7 +24,8 @@ interface SegmentedView extends Segmentation {
 /** An unreadable still is no error, because the frame alone is a complete capture. */
 function decodeStill(skia: Skia, stillBytes: Uint8Array | null): SourceImage | null {
   try {
-    return stillBytes && decodeImage(skia, stillBytes);
+    // Registration finds the still's rotation, which spares a rotated copy of its pixels.
+    return stillBytes && decodeImage(skia, stillBytes, { ignoresOrientation: true });
   } catch (error) {
     if (error instanceof UserFacingError) return null;
     throw error;
