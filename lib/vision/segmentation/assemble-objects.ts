@@ -23,7 +23,10 @@ const MIN_SHADOW_MEAN_WIDTH_MM = 28;
 
 const JUNCTION_RADIUS_PX = 7;
 
-/** A region that shares less of its perimeter with another only touches it. */
+/** Two broad regions that share less than this have no two distinct junctions. */
+const MIN_BROAD_CONTACT_PX = 4 * JUNCTION_RADIUS_PX;
+
+/** A narrow region that shares less of its perimeter with another only touches it. */
 const MIN_CONTINUOUS_SHARE = 0.2;
 
 /** A line that runs along a piece and then leaves it borders far more background than piece. */
@@ -47,8 +50,9 @@ function getCoverage(graph: RegionGraph, center: Point, background: ReadonlySet<
 function isLongContact(region: Region, lengthPx: number, exposedLengthPx: number): boolean {
   const widthPx = getMeanWidthPx(region);
   // The silhouette of a narrower region is too small for `getCoverage` to measure.
-  if (widthPx > JUNCTION_RADIUS_PX && lengthPx > Math.max(widthPx, 4 * JUNCTION_RADIUS_PX))
-    {return true;}
+  if (widthPx > JUNCTION_RADIUS_PX && lengthPx > Math.max(widthPx, MIN_BROAD_CONTACT_PX)) {
+    return true;
+  }
   return (
     lengthPx >= MIN_CONTINUOUS_SHARE * region.perimeterPx &&
     lengthPx >= MIN_SHARED_TO_EXPOSED_RATIO * exposedLengthPx

@@ -55,6 +55,7 @@ function connectRegions(first: Region, second: Region): Boundary {
   return boundary;
 }
 
+/** Adds a link's sides to `boundary`. `firstLabel` is the link's label in `boundary.first`. */
 function extendBoundary(
   boundary: Boundary,
   { lowLabel, highLabel, sides, difference }: Link,

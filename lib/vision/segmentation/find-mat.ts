@@ -5,6 +5,7 @@ import type { PlaneView } from '@/lib/vision/image/plane-view';
 import type { Point } from '@/types/geometry';
 
 import { findRuledRegion } from './find-ruled-region';
+import { getMeanWidthPx } from './merge-regions';
 import { isFragment, type Partition, traceOutline } from './partition-image';
 import {
   getColorDistance,
@@ -18,6 +19,10 @@ import { getRectangularity } from './shape-measures';
 
 /** Between parts of one mat that a piece separates, under uneven light. */
 const MAX_MAT_COLOR_DISTANCE = 0.45;
+
+/** The unruled margin is a narrow strip, with the table along at least this share of its perimeter. */
+const MAX_MARGIN_WIDTH_MM = 25;
+const MIN_MARGIN_TABLE_SHARE = 0.25;
 
 /** Allows for rounded corners, and for one corner that a piece covers. */
 const MIN_MAT_RECTANGULARITY = 0.93;
@@ -36,6 +41,18 @@ function countByRegion(
   );
 }
 
+function isMarginOf({ mmPerPx }: Partition, region: Region, mat: Region): boolean {
+  return (
+    getMeanWidthPx(region) * mmPerPx < MAX_MARGIN_WIDTH_MM &&
+    [...region.boundaries].some(
+      ([neighbor, { lengthPx }]) =>
+        neighbor !== mat &&
+        neighbor.borderLengthPx > 0 &&
+        lengthPx > MIN_MARGIN_TABLE_SHARE * region.perimeterPx,
+    )
+  );
+}
+
 /** Returns `mainPart`, and the parts of the same mat that pieces and hard shadows separate from it. */
 function collectParts(
   partition: Partition,
@@ -47,13 +64,16 @@ function collectParts(
     .sort((first, second) => second.perimeterPx - first.perimeterPx);
   const parts = [mainPart];
   for (const region of others) {
-    const isOnMat = parts.some((part) => isLyingOn(region, part));
+    const isOnMat = parts.some(
+      (part) => isLyingOn(region, part) && !isMarginOf(partition, region, part),
+    );
     const isShaded = isShadowOn(region, mainPart) || (!isOnMat && isShadowOn(mainPart, region));
     const texture = Math.min(getTextureContrast(region), getTextureContrast(mainPart));
     const isSeparatedPart =
       !isOnMat && getColorDistance(region, mainPart) < MAX_MAT_COLOR_DISTANCE + 2 * texture;
-    if (isSeparatedPart || hasSamePattern(region, mainPart) || (isShaded && canBeShadow(region)))
-      {parts.push(region);}
+    if (isSeparatedPart || hasSamePattern(region, mainPart) || (isShaded && canBeShadow(region))) {
+      parts.push(region);
+    }
   }
   return parts;
 }

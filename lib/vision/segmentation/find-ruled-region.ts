@@ -7,7 +7,8 @@ import { mapImageToPlane, mapPlaneToImage } from '@/lib/vision/mapping/plane-map
 import type { Point } from '@/types/geometry';
 
 import type { Partition } from './partition-image';
-import { findRegionAt, type Region } from './region-graph';
+import { getLuminance } from './region-color';
+import { findRegionAt, isLyingOn, type Region } from './region-graph';
 import { traceContour } from './trace-contour';
 
 const MIN_MAT_AREA_MM2 = 100 * 150;
@@ -85,8 +86,9 @@ function sampleProfiles(
       [end, interpolatePoints(start, end, 0.5)].some(
         (point) => findRegionAt(graph, point) !== region,
       )
-    )
-      {continue;}
+    ) {
+      continue;
+    }
     const profile = sampleProfile(pixels, start, end, scale);
     const norm = Math.hypot(1, ...profile);
     profiles.push(profile.map((value) => value / norm));
@@ -102,8 +104,9 @@ function getSkewness(profile: Float32Array): number {
 
 function getAutocorrelation(profile: Float32Array, lag: number): number {
   let total = 0;
-  for (let index = profile.length - 1; index >= lag; index--)
-    {total += profile[index] * profile[index - lag];}
+  for (let index = profile.length - 1; index >= lag; index--) {
+    total += profile[index] * profile[index - lag];
+  }
   return total;
 }
 
@@ -122,9 +125,12 @@ function filterLinePeriods(
   );
 }
 
-function isRuled(partition: Partition, pixels: RgbaImage, region: Region): boolean {
-  const directionDeg = findSideDirectionDeg(partition, region);
-  if (directionDeg === null) return false;
+function isRuled(
+  partition: Partition,
+  pixels: RgbaImage,
+  region: Region,
+  directionDeg: number,
+): boolean {
   const periodsMm = filterLinePeriods(
     sampleProfiles(partition, pixels, region, directionDeg),
     PERIODS_MM,
@@ -145,5 +151,17 @@ export function findRuledRegion(partition: Partition, pixels: RgbaImage): Region
     .filter(({ areaPx }) => areaPx * partition.mmPerPx ** 2 >= MIN_MAT_AREA_MM2)
     .sort((first, second) => second.perimeterPx - first.perimeterPx)
     .slice(0, MAX_CANDIDATE_COUNT);
-  return candidates.find((region) => isRuled(partition, pixels, region)) ?? null;
+  for (const region of candidates) {
+    const directionDeg = findSideDirectionDeg(partition, region);
+    if (directionDeg === null || !isRuled(partition, pixels, region, directionDeg)) continue;
+    // The lines of a mat that fills the view, and so has no sides, also show through tissue.
+    const mat = candidates.find(
+      (surface) =>
+        isLyingOn(region, surface) &&
+        getLuminance(surface) < getLuminance(region) &&
+        isRuled(partition, pixels, surface, directionDeg),
+    );
+    return mat ?? region;
+  }
+  return null;
 }

@@ -7,7 +7,7 @@ import { traceContour } from './trace-contour';
 
 /** Pattern weights are from 20 to 110 mm across. */
 const MIN_WEIGHT_AREA_MM2 = Math.PI * 10 ** 2;
-const MAX_WEIGHT_AREA_MM2 = Math.PI * 55 ** 2;
+export const MAX_WEIGHT_AREA_MM2 = Math.PI * 55 ** 2;
 
 /** A washer's hole takes more of its area than this. */
 const MAX_DRILL_HOLE_SHARE = 0.04;

@@ -24,8 +24,9 @@ export function isMotif(
         surface.areaPx > region.areaPx &&
         hasSamePattern(region, surface),
     )
-  )
-    {return true;}
+  ) {
+    return true;
+  }
 
   const maxColorDistance = MAX_REPEAT_COLOR_DISTANCE + getTextureContrast(region);
   const repeats = [...partition.graph.regions].filter((other) => {

@@ -111,7 +111,8 @@ export async function partitionImage(
   });
   mergeWeakBoundaries(graph, minContrast);
   mergeSoftEdges(graph, pixels);
-  for (const region of graph.regions)
-    {detachFromBorder(graph, region, MAX_BORDER_CONTACT_MM / mmPerPx);}
+  for (const region of graph.regions) {
+    detachFromBorder(graph, region, MAX_BORDER_CONTACT_MM / mmPerPx);
+  }
   return partition;
 }

@@ -109,6 +109,12 @@ describe('segmentImage', () => {
     expect(await findBoxes(layers)).toEqual([[240, 60, 120, 330]]);
   });
 
+  test('finds tissue on a mat that fills the view', async () => {
+    const layers = [drawMat(-20, -20, 640, 490), fillRectangle('#e8d8b890', ...PIECE_BOX)];
+
+    expect(await findBoxes(layers)).toEqual([PIECE_BOX]);
+  });
+
   test('finds a strip as narrow as a collar stand', async () => {
     expect(await findBoxes([TABLE, fillRectangle(PAPER, 100, 200, 400, 20)])).toEqual([
       [100, 200, 400, 20],
@@ -187,6 +193,12 @@ describe('segmentImage', () => {
 
     expect(
       await findBoxes([TABLE, MAT, PIECE, fillRectangle(PAPER, 450, 170, 60, 60), shadow]),
+    ).toHaveLength(2);
+  });
+
+  test('finds a small coloured piece beside a reference sheet', async () => {
+    expect(
+      await findBoxes([TABLE, PIECE, fillRectangle('#3a8ab0', 440, 170, 60, 60)]),
     ).toHaveLength(2);
   });
 

@@ -11,8 +11,9 @@ import {
   MAX_BORDER_CONTACT_MM,
   type Partition,
 } from './partition-image';
-import { getColorDistance, hasSameColor, isSameMaterial, isShadowOn } from './region-color';
+import { isSameMaterial, isShadowOn } from './region-color';
 import { getNeighbors, isLyingOn, type Region } from './region-graph';
+import { removeTools } from './remove-tools';
 import { getRoughness, isPieceSized } from './shape-measures';
 import { traceContour } from './trace-contour';
 
@@ -27,13 +28,6 @@ const MIN_PIECE_SOLIDITY = 0.4;
 
 /** Of a perimeter. Pieces that touch by accident share less. */
 const MIN_ATTACHED_SHARE = 0.15;
-
-/** A weight of any shape, a tape measure or a phone is smaller than this, and than the pieces around it. */
-const MAX_TOOL_AREA_MM2 = 160 * 80;
-const MAX_TOOL_AREA_SHARE = 0.3;
-
-/** Steel and white plastic differ from pale paper by more than this. */
-const MAX_EXACT_COLOR_DISTANCE = 0.12;
 
 /** A pixel that covers this many times the area of a central one is too near the horizon. */
 const MAX_PIXEL_AREA_RATIO = 10;
@@ -62,34 +56,6 @@ function isAttachedTo(region: Region, piece: Region): boolean {
   return (
     piece.areaPx > 2 * region.areaPx && sharedLengthPx > MIN_ATTACHED_SHARE * region.perimeterPx
   );
-}
-
-/**
- * A disc, an object beside the mat or one of a tool's size is kept only if it has the colour of a certain
- * piece, or if there is no such piece. `objects` are sorted with the largest first.
- */
-function removeTools(
-  { partition, discs, isBesideMat }: ClassifiedRegions,
-  objects: Region[],
-): Region[] {
-  const likelyPieces = objects.filter((region) => !discs.has(region) && !isBesideMat(region));
-  if (likelyPieces.length === 0) return objects;
-  const maxToolAreaPx = MAX_TOOL_AREA_MM2 / partition.mmPerPx ** 2;
-  const certainPieces = likelyPieces.filter(
-    ({ areaPx }) => areaPx > Math.min(maxToolAreaPx, MAX_TOOL_AREA_SHARE * likelyPieces[0].areaPx),
-  );
-  return objects.filter((region) => {
-    if (likelyPieces.includes(region)) {
-      return certainPieces.some(
-        (piece) => hasSameColor(piece, region) || isSameMaterial(piece, region),
-      );
-    }
-    return certainPieces.some((piece) =>
-      region.areaPx < maxToolAreaPx
-        ? getColorDistance(piece, region) < MAX_EXACT_COLOR_DISTANCE
-        : hasSameColor(piece, region),
-    );
-  });
 }
 
 /** Returns the foreground regions that are pieces, the largest first. */

@@ -8,7 +8,6 @@ import { getArea, getCentroid } from '@/lib/geometry/polygon';
 import { getPolylineLength } from '@/lib/geometry/polyline';
 import type { Point } from '@/types/geometry';
 
-
 export const MIN_PIECE_AREA_MM2 = 50 * 50;
 
 /** A collar stand is wider than this, and a cord or a pen is narrower. */

@@ -83,8 +83,9 @@ function clearPolygon({ width, labels }: RegionGraph, polygon: readonly Point[])
   const { minX, minY, maxX, maxY } = getBounds(polygon);
   for (let y = Math.floor(minY); y < maxY; y++) {
     for (let x = Math.floor(minX); x < maxX; x++) {
-      if (isPointInPolygon({ x: x + 0.5, y: y + 0.5 }, polygon))
-        {labels[y * width + x] = BORDER_LABEL;}
+      if (isPointInPolygon({ x: x + 0.5, y: y + 0.5 }, polygon)) {
+        labels[y * width + x] = BORDER_LABEL;
+      }
     }
   }
 }

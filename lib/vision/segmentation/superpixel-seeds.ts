@@ -56,13 +56,15 @@ function isFlat(
   const blue = data[origin * 4 + 2];
   const maxStep = maxContrast * (green + BLACK_LEVEL_OFFSET);
   const maxSquaredStep = (maxStep * maxStep) | 0;
+  // An integer approximation of `getColorMagnitude`, which is too slow to call for each probe.
   for (let probe = 1; probe < probeOffsets.length; probe++) {
     const index = (origin + probeOffsets[probe]) * 4;
     const step = data[index + 1] - green;
     const redGreen = data[index] - red - step;
     const blueGreen = data[index + 2] - blue - step;
-    if (step * step + 2 * (redGreen * redGreen + blueGreen * blueGreen) > maxSquaredStep)
-      {return false;}
+    if (step * step + 2 * (redGreen * redGreen + blueGreen * blueGreen) > maxSquaredStep) {
+      return false;
+    }
   }
   return true;
 }

@@ -29,6 +29,7 @@ export interface Superpixels {
   logLevels: Int32Array;
 }
 
+/** Until it is complete, `logLevels` holds sums over up to `COLOR_SAMPLE_COUNT` pixels. */
 interface Clustering extends Superpixels {
   /** The seed pixel of each label. */
   seeds: number[];
@@ -42,8 +43,9 @@ interface Clustering extends Superpixels {
 
 function createClustering({ width, height }: RgbaImage, seeds: number[]): Clustering {
   const costs = new Uint8Array(width * height);
-  for (let y = 1; y < height - 1; y++)
-    {costs.fill(UNCLAIMED_COST, y * width + 1, (y + 1) * width - 1);}
+  for (let y = 1; y < height - 1; y++) {
+    costs.fill(UNCLAIMED_COST, y * width + 1, (y + 1) * width - 1);
+  }
   return {
     labels: new Int32Array(width * height),
     labelCount: seeds.length,
@@ -164,10 +166,12 @@ export function computeSuperpixels(image: RgbaImage, minContrast: number): Super
   const clustering = createClustering(image, [BORDER_LABEL, ...flatCells, ...seedPixels]);
   const { labels, labelCount, areasPx, logLevels, seeds, costs, buckets } = clustering;
   const probeOffsets = listProbeOffsets(image.width);
-  for (let label = 1; label <= flatCells.length; label++)
-    {fillCell(image, clustering, label, probeOffsets);}
-  for (let label = 1; label <= flatCells.length; label++)
-    {enqueueOpenSides(image.width, clustering, label);}
+  for (let label = 1; label <= flatCells.length; label++) {
+    fillCell(image, clustering, label, probeOffsets);
+  }
+  for (let label = 1; label <= flatCells.length; label++) {
+    enqueueOpenSides(image.width, clustering, label);
+  }
   for (let label = flatCells.length + 1; label < labelCount; label++) {
     labels[seeds[label]] = label;
     costs[seeds[label]] = 1;

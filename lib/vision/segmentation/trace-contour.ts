@@ -23,8 +23,9 @@ function skipSpur(contour: readonly Point[], startIndex: number): number {
   let endIndex = Math.min(startIndex + MAX_SPUR_POINT_COUNT, contour.length - 1);
   while (endIndex > startIndex + 4) {
     const excessPx = getDistance(start, contour[endIndex]) - MAX_SPUR_WIDTH_PX;
-    if (excessPx <= 0 && getSignedArea(contour.slice(startIndex, endIndex + 1)) > 0)
-      {return endIndex;}
+    if (excessPx <= 0 && getSignedArea(contour.slice(startIndex, endIndex + 1)) > 0) {
+      return endIndex;
+    }
     endIndex -= excessPx > 1 ? excessPx | 0 : 1;
   }
   return startIndex + 1;
@@ -33,8 +34,9 @@ function skipSpur(contour: readonly Point[], startIndex: number): number {
 function removeSpurs(contour: ContourPoint[]): ContourPoint[] {
   if (contour.length < 2 * MAX_SPUR_POINT_COUNT) return contour;
   const kept: ContourPoint[] = [];
-  for (let index = 0; index < contour.length; index = skipSpur(contour, index))
-    {kept.push(contour[index]);}
+  for (let index = 0; index < contour.length; index = skipSpur(contour, index)) {
+    kept.push(contour[index]);
+  }
   return kept;
 }
 
