@@ -2,7 +2,13 @@ import { range } from 'd3-array';
 
 import { findCorners } from '@/lib/geometry/find-corners';
 import { getDistance } from '@/lib/geometry/point';
-import { getRingItem, replaceRingRuns, type RingReplacement, sliceRing } from '@/lib/geometry/ring';
+import {
+  findRingRuns,
+  getRingItem,
+  replaceRingRuns,
+  type RingReplacement,
+  sliceRing,
+} from '@/lib/geometry/ring';
 import type { Contour } from '@/lib/vision/vectorize/smooth-contour';
 import type { Point } from '@/types/geometry';
 
@@ -13,6 +19,9 @@ import type { EdgeContext } from './locate-edge';
 const CANDIDATE_OPTIONS = { windowMm: 5, minTurnDeg: 8 };
 const MAX_ROUGHNESS_TURN_DEG = 32;
 const MIN_PERSISTENT_SHARE = 0.7;
+
+/** The edge reverses where its points this far to each side are no further than this apart: 120° or more. */
+const REVERSAL_WINDOW_MM = 10;
 
 /** A corner that was cut short, or has a notch beside it, appears as several this close together. */
 const MAX_GROUP_LENGTH_MM = 22;
@@ -95,6 +104,32 @@ function isProminent(ring: readonly Point[], index: number): boolean {
   );
 }
 
+/** Returns the ascending indices of the corners, and of the round ends of darts that were cut short. */
+function findCandidates(ring: readonly Point[]): number[] {
+  const cornerIndices = findCorners(ring, true, CANDIDATE_OPTIONS).filter((index) =>
+    isProminent(ring, index),
+  );
+  const reversals = findRingRuns(
+    ring,
+    (point, index) =>
+      getDistance(point, ring[(index + 2 * REVERSAL_WINDOW_MM) % ring.length]) <=
+      REVERSAL_WINDOW_MM,
+  );
+  const dartEndIndices = reversals
+    .map(
+      ({ startIndex, endIndex }) =>
+        (((startIndex + endIndex) >> 1) + REVERSAL_WINDOW_MM) % ring.length,
+    )
+    .filter(
+      (index) =>
+        getRingTurnDeg(ring, index, REVERSAL_WINDOW_MM) < 0 &&
+        cornerIndices.every(
+          (cornerIndex) => getDistance(ring[cornerIndex], ring[index]) > REVERSAL_WINDOW_MM,
+        ),
+    );
+  return [...cornerIndices, ...dartEndIndices].sort((a, b) => a - b);
+}
+
 /** Tries to replace the candidates at positions `first` to `last` with one sharp corner. */
 function sharpenGroup(
   context: EdgeContext,
@@ -130,9 +165,7 @@ function sharpenGroup(
 
 /** Moves each sharp corner of a clockwise `ring` from `resampleEdge` to where its sides meet. */
 export function sharpenCorners(context: EdgeContext, ring: readonly EdgePoint[]): Contour {
-  const candidates = findCorners(ring, true, CANDIDATE_OPTIONS).filter((index) =>
-    isProminent(ring, index),
-  );
+  const candidates = findCandidates(ring);
   const pending = new Set(candidates);
   const replacements: RingReplacement<Point>[] = [];
   for (let size = Math.min(MAX_GROUP_SIZE, candidates.length); size > 0; size--) {

@@ -25,6 +25,9 @@ const CANDIDATE_TOLERANCE: ColorTolerance = { maxPieceShare: 0.4, maxErrorShare:
 const COMPARED_STATION_COUNT = 8;
 const MIN_MATCHING_STATION_COUNT = 2;
 
+/** In levels. A fainter hole cannot be told from the mat's crossings as seen through tracing paper. */
+const MIN_CONTRAST = 45;
+
 /** A spot nearer to the edge is the end of a notch. */
 const MIN_EDGE_DISTANCE_MM = 6;
 
@@ -51,8 +54,10 @@ function matchSpotColors(
   });
   if (matches.length < MIN_MATCHING_STATION_COUNT) return null;
   const background = getMedianColor(matches.flat());
+  const contrast = getRgbDistance(piece, background);
+  if (contrast < MIN_CONTRAST) return null;
   const nearest = least(samples, ({ color }) => getRgbDistance(color, background)) ?? samples[0];
-  return { piece, background, spot: nearest.color, contrast: getRgbDistance(piece, background) };
+  return { piece, background, spot: nearest.color, contrast };
 }
 
 /** Finds the punched holes: small discs in which the background shows. */

@@ -32,8 +32,13 @@ describe('notches', () => {
     expect(getOutlineError(refineRenderedPiece({ cuts: V_NOTCH }).outline)).toBeLessThan(0.3);
   });
 
-  test('ignores a printed line that reaches the edge', () => {
-    expect(refineRenderedPiece({ print: drawInk('M60 20V70') }).notches).toEqual([]);
+  test.each([
+    ['squarely', 'M60 20V70'],
+    ['at a slant', 'M60 20L80 70'],
+  ])('ignores a printed line that meets the edge %s', (_, path) => {
+    expect(refineRenderedPiece({ print: drawInk(path), background: '#202020' }).notches).toEqual(
+      [],
+    );
   });
 });
 

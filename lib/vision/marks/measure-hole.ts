@@ -48,12 +48,12 @@ const SURROUND_SAMPLE_COUNT = 72;
 
 /** A hole that lines touch must be much wider than they are. The joints of letters are not. */
 const MIN_TOUCHED_RADIUS_MM = 1.6;
-const MAX_LINE_WIDTH_PER_RADIUS = 0.6;
+const MAX_LINE_WIDTH_PER_RADIUS = 0.7;
 
 const MAX_CROSSING_COUNT = 6;
 const MIN_ROUND_DIAMETER_COUNT = 2;
 
-/** A line's width is measured at this share of its contrast, where a hairline is twice the blur wide. */
+/** A line's width is measured at this share of its contrast, where blur widens it little. */
 const LINE_WIDTH_LEVEL = 0.6;
 
 /** Letters have more material between their strokes. */
@@ -68,7 +68,7 @@ export function getMeanPoint(points: readonly Point[]): Point {
 
 /** Tells whether a circle around `disc` lies on plain material, or meets only thin lines that pass by. */
 function inspectSurround(
-  { view, blurMm }: EdgeContext,
+  { view }: EdgeContext,
   { piece, contrast }: SpotColors,
   { center, radiusMm }: Circle,
 ): 'plain' | 'lines' | null {
@@ -82,8 +82,7 @@ function inspectSurround(
 
   const runs = findRingRuns(inkLevels, (level) => level >= LINE_WIDTH_LEVEL * maxInkLevel);
   const maxRunLength =
-    Math.hypot(MAX_LINE_WIDTH_PER_RADIUS * radiusMm, 2 * blurMm) /
-    getDistance(getPoint(0), getPoint(1));
+    (MAX_LINE_WIDTH_PER_RADIUS * radiusMm) / getDistance(getPoint(0), getPoint(1));
   const crossings = runs.map(({ startIndex, endIndex }) => getPoint((startIndex + endIndex) / 2));
   const hasPassingLines =
     runs.length <= MAX_CROSSING_COUNT &&

@@ -1,7 +1,7 @@
 import { median, minIndex } from 'd3-array';
 
 import { normalizeDegrees } from '@/lib/geometry/angle';
-import { getLinePoint } from '@/lib/geometry/line';
+import { fitLine, getLinePoint } from '@/lib/geometry/line';
 import { getDirectionDeg } from '@/lib/geometry/point';
 import { type ColorTolerance, isBackgroundColor } from '@/lib/vision/edges/background-color';
 import { MAX_NOTCH_DEPTH_MM } from '@/lib/vision/edges/bridge';
@@ -40,6 +40,10 @@ const MAX_OPEN_COVERAGE = 0.62;
 const MAX_CLOSED_LENGTH_MM = 2.2;
 const END_CLEARANCE_MM = 6;
 const MIN_END_COVERAGE = 0.75;
+
+/** Sections beyond the end of a cut, along its own direction. */
+const CONTINUATION_POSITIONS_MM = [2, 4, 6, 8];
+const CONTINUATION_RADIUS_MM = 2.5;
 
 /** A notch runs straight into the piece: most of its rows are centred this near to one normal. */
 const MAX_CENTER_OFFSET_MM = 0.75;
@@ -150,6 +154,29 @@ function endsInMaterial(
   return (median(coverages) ?? 0) >= MIN_END_COVERAGE;
 }
 
+/** A printed line that meets the edge at a slant seems to end where it leaves the searched strip. */
+function continuesAtSlant(
+  view: PlaneImage,
+  station: Station,
+  openings: readonly Opening[],
+): boolean {
+  const points = openings.map(({ clearestMm, depthMm }) =>
+    getLinePoint(station, clearestMm, depthMm),
+  );
+  const axis = { ...fitLine(points), origin: points[points.length - 1] };
+  return CONTINUATION_POSITIONS_MM.every((positionMm) => {
+    const start = getLinePoint(axis, positionMm, -CONTINUATION_RADIUS_MM);
+    const end = getLinePoint(axis, positionMm, CONTINUATION_RADIUS_MM);
+    const line = createSampleLine(
+      view,
+      start,
+      end,
+      (2 * CONTINUATION_RADIUS_MM) / COLUMN_STEP_MM + 1,
+    );
+    return Math.min(...sampleProfile(view, line, station.colors)) < MIN_END_COVERAGE;
+  });
+}
+
 /** Returns the notch within `halfWidthMm` of `station`, or null if what is there is not one. */
 export function measureNotch(
   view: PlaneImage,
@@ -178,6 +205,8 @@ export function measureNotch(
   }
 
   if (!endsInMaterial(view, station, centered[centered.length - 1])) return null;
+
+  if (continuesAtSlant(view, station, openings)) return null;
 
   const mouth = getLinePoint(station, centerMm);
   return {

@@ -24,10 +24,10 @@ import { searchSimilarities, THUMBNAIL_SIDE_PX } from './search-similarity';
 const LEVELS = [
   { longSidePx: 56, cellsPerSide: 8, minAgreement: 0.4 },
   { longSidePx: 160, cellsPerSide: 12, minAgreement: 0.6 },
-  { longSidePx: 480, cellsPerSide: 15, minAgreement: 0.8 },
+  { longSidePx: 480, cellsPerSide: 18, minAgreement: 0.8 },
 ];
 const PATCH_RADIUS_PX = 4;
-const FULL_SIZE_PATCH_RADIUS_PX = 6;
+const FULL_SIZE_PATCH_RADIUS_PX = 7;
 
 /** A quarter turn whose correlation or agreement is this far below the best one's is dropped. */
 const MAX_CORRELATION_DEFICIT = 0.25;
