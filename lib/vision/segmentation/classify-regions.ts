@@ -51,8 +51,9 @@ export async function classifyRegions(
   const { graph } = partition;
   await yieldToEventLoop(options.signal);
   mergeTexture(partition);
-  const matRegions = findMatRegions(partition, view);
   const discs = findDiscs(partition);
+  // A weight can have the colour of the mat.
+  const matRegions = findMatRegions(partition, view).filter((region) => !discs.has(region));
   const surfaces = findBackground(partition, matRegions, discs);
   const shadows = findShadows(partition, surfaces, discs);
   const background = new Set([...surfaces, ...shadows]);

@@ -1,6 +1,7 @@
 import { group, range } from 'd3-array';
 
 import { getDistance } from '@/lib/geometry/point';
+import { clamp } from '@/lib/geometry/scalar';
 import type { RgbaImage } from '@/lib/vision/image/rgba-image';
 import type { Point } from '@/types/geometry';
 
@@ -27,6 +28,9 @@ const MIN_STRETCH_DIFFERENCE = 0.05;
 
 /** It must also reach this share of the difference between the two regions, as glare does not. */
 const MIN_STRETCH_SHARE = 0.45;
+
+/** This much is an edge even so, because glare that covers an edge lowers its contrast. */
+const CERTAIN_STRETCH_DIFFERENCE = 0.25;
 
 interface EdgeSample extends ContourPoint {
   /** The unit normal that points into the region. */
@@ -115,9 +119,10 @@ export function getEdgeSupport(graph: RegionGraph, pixels: RgbaImage, region: Re
   const starts = range(0, samples.length, STRETCH_SAMPLE_COUNT);
   const unsupportedStarts = starts.filter((start) => {
     const stretch = samples.slice(start, start + STRETCH_SAMPLE_COUNT);
-    const minDifference = Math.max(
-      MIN_STRETCH_DIFFERENCE,
+    const minDifference = clamp(
       MIN_STRETCH_SHARE * getColorDistance(region, stretch[0].outside),
+      MIN_STRETCH_DIFFERENCE,
+      CERTAIN_STRETCH_DIFFERENCE,
     );
     return measureDifference(pixels, stretch, MIDDLE_DISTANCE_PX) < minDifference;
   });

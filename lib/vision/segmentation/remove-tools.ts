@@ -10,7 +10,7 @@ const MAX_TOOL_AREA_SHARE = 0.3;
 const MAX_EXACT_COLOR_DISTANCE = 0.12;
 
 /**
- * Drops each disc, each object beside the mat and each object of a weight's size on the mat, unless it
+ * Drops each disc, each object beside the mat and each object of a weight's size among large pieces, unless it
  * has the colour of a piece or there is no other piece. `objects` are sorted with the largest first.
  */
 export function removeTools(
@@ -20,16 +20,18 @@ export function removeTools(
   const likelyPieces = objects.filter((region) => !discs.has(region) && !isBesideMat(region));
   if (likelyPieces.length === 0) return objects;
   const maxWeightAreaPx = MAX_WEIGHT_AREA_MM2 / partition.mmPerPx ** 2;
-  // Without a mat, the largest object may be the reference sheet, which says nothing about the pieces.
+  // Without a mat, a single large object may be the reference sheet, which says nothing about the pieces.
+  const largeCount = likelyPieces.filter(({ areaPx }) => areaPx > maxWeightAreaPx).length;
   const maxToolAreaPx =
-    matRegions.length > 0
+    matRegions.length > 0 || largeCount > 1
       ? Math.min(maxWeightAreaPx, MAX_TOOL_AREA_SHARE * likelyPieces[0].areaPx)
       : 0;
   const certainPieces = likelyPieces.filter(({ areaPx }) => areaPx > maxToolAreaPx);
 
   const matchesPiece = (region: Region, piece: Region): boolean => {
-    if (likelyPieces.includes(region))
-      {return hasSameColor(piece, region) || isSameMaterial(piece, region);}
+    if (likelyPieces.includes(region)) {
+      return hasSameColor(piece, region) || isSameMaterial(piece, region);
+    }
     if (region.areaPx > maxWeightAreaPx) return hasSameColor(piece, region);
     return getColorDistance(piece, region) < MAX_EXACT_COLOR_DISTANCE;
   };
