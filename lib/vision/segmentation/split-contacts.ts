@@ -41,30 +41,33 @@ function findCuspIndices(contour: readonly Point[]): number[] {
   });
 }
 
-/** Cuts a clockwise contour between the nearest two cusps whose halves `isValid` accepts. */
+/** Cuts a clockwise contour between two cusps whose halves `isValid` accepts, at the least width plus `getPenaltyPx`. */
 function cutAtContact<Vertex extends Point>(
   contour: readonly Vertex[],
   maxWidthPx: number,
   isValid: (halves: Halves<Vertex>) => boolean,
+  getPenaltyPx: (halves: Halves<Vertex>) => number = () => 0,
 ): Halves<Vertex> | null {
   if (contour.length < 2 * MIN_HALF_POINT_COUNT) return null;
   const cuspIndices = findCuspIndices(contour);
   if (cuspIndices.length > MAX_CUSP_COUNT) return null;
-  let narrowest: Halves<Vertex> | null = null;
-  let widthPx = maxWidthPx;
+  let cheapest: Halves<Vertex> | null = null;
+  let minCostPx = Infinity;
   for (const start of cuspIndices) {
     for (const end of cuspIndices) {
       const distancePx = getDistance(contour[start], contour[end]);
-      if (end - start < MIN_HALF_POINT_COUNT || distancePx >= widthPx) continue;
+      if (end - start < MIN_HALF_POINT_COUNT || distancePx >= Math.min(maxWidthPx, minCostPx))
+        {continue;}
       const inner = contour.slice(start, end + 1);
       const outer = contour.slice(end).concat(contour.slice(0, start + 1));
       const halves: Halves<Vertex> = inner.length < outer.length ? [inner, outer] : [outer, inner];
-      if (!isValid(halves)) continue;
-      narrowest = halves;
-      widthPx = distancePx;
+      const costPx = distancePx + getPenaltyPx(halves);
+      if (costPx >= minCostPx || !isValid(halves)) continue;
+      cheapest = halves;
+      minCostPx = costPx;
     }
   }
-  return narrowest;
+  return cheapest;
 }
 
 /** Separates pieces of at least `minAreaPx` that touch over less than `maxWidthPx`. */
@@ -102,6 +105,8 @@ export function detachFromBorder(graph: RegionGraph, region: Region, maxWidthPx:
       shorter.length < MAX_OBJECT_PERIMETER_RATIO * borderLengthPx &&
       getSignedArea(shorter) > 0 &&
       longer.every(({ outside }) => outside !== regionsByLabel[BORDER_LABEL]),
+    // Of cuts of a similar width, this prefers the one that leaves no stub on the piece.
+    ([, longer]) => longer.length / 2,
   );
   if (!halves) return;
   clearPolygon(graph, halves[0]);
