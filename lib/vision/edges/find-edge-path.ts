@@ -26,7 +26,8 @@ function addEdgeScores(
   offsetCosts: readonly number[],
 ): void {
   const count = profile.length;
-  const sums = new Array<number>(count + 1).fill(0);
+  const sums = new Array<number>(count + 1);
+  sums[0] = 0;
   for (let index = 0, sum = 0; index < count; index++) {
     const coverage = profile[index];
     if (coverage > 1) sum += coverage > MAX_PIECE_COVERAGE ? 0.5 : 1;

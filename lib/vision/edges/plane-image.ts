@@ -98,13 +98,16 @@ export function sampleProfile(
   { weights: { 0: red, 1: green, 2: blue }, zeroLevel }: ColorProjection,
 ): number[] {
   const { stepX, stepY, count } = line;
-  const profile = new Array<number>(count).fill(0);
+  const profile = new Array<number>(count);
   let x = line.x - 0.5;
   let y = line.y - 0.5;
   for (let index = 0; index < count; index++, x += stepX, y += stepY) {
     const column = x | 0;
     const row = y | 0;
-    if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) continue;
+    if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) {
+      profile[index] = 0;
+      continue;
+    }
     const top = (row * width + column) * 4;
     const bottom = top + width * 4;
     const topLeft = data[top] * red + data[top + 1] * green + data[top + 2] * blue;

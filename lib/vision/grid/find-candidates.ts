@@ -1,12 +1,11 @@
 import { pairs, range } from 'd3-array';
 
 import type { RgbaImage } from '@/lib/vision/image/rgba-image';
+import { FIXED_POINT_ONE, FRACTION_BIT_COUNT } from '@/lib/vision/mapping/fixed-point';
 import type { Point } from '@/types/geometry';
 
 import type { LinePolarity } from './mat-grid';
 
-/** Scanlines across the image's longer side. A strip of mat beside a piece is rarely narrower. */
-const SCANLINE_COUNT = 32;
 const MAX_SCANLINE_LENGTH = 2048;
 
 /** In samples. Each square size fills one of them with 4 to 16 lines. */
@@ -53,21 +52,23 @@ function readScanline(
   stride: number,
   pixelCount: number,
   binSize: number,
-): Uint8ClampedArray {
+): Uint8Array {
   const length = Math.floor(pixelCount / binSize);
-  const samples = new Uint8ClampedArray(length);
+  const samples = new Uint8Array(length);
+  const gain = Math.floor(FIXED_POINT_ONE / (2 * binSize));
+  const shift = FRACTION_BIT_COUNT;
   for (let sample = 0, index = startIndex; sample < length; sample++) {
     let sum = 0;
     for (let pixel = 0; pixel < binSize; pixel++, index += stride) {
       sum += data[index] + data[index + 1];
     }
-    samples[sample] = sum / (2 * binSize);
+    samples[sample] = (sum * gain) >> shift;
   }
   return samples;
 }
 
 /** Returns the running sums of the first three powers, at every multiple of `BLOCK_LENGTH`. */
-function accumulateMoments(samples: Uint8ClampedArray): number[][] {
+function accumulateMoments(samples: Uint8Array): number[][] {
   const moments = [[0, 0, 0]];
   for (let end = BLOCK_LENGTH; end <= samples.length; end += BLOCK_LENGTH) {
     let sum = 0;
@@ -86,7 +87,7 @@ function accumulateMoments(samples: Uint8ClampedArray): number[][] {
   return moments;
 }
 
-function findSkewedWindows(samples: Uint8ClampedArray): ScanWindow[] {
+function findSkewedWindows(samples: Uint8Array): ScanWindow[] {
   const moments = accumulateMoments(samples);
   const windows: ScanWindow[] = [];
   for (const length of WINDOW_LENGTHS) {
@@ -114,7 +115,7 @@ function findSkewedWindows(samples: Uint8ClampedArray): ScanWindow[] {
 
 /** Counts lines by hysteresis between the window's mean and one deviation beyond it. */
 function measureLines(
-  samples: Uint8ClampedArray,
+  samples: Uint8Array,
   { start, end, mean, deviation, polarity }: ScanWindow,
 ): { position: number; gap: number; score: number } | null {
   const lineStarts: number[] = [];
@@ -148,15 +149,18 @@ function measureLines(
   return { position: lineStarts[0] + extent / 2, gap, score };
 }
 
-/** Searches a sparse set of rows and columns for repeated thin lines. The best come first. */
-export function findGridCandidates({ width, height, data }: RgbaImage): GridCandidate[] {
+/**
+ * Searches rows and columns, `scanlineCount` across the image's longer side, for repeated thin lines.
+ * The best come first.
+ */
+export function findGridCandidates(
+  { width, height, data }: RgbaImage,
+  scanlineCount: number,
+): GridCandidate[] {
   const binSize = Math.ceil(Math.max(width, height) / MAX_SCANLINE_LENGTH);
-  const spacing = Math.ceil(Math.max(width, height) / SCANLINE_COUNT);
+  const spacing = Math.ceil(Math.max(width, height) / scanlineCount);
   const candidates: GridCandidate[] = [];
-  const searchScanline = (
-    samples: Uint8ClampedArray,
-    getPoint: (position: number) => Point,
-  ): void => {
+  const searchScanline = (samples: Uint8Array, getPoint: (position: number) => Point): void => {
     for (const window of findSkewedWindows(samples)) {
       const lines = measureLines(samples, window);
       if (!lines) continue;

@@ -24,9 +24,18 @@ import { locateCrossing } from './locate-crossing';
 import type { Lattice, MatGrid } from './mat-grid';
 import { subdivideLattice } from './subdivide-lattice';
 
-/** These bound the time for a view without a mat. A mat is nearly always the first of each. */
-const MAX_ATTEMPT_COUNT = 20;
-const MAX_FIT_COUNT = 4;
+interface SearchLimits {
+  scanlineCount: number;
+  maxAttemptCount: number;
+  maxFitCount: number;
+}
+
+/** Finds a mat that fills the view, which is the usual case. */
+const QUICK_SEARCH: SearchLimits = { scanlineCount: 5, maxAttemptCount: 2, maxFitCount: 1 };
+
+/** Finds a narrow strip of mat beside a piece. It bounds the time for a view without a mat. */
+const FULL_SEARCH: SearchLimits = { scanlineCount: 32, maxAttemptCount: 14, maxFitCount: 4 };
+
 const ATTEMPTS_PER_YIELD = 7;
 
 /** In gaps between lines. A candidate this near to one that failed would fail too. */
@@ -126,21 +135,21 @@ function excludeCandidatesNear(candidates: GridCandidate[], tried: GridCandidate
   );
 }
 
-/**
- * Finds a cutting mat and fits perspective and lens distortion to its grid. Of several grids, such
- * as a mat and a quilting ruler, it returns the largest. With `arMapping`, the squares must also be
- * near a standard size.
- */
-export async function findMatGrid(
+function isDominant(grid: MatGrid, image: SourceImage): boolean {
+  return getBoundsArea(grid) >= DOMINANT_AREA_RATIO * image.width * image.height;
+}
+
+async function searchGrids(
   image: SourceImage,
-  { arMapping, signal }: GridOptions = {},
+  { arMapping, signal }: GridOptions,
+  { scanlineCount, maxAttemptCount, maxFitCount }: SearchLimits,
 ): Promise<MatGrid | null> {
-  let candidates = findGridCandidates(image.readPixels()).filter(
+  let candidates = findGridCandidates(image.readPixels(), scanlineCount).filter(
     (candidate) => !arMapping || canHaveStandardPitch(candidate, arMapping),
   );
   const grids: MatGrid[] = [];
   let fitCount = 0;
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && fitCount < MAX_FIT_COUNT; attempt++) {
+  for (let attempt = 0; attempt < maxAttemptCount && fitCount < maxFitCount; attempt++) {
     if (attempt % ATTEMPTS_PER_YIELD === 0) await yieldToEventLoop(signal);
     if (candidates.length === 0) break;
     const seed = seedLattice(image, candidates[0]);
@@ -156,8 +165,23 @@ export async function findMatGrid(
     if (!isMat(lattice)) continue;
     const grid = toMatGrid(lattice);
     if (arMapping && !hasStandardPitch(grid, arMapping)) continue;
-    if (getBoundsArea(grid) >= DOMINANT_AREA_RATIO * image.width * image.height) return grid;
+    if (isDominant(grid, image)) return grid;
     grids.push(grid);
   }
   return greatest(grids, getBoundsArea) ?? null;
+}
+
+/**
+ * Finds a cutting mat and fits perspective and lens distortion to its grid. Of several grids, such
+ * as a mat and a quilting ruler, it returns the largest. With `arMapping`, the squares must also be
+ * near a standard size.
+ */
+export async function findMatGrid(
+  image: SourceImage,
+  options: GridOptions = {},
+): Promise<MatGrid | null> {
+  const grid = await searchGrids(image, options, QUICK_SEARCH);
+  return grid && isDominant(grid, image)
+    ? grid
+    : ((await searchGrids(image, options, FULL_SEARCH)) ?? grid);
 }

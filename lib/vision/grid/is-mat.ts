@@ -36,13 +36,16 @@ const MAX_RESIDUAL = 0.09;
 /** Cloth stretches and shears by more than this from one part to the next. Mats measure half of it. */
 const MAX_STRAIN = 0.01;
 
+/** In a tilted view, the slope of a mat that bulges reads as strain too. */
+const MAX_BULGE_SLOPE = 0.04;
+
 /** The error in locating two crossings, which reads as strain where the squares are small. */
 const STRAIN_NOISE_PX = 0.3;
 const STRAIN_BASELINE_SQUARES = 2;
 const STRAIN_SAMPLE_SIZE = 40;
 
 /** Where a fit has skipped lines, crossings have the wrong sites and their residuals are random. */
-const MIN_MISCOUNT_STRAIN = 0.06;
+const MIN_MISCOUNT_STRAIN = 0.085;
 const MAX_MISCOUNTED_SHARE = 0.1;
 
 /** Wide enough for a cropped photo, whose optical centre is unknown. */
@@ -90,7 +93,8 @@ function sampleStrains({ mapping, crossings }: Lattice): number[] {
 function isRigid(lattice: Lattice, tiltDeg: number): boolean {
   const strains = sampleStrains(lattice);
   const noiseStrain = STRAIN_NOISE_PX / (STRAIN_BASELINE_SQUARES * getSquareSidePx(lattice));
-  const maxStrain = Math.hypot(MAX_STRAIN / Math.cos(toRadians(tiltDeg)), noiseStrain);
+  const bulgeStrain = MAX_BULGE_SLOPE * Math.tan(toRadians(tiltDeg));
+  const maxStrain = Math.hypot(MAX_STRAIN, bulgeStrain, noiseStrain);
   const miscountedCount = strains.filter((strain) => strain > MIN_MISCOUNT_STRAIN).length;
   return (
     (median(strains) ?? 0) <= maxStrain && miscountedCount <= MAX_MISCOUNTED_SHARE * strains.length

@@ -28,8 +28,11 @@ interface RefinementOptions {
 
 const HOMOGRAPHY_PARAMETER_COUNT = 8;
 
-/** The prior deviation of a homography entry's step, which damps what the constraints leave free. */
-const STEP_DEVIATION = 0.3;
+/**
+ * The prior deviation of a homography entry's step, which damps what the constraints leave free. With
+ * more damping the perspective of an oblique view lags behind, and a growing lattice skips lines.
+ */
+const STEP_DEVIATION = 1;
 
 /** A prior that the constraints contradict by more deviations than this fades (Cauchy weights). */
 const MAX_PRIOR_DEVIATIONS = 4;

@@ -92,7 +92,8 @@ function isObjectEdge(view: PlaneImage, stroke: Stroke): boolean {
       SIDE_PROBE_DISTANCE_MM,
       stroke.contrast,
     );
-    return Math.abs(ink[0] - ink[ink.length - 1]);
+    const sideCount = ink.length >> 1;
+    return Math.abs((median(ink.slice(0, sideCount)) ?? 0) - (median(ink.slice(-sideCount)) ?? 0));
   });
   return (sideDifference ?? 0) > MAX_SIDE_DIFFERENCE;
 }

@@ -33,7 +33,7 @@ function sampleStill(
   shift: Point,
   radiusPx: number,
 ): number[] | null {
-  const [a, b, c, d] = patchToStill.map((entry) => entry * scale);
+  const { 0: a, 1: b, 2: c, 3: d } = patchToStill.map((entry) => entry * scale);
   const center = applyAffine(patchToStill, shift);
   const centerX = center.x * scale - 0.5;
   const centerY = center.y * scale - 0.5;
@@ -42,7 +42,7 @@ function sampleStill(
     return null;
   }
   const rowStride = width * 4;
-  const values: number[] = [];
+  const values = new Array<number>((2 * radiusPx + 1) ** 2);
   const stepX = toFixedPoint(a);
   const stepY = toFixedPoint(b);
   const bitCount = FRACTION_BIT_COUNT;

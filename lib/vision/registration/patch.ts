@@ -68,9 +68,10 @@ export function extractPatch(image: ChannelImage, center: Point, radiusPx: numbe
   const column = Math.floor(center.x * scale);
   const row = Math.floor(center.y * scale);
   if (Math.min(column, row, width - 1 - column, height - 1 - row) <= radiusPx) return null;
-  const values: number[] = [];
-  const differencesX: number[] = [];
-  const differencesY: number[] = [];
+  const count = (2 * radiusPx + 1) ** 2;
+  const values = new Array<number>(count);
+  const differencesX = new Array<number>(count);
+  const differencesY = new Array<number>(count);
   const rowStride = width * 4;
   const sums = { value: 0, x: 0, y: 0, square: 0, valueX: 0, valueY: 0, xx: 0, xy: 0, yy: 0 };
   for (let y = row - radiusPx, sample = 0; y <= row + radiusPx; y++) {
@@ -91,11 +92,11 @@ export function extractPatch(image: ChannelImage, center: Point, radiusPx: numbe
       sums.yy += differenceY * differenceY;
     }
   }
-  const meanValue = sums.value / values.length;
-  const meanDifference = { x: sums.x / values.length, y: sums.y / values.length };
+  const meanValue = sums.value / count;
+  const meanDifference = { x: sums.x / count, y: sums.y / count };
   const xx = (sums.xx - sums.x * meanDifference.x) / 4;
   const yy = (sums.yy - sums.y * meanDifference.y) / 4;
-  if (xx + yy < MIN_GRADIENT ** 2 * values.length) return null;
+  if (xx + yy < MIN_GRADIENT ** 2 * count) return null;
   return {
     center: { x: (column + 0.5) / scale, y: (row + 0.5) / scale },
     radiusPx,

@@ -9,6 +9,7 @@ import {
   invertAffine,
 } from '@/lib/geometry/affine';
 import { clamp } from '@/lib/geometry/scalar';
+import { FIXED_POINT_ONE, toFixedPoint } from '@/lib/vision/mapping/fixed-point';
 import type { AffineMatrix, Point } from '@/types/geometry';
 
 import type { ChannelImage, PyramidLevel } from './pyramid-level';
@@ -43,12 +44,12 @@ function padImage(image: ChannelImage, origin: Point): number[] {
   );
 }
 
-/** Returns `values` with zero mean and unit norm. */
+/** Returns `values` in fixed point, with zero mean and unit norm. */
 function normalizeValues(values: readonly number[]): number[] {
   const meanValue = mean(values) ?? 0;
   const centered = values.map((value) => value - meanValue);
   const norm = Math.hypot(...centered);
-  return centered.map((value) => value / norm);
+  return centered.map((value) => toFixedPoint(value / norm));
 }
 
 /** Maximizes the normalized cross-correlation of `template` with `padded` at shifted `indices`. */
@@ -58,6 +59,7 @@ function findBestShift(
   padded: readonly number[],
 ): Point & { correlation: number } {
   const count = template.length;
+  const roundingBias = mean(template) ?? 0;
   let best = { x: 0, y: 0, correlation: -1 };
   for (let y = -MAX_SHIFT_PX; y <= MAX_SHIFT_PX; y++) {
     for (let x = -MAX_SHIFT_PX; x <= MAX_SHIFT_PX; x++) {
@@ -71,7 +73,8 @@ function findBestShift(
         squareSum += value * value;
         productSum += value * template[sample];
       }
-      const correlation = productSum / Math.sqrt(squareSum - (sum * sum) / count + 1);
+      const norm = FIXED_POINT_ONE * Math.sqrt(squareSum - (sum * sum) / count + 1);
+      const correlation = (productSum - sum * roundingBias) / norm;
       if (correlation > best.correlation) best = { x, y, correlation };
     }
   }
