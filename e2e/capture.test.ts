@@ -42,11 +42,11 @@ test('5. Auto-detect: Review shows a contour and an image, and the image is kept
 });
 
 test('6. Nothing to detect: the not-found message appears within 5 s', async ({ app, page }) => {
-  await app.setOptions({ scene: 'empty', arMode: 'no_plane' });
-  await app.createProject('Bodice');
-  // The page's clock is paused, so the limit holds however slow the machine is.
   await page.clock.install();
+  await app.launch({ scene: 'empty', arMode: 'no_plane' });
+  await app.createProject('Bodice');
   await app.openCamera('Auto-detect');
+  // The page's clock is paused, so the limit holds however slow the machine is.
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
   await app.setOptions({ arMode: 'supported' });
   while (!(await app.getButton('Capture').isVisible())) await page.clock.runFor(100);
