@@ -9,7 +9,7 @@ import {
 } from '@/lib/vision/edges/plane-image';
 import type { Point } from '@/types/geometry';
 
-export const RAY_STEP_MM = 0.35;
+const RAY_STEP_MM = 0.35;
 
 /** A sample is not material if its fill is at least this. */
 export const MIN_FILL = 0.45;
