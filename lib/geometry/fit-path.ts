@@ -57,8 +57,9 @@ function fitSpan(points: readonly Point[], toleranceMm: number, depth = 0): Path
   if (getDistance(points[startIndex], points[endIndex]) < MIN_STRAIGHT_LENGTH_MM) return curve;
   // A curve needs several points to pass for a straight line. Where it has fewer, none can be saved.
   const margin = (endIndex - startIndex) / 5;
-  if (knots.filter((knot) => knot >= startIndex - margin && knot <= endIndex + margin).length < 3)
+  if (knots.filter((knot) => knot >= startIndex - margin && knot <= endIndex + margin).length < 3) {
     return curve;
+  }
   const compound = [
     ...fitSpan(points.slice(0, startIndex + 1), toleranceMm, depth + 1),
     toPathPoint(points[startIndex], false),

@@ -56,8 +56,9 @@ function cutAtContact<Vertex extends Point>(
   for (const start of cuspIndices) {
     for (const end of cuspIndices) {
       const distancePx = getDistance(contour[start], contour[end]);
-      if (end - start < MIN_HALF_POINT_COUNT || distancePx >= Math.min(maxWidthPx, minCostPx))
-        {continue;}
+      if (end - start < MIN_HALF_POINT_COUNT || distancePx >= Math.min(maxWidthPx, minCostPx)) {
+        continue;
+      }
       const inner = contour.slice(start, end + 1);
       const outer = contour.slice(end).concat(contour.slice(0, start + 1));
       const halves: Halves<Vertex> = inner.length < outer.length ? [inner, outer] : [outer, inner];
