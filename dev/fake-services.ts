@@ -29,7 +29,7 @@ import {
   type MemoryKeyValueStorage,
 } from './storage/memory-key-value-storage';
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   ar: FakeAr;
   billing: FakeBilling;
   cacheFiles: MemoryFileStore;

@@ -25,7 +25,7 @@ export interface Optics {
   lightFalloff: number;
 }
 
-export const DEFAULT_OPTICS: Optics = {
+const DEFAULT_OPTICS: Optics = {
   distortion: 0,
   blurPx: 0,
   noiseOpacity: 0,

@@ -24,7 +24,7 @@ export interface DetectionCounts {
   falseCount: number;
 }
 
-export interface PieceScore {
+interface PieceScore {
   name: string;
   /** The 95th percentile of the distances from each outline to the other. */
   edgeErrorMm: number;

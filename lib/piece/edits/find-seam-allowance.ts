@@ -16,7 +16,7 @@ const MAX_WIDTH_VARIATION_MM = 2;
 /** In allowance widths: how far the squared-off tip that `offsetPolygon` draws is from its corner. */
 const MAX_MITER_DISTANCE = 3.2;
 
-export interface SeamAllowance {
+interface SeamAllowance {
   seamLineId: string;
   widthMm: number;
 }
