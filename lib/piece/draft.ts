@@ -1,24 +1,17 @@
 import { createId } from '@/lib/create-id';
 import { getDefaultPieceName } from '@/lib/text/name';
-import type { DraftPiece, Piece } from '@/types/piece';
+import type { DraftPiece, Piece, PieceContent } from '@/types/piece';
+
+/** Returns the fields that a piece and a draft have in common, and no others. */
+export function getPieceContent(source: PieceContent): PieceContent {
+  const { id, name, captureMethod, scaleSource, gridPitchMm, outline, lines, marks, image } =
+    source;
+  return { id, name, captureMethod, scaleSource, gridPitchMm, outline, lines, marks, image };
+}
 
 /** Returns the draft in which a saved piece is edited. */
 export function createDraftFromPiece(piece: Piece): DraftPiece {
-  const { id, name, captureMethod, scaleSource, gridPitchMm, outline, lines, marks, image } = piece;
-  return {
-    id,
-    name,
-    captureMethod,
-    scaleSource,
-    gridPitchMm,
-    outline,
-    lines,
-    marks,
-    image,
-    keepImage: true,
-    isOutlineOpen: false,
-    capture: null,
-  };
+  return { ...getPieceContent(piece), keepImage: true, isOutlineOpen: false, capture: null };
 }
 
 /** Returns a new id, and a default name that no piece or draft of the project has. */

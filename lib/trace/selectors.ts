@@ -57,3 +57,10 @@ export function isOutlineClosed(trace: Trace): boolean {
 export function findTraceViolation(trace: Trace): ShapeViolation | null {
   return isOutlineClosed(trace) ? findOutlineViolation(trace.outline.points) : null;
 }
+
+export function isTraceEmpty({ outline, seam, grainline, finishedSeams, marks }: Trace): boolean {
+  return (
+    marks.length === 0 &&
+    [outline, seam, grainline, ...finishedSeams].every(({ points }) => points.length === 0)
+  );
+}

@@ -1,3 +1,4 @@
+import { getPieceContent } from '@/lib/piece/draft';
 import { parseName } from '@/lib/text/name';
 import type { DraftRepository } from '@/store/persistence/draft-repository';
 import type { DraftPiece, Piece, PieceContent } from '@/types/piece';
@@ -31,10 +32,9 @@ interface DraftDependencies {
 }
 
 function getSavedContent(draft: DraftPiece): PieceContent {
-  const { id, captureMethod, scaleSource, gridPitchMm, outline, lines, marks } = draft;
   const name = parseName(draft.name);
   const image = draft.keepImage ? draft.image : null;
-  return { id, name, captureMethod, scaleSource, gridPitchMm, outline, lines, marks, image };
+  return { ...getPieceContent(draft), name, image };
 }
 
 function createPieceFromDraft(

@@ -4,7 +4,12 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import type { Status } from '@/components/ui/status-pill';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { canFinish, findTraceViolation, isOutlineClosed } from '@/lib/trace/selectors';
+import {
+  canFinish,
+  findTraceViolation,
+  isOutlineClosed,
+  isTraceEmpty,
+} from '@/lib/trace/selectors';
 import type { Trace, TraceTool } from '@/lib/trace/trace';
 
 import { CameraChrome } from './camera-chrome';
@@ -13,7 +18,7 @@ import { Reticle } from './reticle';
 import { TraceControls } from './trace-controls';
 import type { ArStatus } from '../hooks/use-ar-status';
 import { useTrace } from '../hooks/use-trace';
-import { isTraceEmpty, useTraceDraft } from '../hooks/use-trace-draft';
+import { useTraceDraft } from '../hooks/use-trace-draft';
 import { getTraceFigures } from '../plane-figures';
 
 const TOOL_HINTS: Record<TraceTool, string> = {

@@ -5,7 +5,7 @@ import { useProjectStore } from '@/context/project-context';
 import { useProjectHref } from '@/hooks/use-project-href';
 import { createDraftIdentity } from '@/lib/piece/draft';
 import { orientUpright } from '@/lib/piece/upright';
-import { canFinish } from '@/lib/trace/selectors';
+import { canFinish, isTraceEmpty } from '@/lib/trace/selectors';
 import type { Trace } from '@/lib/trace/trace';
 import { getTraceShape } from '@/lib/trace/trace-shape';
 import { navigateBack } from '@/utils/navigation';
@@ -14,13 +14,6 @@ import { tryAction } from '@/utils/toasts';
 interface TraceDraft {
   finishTrace: () => void;
   discardTrace: () => void;
-}
-
-export function isTraceEmpty({ outline, seam, grainline, finishedSeams, marks }: Trace): boolean {
-  return (
-    marks.length === 0 &&
-    [outline, seam, grainline, ...finishedSeams].every(({ points }) => points.length === 0)
-  );
 }
 
 /** Stores the trace as a draft after every tap and stroke, so that it survives a kill. */

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ChipGroup, type Option } from '@/components/ui/chip-group';
 import { Notice } from '@/components/ui/notice';
 import { useProject } from '@/context/project-context';
-import { getBoundsCorners } from '@/lib/geometry/bounds';
+import { createBounds, getBoundsCorners } from '@/lib/geometry/bounds';
 import { formatSize } from '@/lib/units/format';
 import { orderSheetCorners } from '@/lib/vision/sheet/order-sheet-corners';
 import type { Point, Quadrilateral, Size } from '@/types/geometry';
@@ -79,7 +79,7 @@ export function SheetCalibration({
         <PhotoCanvas
           uri={step.photoUri}
           sizePx={sizePx}
-          initialBounds={{ minX: 0, minY: 0, maxX: sizePx.width, maxY: sizePx.height }}
+          initialBounds={createBounds(0, 0, sizePx)}
           corners={corners}
           onChangeCorners={setCorners}
         />

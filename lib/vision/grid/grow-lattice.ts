@@ -1,5 +1,11 @@
 import { yieldToEventLoop } from '@/lib/async';
-import { expandBounds, getBounds, getBoundsCorners, getBoundsSize } from '@/lib/geometry/bounds';
+import {
+  createBounds,
+  expandBounds,
+  getBounds,
+  getBoundsCorners,
+  getBoundsSize,
+} from '@/lib/geometry/bounds';
 import { getDistance } from '@/lib/geometry/point';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import { mapImageToPlane, mapPlaneToImage } from '@/lib/vision/mapping/plane-mapping';
@@ -35,12 +41,9 @@ function getSiteKey(x: number, y: number): number {
 
 /** Returns the sites in the image, or unlimited bounds if the plane's horizon is in view. */
 function getVisibleBounds({ mapping, pixels }: Lattice): Bounds {
-  const corners = getBoundsCorners({
-    minX: 0,
-    minY: 0,
-    maxX: pixels.width,
-    maxY: pixels.height,
-  }).map((corner) => mapImageToPlane(mapping, corner));
+  const corners = getBoundsCorners(createBounds(0, 0, pixels)).map((corner) =>
+    mapImageToPlane(mapping, corner),
+  );
   const isConvex = corners.every(
     (corner) => getSignedArea(corners.filter((other) => other !== corner)) > 0,
   );

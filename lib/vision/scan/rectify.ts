@@ -9,6 +9,7 @@ import { MAX_IMAGE_SIDE_PX } from '@/constants/limits';
 import { yieldToEventLoop } from '@/lib/async';
 import { applyAffine, getDeterminant } from '@/lib/geometry/affine';
 import {
+  createBounds,
   doBoundsOverlap,
   expandBounds,
   getBounds,
@@ -56,7 +57,7 @@ function drawTile(
     mapPlaneToImage(mapping, applyAffine(canvasToPlane, corner)),
   );
   const isBehindCamera = !(getSignedArea(imageCorners) > 0);
-  const imageBounds = { minX: 0, minY: 0, maxX: image.width, maxY: image.height };
+  const imageBounds = createBounds(0, 0, image);
   if (isBehindCamera || !doBoundsOverlap(getBounds(imageCorners), imageBounds)) return;
   canvas.save();
   canvas.clipRect({ x: tile.minX, y: tile.minY, ...getBoundsSize(tile) }, ClipOp.Intersect, false);
